@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+import { createTextSchema, idSchema } from './common';
+import { roleSchema } from './schools';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 1024;
+
+export const emailSchema = createTextSchema('E-mail', 1, 254)
+  .toLowerCase()
+  .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, 'Enter a valid e-mail address.');
+
+const passwordSchema = z
+  .string('Password is required.')
+  .max(MAX_PASSWORD_LENGTH, `Password can have up to ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Password needs at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
+export const signUpBodySchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+export const signInBodySchema = z.object({
+  email: emailSchema,
+  password: passwordSchema.min(1, 'Password is required.'),
+});
+
+export const tokenResponseSchema = z.object({ token: z.string() });
+
+export const accountSchema = z.object({
+  userId: idSchema,
+  email: z.string(),
+  member: z
+    .object({
+      staffId: idSchema,
+      schoolId: idSchema,
+      role: roleSchema,
+      displayName: z.string(),
+      notify: z.boolean(),
+      schoolName: z.string(),
+      /** An administrator who has classes also gets the teacher's screens. */
+      hasClasses: z.boolean(),
+    })
+    .nullable(),
+});
+
+export type Account = z.infer<typeof accountSchema>;
