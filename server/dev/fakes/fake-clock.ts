@@ -1,0 +1,22 @@
+import type { Clock } from '../../src/dependencies';
+
+/** A clock that follows the system's until `setTime` fixes it. */
+export class FakeClock implements Clock {
+  private fixedTimeMs: number | null = null;
+
+  getNow(): Date {
+    return new Date(this.fixedTimeMs ?? Date.now());
+  }
+
+  setTime(time: Date | string): void {
+    this.fixedTimeMs = new Date(time).getTime();
+  }
+
+  advanceTime(durationMs: number): void {
+    this.fixedTimeMs = this.getNow().getTime() + durationMs;
+  }
+
+  useSystemTime(): void {
+    this.fixedTimeMs = null;
+  }
+}

@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+
+import { createDatabaseStartupError, StartupError } from '../src/startup-error';
+
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const DEVELOPMENT_DATABASE_NAME = 'lesson_tracker_dev';
+
+/** Returns DATABASE_URL or, by default, the development database on the server that `psql` reaches. */
+export function getLocalDatabaseUrl(): string {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  if (DATABASE_URL) {
+    if (!URL.canParse(DATABASE_URL))
+      throw new StartupError('DATABASE_URL is invalid: expected a postgres:// URL');
+    return DATABASE_URL;
+  }
+  const host =
+    PGHOST ??
+    SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${PGPORT}`)) ??
+    'localhost';
+  return `postgres:///${DEVELOPMENT_DATABASE_NAME}?${new URLSearchParams({ host, port: PGPORT, user: PGUSER }).toString()}`;
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Runs one statement on a new connection. A failure becomes a `StartupError` that names DATABASE_URL. */
+export async function runStatement<Row extends pg.QueryResultRow>(
+  databaseUrl: string,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return (await client.query<Row>(text, values)).rows;
+  } catch (error) {
+    throw createDatabaseStartupError(error as Error);
+  } finally {
+    await client.end();
+  }
+}

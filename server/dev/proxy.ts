@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { isApiUrl } from '@lesson-tracker/domain/routes/route';
+import { createProxyServer } from 'httpxy';
+
+import type { Config } from '../src/config';
+import { StartupError } from '../src/startup-error';
+
+const POLL_INTERVAL_MS = 200;
+const START_TIMEOUT_MS = 180_000;
+
+export async function waitForUrl(url: string): Promise<void> {
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (!(await fetch(url).catch(() => null))?.ok) {
+    if (Date.now() > deadlineMs) throw new Error(`${url} did not respond within ${START_TIMEOUT_MS} ms`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+/** Serves the API and the bundler from one origin, as production does, so that the session cookie works. */
+export async function startProxy(
+  { host, port }: Config,
+  targets: { apiUrl: string; bundlerUrl: string },
+): Promise<void> {
+  const proxy = createProxyServer();
+  const getTarget = ({ url = '/' }: IncomingMessage): string =>
+    isApiUrl(url) ? targets.apiUrl : targets.bundlerUrl;
+  const server = createServer((request, response) => {
+    proxy.web(request, response, { target: getTarget(request) }).catch(() => response.destroy());
+  });
+  server.on('upgrade', (request, socket: Socket, head) => {
+    proxy.ws(request, socket, { target: getTarget(request) }, head).catch(() => socket.destroy());
+  });
+  await once(server.listen(port, host), 'listening').catch((error: Error) => {
+    throw new StartupError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`);
+  });
+}

@@ -1,0 +1,83 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import * as z from 'zod';
+
+import { PROJECT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { StartupError } from './startup-error';
+
+export function isLoopbackHost(hostname: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/.test(hostname);
+}
+
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'expected an http or https URL', abort: true })
+  .transform((text) => new URL(text))
+  .refine(
+    (url) => url.protocol === 'https:' || isLoopbackHost(url.hostname),
+    'expected https unless the host is loopback',
+  )
+  .refine((url) => url.href === `${url.origin}/`, 'expected an origin without a path')
+  .transform((url) => url.origin);
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number('expected a port number from 1 to 65535').int().min(1).max(65_535).default(3000),
+    PUBLIC_URL: publicUrlSchema,
+    SIGNING_SECRET: z.string().min(32, 'expected at least 32 characters'),
+    STORAGE_DIRECTORY: z.string(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+    MAIL_FROM: z.string().includes('@', 'expected an e-mail address'),
+    FEATURE_FLAGS_FILE: z.string().default(join(SERVER_DIRECTORY, 'feature-flags.json')),
+    EXPO_PUSH_ENABLED: z.stringbool().default(false),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    VAPID_PUBLIC_KEY: z.string().optional(),
+    VAPID_PRIVATE_KEY: z.string().optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine(
+    (settings) => (settings.VAPID_PUBLIC_KEY === undefined) === (settings.VAPID_PRIVATE_KEY === undefined),
+    {
+      path: ['VAPID_PRIVATE_KEY'],
+      error: 'expected together with VAPID_PUBLIC_KEY',
+    },
+  )
+  .transform((settings) => ({
+    databaseUrl: settings.DATABASE_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
+    signingSecret: settings.SIGNING_SECRET,
+    storageDirectory: settings.STORAGE_DIRECTORY,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    featureFlagsFile: settings.FEATURE_FLAGS_FILE,
+    expoPush: settings.EXPO_PUSH_ENABLED ? { accessToken: settings.EXPO_ACCESS_TOKEN } : null,
+    webPush:
+      settings.VAPID_PUBLIC_KEY && settings.VAPID_PRIVATE_KEY
+        ? { publicKey: settings.VAPID_PUBLIC_KEY, privateKey: settings.VAPID_PRIVATE_KEY }
+        : null,
+    logLevel: settings.LOG_LEVEL,
+  }));
+
+export type Config = z.output<typeof environmentSchema>;
+
+/** Adds the variables of the project's `.env` file that the environment does not set. */
+export function loadEnvironmentFile(): void {
+  const path = join(PROJECT_DIRECTORY, '.env');
+  if (existsSync(path)) process.loadEnvFile(path);
+}
+
+/** Parses the settings; an empty variable counts as not set. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = environmentSchema.safeParse(settings);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in settings ? `${name} is invalid: ${message}` : `${name} is not set`;
+  });
+  throw new StartupError(problems.join('; '));
+}

@@ -1,0 +1,13 @@
+import type { ColumnType, Generated } from 'kysely';
+
+export interface AuthTables {
+  users: { id: Generated<string>; email: string; passwordHash: string; createdAt: string };
+  authSessions: { id: Generated<string>; userId: string; createdAt: string; lastUsedAt: string };
+  idempotencyRecords: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    response: ColumnType<unknown, never, string>;
+    createdAt: string;
+  };
+}

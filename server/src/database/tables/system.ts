@@ -1,0 +1,1 @@
+export type SystemTables = Record<never, never>;

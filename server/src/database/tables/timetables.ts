@@ -1,0 +1,1 @@
+export type TimetableTables = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { reportRoutes } from '@lesson-tracker/domain/routes/reports';
+
+import type { Handlers } from '../../http/handler';
+
+export const reportHandlers: Handlers<typeof reportRoutes> = {};

@@ -1,0 +1,67 @@
+import type { FastifyInstance } from 'fastify';
+import { pino } from 'pino';
+
+import { createGraphileJobQueue } from './adapters/graphile-job-queue';
+import { createPostgresEventBus } from './adapters/postgres-event-bus';
+import type { Config } from './config';
+import { createContext, type Services } from './context';
+import { createServer } from './create-server';
+import { createDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { createPool } from './database/pool';
+import type { Dependencies } from './dependencies';
+import { registerWebApp } from './http/web-app';
+import type { Job } from './job';
+import { createDatabaseStartupError, StartupError } from './startup-error';
+
+export interface StartOptions {
+  /** The dependencies that reach outside the machine, and replacements for any of the others. */
+  dependencies: Pick<Dependencies, 'clock' | 'mailer' | 'pushSender'> & Partial<Dependencies>;
+  jobs: Job[];
+  /** The built web app; without it the server has only the API. */
+  webAppDirectory?: string;
+}
+
+export interface RunningServer {
+  httpServer: FastifyInstance;
+  services: Services;
+  close(): Promise<void>;
+}
+
+/** Connects to PostgreSQL, migrates it, starts the job workers and listens. Every entry point calls it. */
+export async function startServer(config: Config, options: StartOptions): Promise<RunningServer> {
+  const logger = options.dependencies.logger ?? pino({ level: config.logLevel });
+  const pool = createPool(config.databaseUrl, logger);
+  await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+  const eventBus = await createPostgresEventBus(pool, config.databaseUrl, logger);
+  const jobQueue = await createGraphileJobQueue(pool, logger);
+  const dependencies: Dependencies = { logger, database, eventBus, jobQueue, ...options.dependencies };
+  const services: Services = { ...dependencies, config };
+
+  const httpServer = await createServer(config, dependencies);
+  if (options.webAppDirectory !== undefined) await registerWebApp(httpServer, options.webAppDirectory);
+  await dependencies.jobQueue.startWorkers(
+    options.jobs.map((job) => ({
+      ...job,
+      runJob: (payload, attempt) => job.runJob(createContext(services, null), payload as object, attempt),
+    })),
+  );
+  await httpServer.listen({ host: config.host, port: config.port }).catch((error: Error) => {
+    throw new StartupError(`Cannot listen on HOST ${config.host} and PORT ${config.port}: ${error.message}`);
+  });
+  // The previous process may have ended between a commit and its NOTIFY.
+  eventBus.publishMessage({ kind: 'resync' });
+
+  return {
+    httpServer,
+    services,
+    async close() {
+      await httpServer.close();
+      await jobQueue.close();
+      await eventBus.close();
+      await database.destroy();
+    },
+  };
+}
