@@ -1,0 +1,22 @@
+import type { ExpoConfig } from 'expo/config';
+
+const FRAME_COLOR = '#004744';
+const APPLICATION_ID = 'org.lessontracker.app';
+
+const config: ExpoConfig = {
+  name: 'Lesson Tracker',
+  slug: 'lesson-tracker',
+  scheme: 'lessontracker',
+  version: '1.0.0',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: { package: APPLICATION_ID },
+  // Static rendering erases text that is typed before hydration.
+  web: { output: 'single', themeColor: FRAME_COLOR },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    'expo-secure-store',
+  ],
+};
+
+export default config;

@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Network } from '../dependencies';
+
+/** React Native's WebSocket has a third parameter that the DOM type lacks. */
+const NativeWebSocket: new (url: string, protocols: undefined, options: { headers: object }) => WebSocket =
+  WebSocket;
+
+// NetInfo probes a Google host by default. The app's own requests show whether the server is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const defaultServerUrl = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+
+export const network: Network = {
+  fetch: (url, init) => fetch(url, { ...init, credentials: 'omit' }),
+  openSocket: (url, headers) => new NativeWebSocket(url, undefined, { headers }),
+  addConnectivityListener: (listener) =>
+    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+};

@@ -1,0 +1,37 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isTransientError } from './errors';
+
+const REFETCH_INTERVAL_MS = 5 * 60_000;
+const MAX_RETRY_COUNT = 2;
+
+/**
+ * The first element of a query key, which decides the events and writes that invalidate the query.
+ * `classes` covers plans, resources, evidence and whatever is derived from them.
+ */
+export type QueryTopic = 'classes' | 'files' | 'members' | 'school' | 'notifications' | 'exports';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: REFETCH_INTERVAL_MS,
+        // Cached data must outlive its screen to be available offline.
+        gcTime: Infinity,
+        refetchInterval: REFETCH_INTERVAL_MS,
+        refetchOnWindowFocus: 'always',
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // A write fails while offline; it must not wait and apply later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Marks the queries of `topic`, or all queries, as stale and refetches those on screen. */
+export async function invalidateTopic(queryClient: QueryClient, topic?: QueryTopic): Promise<void> {
+  const filters = { queryKey: topic ? [topic] : [] };
+  // TanStack Query loses an invalidation that arrives during a query's first fetch.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

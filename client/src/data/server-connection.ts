@@ -1,0 +1,91 @@
+import {
+  type ApiClient,
+  type ApiRequest,
+  type ApiResponse,
+  createApiClient,
+} from '@lesson-tracker/domain/routes/api-client';
+import { SERVER_TIME_HEADER } from '@lesson-tracker/domain/routes/headers';
+
+import type { Dependencies } from '../dependencies';
+import { NetworkError } from './errors';
+import { Store } from './store';
+
+const WRITE_TIMEOUT_MS = 15_000;
+const READ_TIMEOUT_MS = 30_000;
+// A smaller difference is network latency.
+const CLOCK_TOLERANCE_MS = 2000;
+
+export interface RequestOptions {
+  signal?: AbortSignal;
+  idempotencyKey?: string;
+  timeoutMs?: number;
+}
+
+export type Api = ApiClient<RequestOptions>;
+
+/** Sends the app's requests to one server, and tracks what the responses reveal about it. */
+export class ServerConnection {
+  readonly api: Api = createApiClient((request, options) => this.sendRequest(request, options));
+  /** False while the server cannot be reached, whatever network the device has. */
+  readonly isOnline = new Store(true);
+  /** The server's time minus the device's. */
+  readonly clockOffsetMs = new Store(0);
+
+  constructor(
+    private readonly dependencies: Pick<Dependencies, 'network' | 'tokenStore'>,
+    readonly serverUrl: string,
+    private readonly handleUnauthorized: (request: ApiRequest) => void,
+  ) {}
+
+  getNow(): Date {
+    return new Date(Date.now() + this.clockOffsetMs.getValue());
+  }
+
+  async getAuthHeaders(): Promise<Record<string, string>> {
+    const token = await this.dependencies.tokenStore.getToken();
+    return token === null ? {} : { authorization: `Bearer ${token}` };
+  }
+
+  private async sendRequest(request: ApiRequest, options: RequestOptions = {}): Promise<ApiResponse> {
+    const { response, text } = await this.fetchText(request, options);
+    const isJson = response.headers.get('content-type')?.startsWith('application/json') ?? false;
+    const serverTime = response.headers.get(SERVER_TIME_HEADER);
+    // Any other response comes from a captive portal, or from a proxy whose server is down.
+    const isFromServer = serverTime !== null || (isJson && !response.ok) || response.status === 413;
+    this.isOnline.setValue(isFromServer);
+    if (!isFromServer) throw new NetworkError(false);
+    if (serverTime !== null) this.correctClock(Number(serverTime) - Date.now());
+    if (response.status === 401) this.handleUnauthorized(request);
+    return { status: response.status, body: isJson ? JSON.parse(text) : text };
+  }
+
+  private async fetchText(
+    { method, url, body }: ApiRequest,
+    { signal, idempotencyKey, timeoutMs }: RequestOptions,
+  ): Promise<{ response: Response; text: string }> {
+    const headers = await this.getAuthHeaders();
+    if (body !== undefined) headers['content-type'] = 'application/json';
+    if (idempotencyKey !== undefined) headers['idempotency-key'] = idempotencyKey;
+    const controller = new AbortController();
+    const timer = setTimeout(
+      () => controller.abort(),
+      timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS),
+    );
+    signal?.addEventListener('abort', () => controller.abort());
+    try {
+      const init = { method, headers, body: JSON.stringify(body), signal: controller.signal };
+      const response = await this.dependencies.network.fetch(this.serverUrl + url, init);
+      return { response, text: await response.text() };
+    } catch (cause) {
+      if (!signal?.aborted) this.isOnline.setValue(false);
+      throw new NetworkError(controller.signal.aborted, { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  private correctClock(offsetMs: number): void {
+    if (Math.abs(offsetMs - this.clockOffsetMs.getValue()) > CLOCK_TOLERANCE_MS)
+      this.clockOffsetMs.setValue(offsetMs);
+  }
+}

@@ -1,0 +1,75 @@
+import { DomainError } from '@lesson-tracker/domain/errors';
+import { authRoutes } from '@lesson-tracker/domain/routes/auth';
+import { type Account, accountSchema } from '@lesson-tracker/domain/schemas/auth';
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { Dependencies } from '../dependencies';
+import { ServerConnection } from './server-connection';
+import { Store } from './store';
+
+const ACCOUNT_KEY = 'account';
+
+/** The signed-in account. It is stored, so that the app opens without a connection. */
+export class Session {
+  readonly connection: ServerConnection;
+  /** Undefined until restored, and null while signed out. */
+  readonly account = new Store<Account | null | undefined>(undefined);
+  /** Incremented when the token changes, so that the response to an earlier request is ignored. */
+  private tokenGeneration = 0;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    serverUrl: string,
+  ) {
+    this.connection = new ServerConnection(dependencies, serverUrl, ({ url }) => {
+      if (this.account.getValue() && url !== authRoutes.getAccount.path) void this.refreshAccount();
+    });
+  }
+
+  /** Returns the prefix of every key that the device stores for `userId` on this server. */
+  getStoragePrefix(userId: string): string {
+    return `${this.connection.serverUrl}|${userId}|`;
+  }
+
+  async restoreAccount(): Promise<void> {
+    const json = await this.dependencies.keyValueStore.getItem(ACCOUNT_KEY);
+    this.account.setValue(accountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
+    if (json !== null) await this.refreshAccount();
+  }
+
+  /** Starts using the token that signing in, or creating or joining a school, returned. */
+  async applyToken(token: string): Promise<void> {
+    this.tokenGeneration += 1;
+    await this.dependencies.tokenStore.setToken(token);
+    await this.setAccount(await this.connection.api.getAccount());
+  }
+
+  /** Reloads the account. An ended session signs out but keeps local data; other failures change nothing. */
+  async refreshAccount(): Promise<void> {
+    const { tokenGeneration } = this;
+    const account = await this.connection.api
+      .getAccount()
+      .catch((error: unknown) => (error instanceof DomainError && error.status === 401 ? null : undefined));
+    if (account !== undefined && tokenGeneration === this.tokenGeneration) await this.setAccount(account);
+  }
+
+  /** Signs out on this device and erases the account's local data, after the server has ended the session. */
+  async eraseAccount(userId: string): Promise<void> {
+    const { keyValueStore, tokenStore } = this.dependencies;
+    this.tokenGeneration += 1;
+    await this.setAccount(null);
+    await tokenStore.setToken(null);
+    const accountKeys = (await keyValueStore.getAllKeys()).filter((key) =>
+      key.startsWith(this.getStoragePrefix(userId)),
+    );
+    await Promise.all(accountKeys.map((key) => keyValueStore.removeItem(key)));
+  }
+
+  private async setAccount(account: Account | null): Promise<void> {
+    const { keyValueStore } = this.dependencies;
+    await (account
+      ? keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account))
+      : keyValueStore.removeItem(ACCOUNT_KEY));
+    this.account.setValue(replaceEqualDeep(this.account.getValue(), account));
+  }
+}

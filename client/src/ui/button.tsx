@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+
+import { useIsOnline } from '../data/session-context';
+import { Icon, type IconName } from './icon';
+import { SecondaryText } from './text';
+import { CORNER_RADIUS, TOUCH_TARGET_SIZE, useAppTheme } from './theme';
+import { Touchable } from './touchable';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  mode?: 'contained' | 'contained-tonal' | 'outlined' | 'text';
+  icon?: IconName;
+  accessibilityLabel?: string;
+  isDestructive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isPending?: boolean;
+  /** Disables the button and is shown below it. */
+  disabledReason?: string | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  mode = 'outlined',
+  icon,
+  accessibilityLabel,
+  isDestructive,
+  isPending,
+  disabledReason,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.container, style]}>
+      <PaperButton
+        mode={mode}
+        icon={icon}
+        accessibilityLabel={accessibilityLabel}
+        loading={isPending}
+        disabled={Boolean(disabledReason) || isPending}
+        onPress={() => void onPress()}
+        theme={isDestructive ? { colors: { primary: colors.error, onPrimary: colors.onError } } : undefined}
+        style={styles.button}
+        contentStyle={styles.content}
+        labelStyle={mode !== 'text' && icon === undefined && !isPending && styles.label}
+      >
+        {label}
+      </PaperButton>
+      {disabledReason ? (
+        <SecondaryText variant="bodySmall" style={styles.reason}>
+          {disabledReason}
+        </SecondaryText>
+      ) : null}
+    </View>
+  );
+}
+
+/** A button for a write that needs the server; offline it is disabled and says why. */
+export function OnlineButton({ disabledReason, ...props }: ButtonProps): ReactNode {
+  const offlineReason = useIsOnline() ? null : 'Needs a connection';
+  return <Button {...props} disabledReason={disabledReason || offlineReason} />;
+}
+
+export interface IconButtonProps {
+  icon: IconName;
+  /** The accessible name. */
+  label: string;
+  onPress: () => unknown;
+  color?: string;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, disabled }: IconButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={styles.iconButton}
+    >
+      <Icon name={icon} color={disabled ? colors.onSurfaceDisabled : color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 4, maxWidth: '100%' },
+  button: { borderRadius: CORNER_RADIUS },
+  content: { minHeight: TOUCH_TARGET_SIZE },
+  label: { marginHorizontal: 16 },
+  reason: { textAlign: 'center' },
+  iconButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+
+import { Button, OnlineButton } from '../button';
+import { Dialog } from '../dialog';
+import { ModalScreen, type ModalScreenProps } from '../modal-screen';
+import { useConfirm } from '../prompt';
+import type { Form } from './use-form';
+
+const DISCARD_PROMPT = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+interface FormContainerProps extends Pick<ModalScreenProps, 'title' | 'subtitle' | 'maxWidth' | 'children'> {
+  form: Form;
+  submitLabel: string;
+  isDestructive?: boolean;
+  disabledReason?: string | null;
+}
+
+function SubmitButton({ form, submitLabel, isDestructive, disabledReason }: FormContainerProps): ReactNode {
+  return (
+    <OnlineButton
+      mode="contained"
+      label={submitLabel}
+      isDestructive={isDestructive}
+      disabledReason={disabledReason}
+      isPending={form.isSubmitting}
+      onPress={form.submitForm}
+    />
+  );
+}
+
+/** A form with its own URL. It asks before changes are discarded, unless `onSubmit` is what navigates away. */
+export function FormScreen(props: FormContainerProps): ReactNode {
+  const { form } = props;
+  const navigation = useNavigation();
+  const confirmAction = useConfirm();
+  usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) => {
+    void confirmAction(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+  return <ModalScreen {...props} errorMessage={form.submitError} footer={<SubmitButton {...props} />} />;
+}
+
+/** A short form over the current screen. It asks before changes are discarded. */
+export function FormDialog({
+  onDismiss,
+  ...props
+}: FormContainerProps & { onDismiss: () => void }): ReactNode {
+  const confirmAction = useConfirm();
+  async function dismissDialog(): Promise<void> {
+    if (!props.form.dirty || (await confirmAction(DISCARD_PROMPT))) onDismiss();
+  }
+  return (
+    <Dialog
+      {...props}
+      errorMessage={props.form.submitError}
+      onDismiss={() => void dismissDialog()}
+      actions={
+        <>
+          <Button mode="text" label="Cancel" onPress={dismissDialog} />
+          <SubmitButton {...props} />
+        </>
+      }
+    />
+  );
+}

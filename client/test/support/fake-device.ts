@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { createElement } from 'react';
+import WebSocket from 'ws';
+
+import { TextInput } from '../../src/ui/form/text-field';
+
+function createKeyValueStore() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+function createTokenStore() {
+  let storedToken = null;
+  return { getToken: async () => storedToken, setToken: async (token) => void (storedToken = token) };
+}
+
+/** Reaches the real server until `setConnected(false)`. */
+function createNetwork() {
+  const listeners = new Set();
+  const network = {
+    isConnected: true,
+    fetch: (url, init) =>
+      network.isConnected ? fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+    // `ws` throws an error event that has no listener; the app handles the close event that follows.
+    openSocket: (url, headers) => new WebSocket(url, { headers }).on('error', () => undefined),
+    addConnectivityListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setConnected(isConnected) {
+      network.isConnected = isConnected;
+      for (const listener of listeners) listener(isConnected);
+    },
+  };
+  return network;
+}
+
+/** Creates the app's dependencies. Rendering again with the same device simulates a restart. */
+export function createFakeDevice(server) {
+  return {
+    defaultServerUrl: server.url,
+    keyValueStore: createKeyValueStore(),
+    tokenStore: createTokenStore(),
+    network: createNetwork(),
+    toaster: { showSuccess: jest.fn(), showError: jest.fn() },
+    createUuid: randomUUID,
+    PlatformDateTimeInput: ({ mode, onChange, ...props }) =>
+      createElement(TextInput, { ...props, onChangeText: onChange }),
+  };
+}

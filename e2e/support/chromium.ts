@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
+export function findChromium() {
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    process.env.PATH.split(delimiter).map((directory) => join(directory, name)),
+  );
+  const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!path) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return path;
+}
