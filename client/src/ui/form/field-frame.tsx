@@ -21,7 +21,8 @@ export function FieldFrame({
   error,
   style,
   children,
-}: FieldFrameProps & { children: ReactNode }): ReactNode {
+  footer,
+}: FieldFrameProps & { children: ReactNode; footer?: ReactNode }): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.frame, style]}>
@@ -33,6 +34,7 @@ export function FieldFrame({
         </Text>
       )}
       {error === undefined && hint !== undefined && <SecondaryText variant="bodySmall">{hint}</SecondaryText>}
+      {footer}
     </View>
   );
 }

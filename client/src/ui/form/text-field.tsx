@@ -37,8 +37,31 @@ export function TextInput({
   const matches = suggestions.filter(
     (text) => text !== inputProps.value && text.toLowerCase().includes(searchText),
   );
+  const suggestionList = hasHadFocus && matches.length > 0 && (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={layout.row}
+    >
+      {matches.slice(0, MAX_SUGGESTION_COUNT).map((text) => (
+        <Touchable
+          key={text}
+          onPress={() => (onSelectSuggestion ?? inputProps.onChangeText)(text)}
+          style={styles.suggestion}
+        >
+          <Text
+            variant="labelLarge"
+            style={[styles.suggestionLabel, { backgroundColor: colors.surfaceVariant }]}
+          >
+            {text}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={label} hint={hint} error={error} style={style} footer={suggestionList}>
       <PaperTextInput
         mode="outlined"
         dense
@@ -54,29 +77,6 @@ export function TextInput({
         contentStyle={inputProps.multiline && styles.multilineContent}
         {...inputProps}
       />
-      {hasHadFocus && matches.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={layout.row}
-        >
-          {matches.slice(0, MAX_SUGGESTION_COUNT).map((text) => (
-            <Touchable
-              key={text}
-              onPress={() => (onSelectSuggestion ?? inputProps.onChangeText)(text)}
-              style={styles.suggestion}
-            >
-              <Text
-                variant="labelLarge"
-                style={[styles.suggestionLabel, { backgroundColor: colors.surfaceVariant }]}
-              >
-                {text}
-              </Text>
-            </Touchable>
-          ))}
-        </ScrollView>
-      )}
     </FieldFrame>
   );
 }
