@@ -3,6 +3,7 @@ import { classRoutes } from './classes';
 import { evidenceRoutes } from './evidence';
 import { exportRoutes } from './exports';
 import { fileRoutes } from './files';
+import { monitoringRoutes } from './monitoring';
 import { notificationRoutes } from './notifications';
 import { planRoutes } from './plans';
 import { reportRoutes } from './reports';
@@ -14,6 +15,7 @@ import { timetableRoutes } from './timetables';
 
 export const routes = {
   ...systemRoutes,
+  ...monitoringRoutes,
   ...authRoutes,
   ...schoolRoutes,
   ...classRoutes,

@@ -12,7 +12,7 @@ import type { PlanTables } from './tables/plans';
 import type { ReportTables } from './tables/reports';
 import type { ResourceTables } from './tables/resources';
 import type { SchoolTables } from './tables/schools';
-import type { SystemTables } from './tables/system';
+import type { MonitoringTables } from './tables/monitoring';
 import type { TimetableTables } from './tables/timetables';
 
 /** An intersection, so that a feature also declares the columns that it adds to another's table. */
@@ -27,7 +27,7 @@ export type Tables = AuthTables &
   TimetableTables &
   ReportTables &
   ExportTables &
-  SystemTables;
+  MonitoringTables;
 
 export type Database = Kysely<Tables>;
 

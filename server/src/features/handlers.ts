@@ -5,6 +5,7 @@ import { authHandlers } from './auth/handlers';
 import { classHandlers } from './classes/handlers';
 import { evidenceHandlers } from './evidence/handlers';
 import { fileHandlers } from './files/handlers';
+import { monitoringHandlers } from './monitoring/handlers';
 import { notificationHandlers } from './notifications/handlers';
 import { planHandlers } from './plans/handlers';
 import { exportHandlers } from './reports/exports/handlers';
@@ -20,6 +21,7 @@ export const handlers: Handlers<Routes> = {
   ...classHandlers,
   ...evidenceHandlers,
   ...fileHandlers,
+  ...monitoringHandlers,
   ...notificationHandlers,
   ...planHandlers,
   ...exportHandlers,

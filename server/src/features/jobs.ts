@@ -4,7 +4,7 @@ import { evidenceJobs } from './evidence/jobs';
 import { fileJobs } from './files/jobs';
 import { notificationJobs } from './notifications/jobs';
 import { exportJobs } from './reports/exports/jobs';
-import { systemJobs } from './system/jobs';
+import { monitoringJobs } from './monitoring/jobs';
 import { timetableJobs } from './timetables/jobs';
 
 export const jobs: Job[] = [
@@ -13,6 +13,6 @@ export const jobs: Job[] = [
   ...fileJobs,
   ...notificationJobs,
   ...exportJobs,
-  ...systemJobs,
+  ...monitoringJobs,
   ...timetableJobs,
 ];

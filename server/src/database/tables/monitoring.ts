@@ -1,1 +1,9 @@
-export type SystemTables = Record<never, never>;
+export interface MonitoringTables {
+  telemetryEvents: {
+    name: string;
+    platform: string;
+    code: string | null;
+    stackFrames: string[] | null;
+    createdAt: string;
+  };
+}
