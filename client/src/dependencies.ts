@@ -28,6 +28,53 @@ export interface Toaster {
   showError(message: string): void;
 }
 
+/** A file on this device. */
+export interface PickedFile {
+  fileName: string;
+  /** As the picker reports it, which can be wrong or empty. */
+  mimeType: string;
+  /** Has the `size` and `arrayBuffer()` of the file. On a phone it is an expo-file-system `File`. */
+  content: Blob;
+  /** The capture time of a photo, where it is known. */
+  takenAt?: string;
+}
+
+/** Each picker returns an empty list when the user cancels. */
+export interface FilePicker {
+  /** Offers every file when `mimeTypes` is undefined. */
+  pickDocuments(options?: { mimeTypes?: string[]; allowsMultiple?: boolean }): Promise<PickedFile[]>;
+  pickPhotos(maxCount: number): Promise<PickedFile[]>;
+  /** Opens the camera. The photo is not saved to the gallery. */
+  takePhoto(): Promise<PickedFile[] | 'denied'>;
+  /** Returns, once, the result of a camera or gallery that was open when Android ended the app. */
+  getPendingPhotos(): Promise<PickedFile[]>;
+  readBase64(file: PickedFile): Promise<string>;
+}
+
+export interface RemoteFile {
+  /** An absolute URL. */
+  url: string;
+  fileName: string;
+  mimeType: string;
+  /** `connection.getAuthHeaders()` for an API URL; a signed URL needs none. */
+  headers?: Record<string, string>;
+}
+
+export interface FileOpener {
+  /** Downloads the file. A phone then opens it in the system viewer. Rejects when the download fails. */
+  openUrl(file: RemoteFile): Promise<void>;
+  /** Lets the user keep a copy outside the app. */
+  saveCopy(file: PickedFile): Promise<void>;
+}
+
+export interface Sharer {
+  /** False in a browser without a share sheet. */
+  canShare: boolean;
+  /** Opens the share sheet. `text` can contain a link. */
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+}
+
 /** The device's capabilities. `main.tsx` passes the real ones, and a test passes fakes. */
 export interface Dependencies {
   defaultServerUrl: string;
@@ -35,6 +82,9 @@ export interface Dependencies {
   tokenStore: TokenStore;
   network: Network;
   toaster: Toaster;
+  filePicker: FilePicker;
+  fileOpener: FileOpener;
+  sharer: Sharer;
   createUuid: () => string;
   PlatformDateTimeInput: ComponentType<DateTimeInputProps>;
 }

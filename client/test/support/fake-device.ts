@@ -1,3 +1,4 @@
+import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { createElement } from 'react';
@@ -42,6 +43,22 @@ function createNetwork() {
   return network;
 }
 
+/** Creates a picker's result, as in `device.filePicker.pickDocuments.mockResolvedValueOnce([file])`. */
+export function createPickedFile(fileName, bytes, mimeType = '') {
+  return { fileName, mimeType, content: new Blob([bytes]) };
+}
+
+function createFilePicker() {
+  const createCancelledPicker = () => jest.fn().mockResolvedValue([]);
+  return {
+    pickDocuments: createCancelledPicker(),
+    pickPhotos: createCancelledPicker(),
+    takePhoto: createCancelledPicker(),
+    getPendingPhotos: createCancelledPicker(),
+    readBase64: async ({ content }) => Buffer.from(await content.arrayBuffer()).toString('base64'),
+  };
+}
+
 /** Creates the app's dependencies. Rendering again with the same device simulates a restart. */
 export function createFakeDevice(server) {
   return {
@@ -50,6 +67,13 @@ export function createFakeDevice(server) {
     tokenStore: createTokenStore(),
     network: createNetwork(),
     toaster: { showSuccess: jest.fn(), showError: jest.fn() },
+    filePicker: createFilePicker(),
+    fileOpener: { openUrl: jest.fn().mockResolvedValue(), saveCopy: jest.fn().mockResolvedValue() },
+    sharer: {
+      canShare: true,
+      shareText: jest.fn().mockResolvedValue(),
+      copyText: jest.fn().mockResolvedValue(),
+    },
     createUuid: randomUUID,
     PlatformDateTimeInput: ({ mode, onChange, ...props }) =>
       createElement(TextInput, { ...props, onChangeText: onChange }),
