@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify';
 
 import type { Config } from './config';
@@ -30,6 +31,11 @@ export async function createServer(config: Config, dependencies: Dependencies): 
   });
   const authenticator = createAuthenticator(services);
   server.setErrorHandler(sendErrorResponse);
+  await server.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+  });
   await registerEventSocket(server, services, authenticator);
   await registerRoutes(server, services, authenticator, handlers);
   return server;

@@ -1,8 +1,9 @@
 import type { Account } from '@lesson-tracker/domain/schemas/auth';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDependencies } from '../dependencies';
+import { createPersistOptions, getAccessKey } from './cache-persistence';
 import { startLiveConnection } from './live-connection';
 import { createCacheInvalidator, LiveEventListenersContext } from './live-events';
 import { createQueryClient } from './query-cache';
@@ -13,10 +14,11 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
-function CacheProvider({ children }: { children: ReactNode }): ReactNode {
+function CacheProvider({ account, children }: AccountProviderProps): ReactNode {
   const session = useSession();
-  const { network } = useDependencies();
+  const { network, keyValueStore } = useDependencies();
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(session, keyValueStore, account));
   const [listeners] = useState(() => new Set([createCacheInvalidator(session, queryClient)]));
 
   useEffect(
@@ -25,18 +27,19 @@ function CacheProvider({ children }: { children: ReactNode }): ReactNode {
   );
 
   return (
-    <QueryClientProvider client={queryClient}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <LiveEventListenersContext value={listeners}>{children}</LiveEventListenersContext>
-    </QueryClientProvider>
+    </PersistQueryClientProvider>
   );
 }
 
 /** Provides the account with its own query cache, which is discarded when the account's access changes. */
 export function AccountProvider({ account, children }: AccountProviderProps): ReactNode {
-  const accessKey = [account.userId, account.member?.schoolId, account.member?.role].join('|');
   return (
     <AccountContext value={account}>
-      <CacheProvider key={accessKey}>{children}</CacheProvider>
+      <CacheProvider key={getAccessKey(account)} account={account}>
+        {children}
+      </CacheProvider>
     </AccountContext>
   );
 }

@@ -16,6 +16,9 @@ export class NetworkError extends Error {
   }
 }
 
+/** The 304 response to a conditional request. */
+export class NotModifiedError extends Error {}
+
 /** Returns whether the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   return error instanceof NetworkError || (error instanceof DomainError && error.status >= 500);

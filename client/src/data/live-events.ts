@@ -39,6 +39,10 @@ export function createCacheInvalidator(session: Session, queryClient: QueryClien
     if (refetchingTopics.has(topic)) return;
     refetchingTopics.add(topic);
     while (staleTopics.delete(topic)) {
+      const member = session.account.getValue()?.member;
+      // An administrator's first class adds the teacher's screens.
+      if (topic === 'classes' && member?.role === 'admin' && !member.hasClasses)
+        void session.refreshAccount();
       await invalidateTopic(queryClient, topic);
       await new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS));
     }

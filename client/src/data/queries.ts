@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { fetchUnlessCached } from './entity-tags';
 import type { QueryTopic } from './query-cache';
 import type { Api, RequestOptions } from './server-connection';
 import { useApi } from './session-context';
@@ -41,10 +42,10 @@ function fetchPage<Name extends ListRouteName>(
   name: Name,
   input: InputOf<Name>,
   cursor: string | undefined,
-  signal: AbortSignal,
+  options: RequestOptions,
 ): Promise<Page<ItemOf<Name>>> {
   const pageInput = { ...input, query: { ...(input as { query?: object }).query, cursor } };
-  return callRoute(api, name, pageInput, { signal }) as Promise<Page<ItemOf<Name>>>;
+  return callRoute(api, name, pageInput, options) as Promise<Page<ItemOf<Name>>>;
 }
 
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
@@ -58,7 +59,13 @@ export function createQueryOptions<Name extends RouteName>(
   name: Name,
   input: InputOf<Name>,
 ): Pick<UseQueryOptions<ResponseOf<Name>>, 'queryKey' | 'queryFn'> {
-  return { queryKey: [topic, name, input], queryFn: ({ signal }) => callRoute(api, name, input, { signal }) };
+  return {
+    queryKey: [topic, name, input],
+    queryFn: ({ client, queryKey, signal }) =>
+      fetchUnlessCached(client.getQueryData<ResponseOf<Name>>(queryKey), (options) =>
+        callRoute(api, name, input, { ...options, signal }),
+      ),
+  };
 }
 
 /** Queries a route. A screen that is covered by another does not refetch until it is shown again. */
@@ -85,7 +92,10 @@ export function useAllItemsQuery<Name extends ListRouteName>(
   const api = useApi();
   return useQuery({
     queryKey: [topic, name, input, 'all'],
-    queryFn: ({ signal }) => fetchAllPages((cursor) => fetchPage(api, name, input, cursor, signal)),
+    queryFn: ({ client, queryKey, signal }) =>
+      fetchUnlessCached(client.getQueryData<ItemOf<Name>[]>(queryKey), (requestOptions) =>
+        fetchAllPages((cursor) => fetchPage(api, name, input, cursor, { ...requestOptions, signal })),
+      ),
     subscribed: useIsFocused(),
     ...options,
   });
@@ -101,7 +111,7 @@ export function usePagedQuery<Name extends ListRouteName>(
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [topic, name, input, 'pages'],
-    queryFn: ({ pageParam, signal }) => fetchPage(api, name, input, pageParam ?? undefined, signal),
+    queryFn: ({ pageParam, signal }) => fetchPage(api, name, input, pageParam ?? undefined, { signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<ItemOf<Name>>,

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { mergeTaggedData } from './entity-tags';
 import { isTransientError } from './errors';
 
 const REFETCH_INTERVAL_MS = 5 * 60_000;
@@ -20,6 +21,7 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         refetchInterval: REFETCH_INTERVAL_MS,
         refetchOnWindowFocus: 'always',
+        structuralSharing: mergeTaggedData,
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
       },
       // A write fails while offline; it must not wait and apply later.

@@ -7,7 +7,7 @@ import {
 import { SERVER_TIME_HEADER } from '@lesson-tracker/domain/routes/headers';
 
 import type { Dependencies } from '../dependencies';
-import { NetworkError } from './errors';
+import { NetworkError, NotModifiedError } from './errors';
 import { Store } from './store';
 
 const WRITE_TIMEOUT_MS = 15_000;
@@ -19,6 +19,9 @@ export interface RequestOptions {
   signal?: AbortSignal;
   idempotencyKey?: string;
   timeoutMs?: number;
+  /** Sent as If-None-Match; a match rejects with `NotModifiedError`. */
+  cachedEntityTag?: string;
+  onEntityTag?: (entityTag: string | undefined) => void;
 }
 
 export type Api = ApiClient<RequestOptions>;
@@ -56,16 +59,19 @@ export class ServerConnection {
     if (!isFromServer) throw new NetworkError(false);
     if (serverTime !== null) this.correctClock(Number(serverTime) - Date.now());
     if (response.status === 401) this.handleUnauthorized(request);
+    if (response.status === 304) throw new NotModifiedError();
+    options.onEntityTag?.(response.headers.get('etag') ?? undefined);
     return { status: response.status, body: isJson ? JSON.parse(text) : text };
   }
 
   private async fetchText(
     { method, url, body }: ApiRequest,
-    { signal, idempotencyKey, timeoutMs }: RequestOptions,
+    { signal, idempotencyKey, timeoutMs, cachedEntityTag }: RequestOptions,
   ): Promise<{ response: Response; text: string }> {
     const headers = await this.getAuthHeaders();
     if (body !== undefined) headers['content-type'] = 'application/json';
     if (idempotencyKey !== undefined) headers['idempotency-key'] = idempotencyKey;
+    if (cachedEntityTag !== undefined) headers['if-none-match'] = cachedEntityTag;
     const controller = new AbortController();
     const timer = setTimeout(
       () => controller.abort(),

@@ -31,6 +31,10 @@ export class Session {
     return `${this.connection.serverUrl}|${userId}|`;
   }
 
+  getCacheKey(userId: string): string {
+    return `${this.getStoragePrefix(userId)}query-cache`;
+  }
+
   async restoreAccount(): Promise<void> {
     const json = await this.dependencies.keyValueStore.getItem(ACCOUNT_KEY);
     this.account.setValue(accountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
@@ -44,7 +48,7 @@ export class Session {
     await this.setAccount(await this.connection.api.getAccount());
   }
 
-  /** Reloads the account. An ended session signs out but keeps local data; other failures change nothing. */
+  /** Reloads the account. An ended session signs out but keeps unsent files; other failures change nothing. */
   async refreshAccount(): Promise<void> {
     const { tokenGeneration } = this;
     const account = await this.connection.api
@@ -70,6 +74,9 @@ export class Session {
     await (account
       ? keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account))
       : keyValueStore.removeItem(ACCOUNT_KEY));
-    this.account.setValue(replaceEqualDeep(this.account.getValue(), account));
+    const previousAccount = this.account.getValue();
+    this.account.setValue(replaceEqualDeep(previousAccount, account));
+    if (previousAccount && previousAccount.userId !== account?.userId)
+      await keyValueStore.removeItem(this.getCacheKey(previousAccount.userId));
   }
 }

@@ -5,6 +5,7 @@ import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
 
 import { type Context, createContext, runTransaction, type Services } from '../context';
 import { type Authenticator, requireAccessLevel } from './authentication';
+import { createConditionalResponse } from './conditional-response';
 import type { Handlers } from './handler';
 import { runIdempotentWrite } from './idempotency';
 import { parseInput } from './validation';
@@ -42,7 +43,9 @@ function createRouteHandler(
         )
       : await handler(context, input);
     reply.header(SERVER_TIME_HEADER, services.clock.getNow().getTime());
-    return response ?? {};
+    return route.method === 'GET' && route.response
+      ? createConditionalResponse(reply, response)
+      : (response ?? {});
   };
 }
 
@@ -65,7 +68,13 @@ export async function registerRoutes(
       route,
       handlers[name as RouteName] as UntypedHandler,
     );
-    const routeOptions = { method: route.method, url: route.path, bodyLimit: route.maxBodyBytes, handler };
+    const routeOptions = {
+      method: route.method,
+      url: route.path,
+      bodyLimit: route.maxBodyBytes,
+      handler,
+      ...(route.responseMediaType !== undefined && { compress: false as const }),
+    };
     if (route.requestMediaType === undefined) {
       server.route(routeOptions);
       continue;

@@ -11,6 +11,7 @@ import { useDependencies } from '../../dependencies';
 import { PromptProvider } from '../../ui/prompt';
 import { layout, useAppTheme } from '../../ui/theme';
 import { ThemeProvider } from '../../ui/theme-provider';
+import { CrashBoundary } from './crash-boundary';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
 function SafeFrame({ children }: { children: ReactNode }): ReactNode {
@@ -44,7 +45,9 @@ export function RootLayout(): ReactNode {
       <ThemeProvider>
         <PromptProvider>
           <SafeFrame>
-            <Slot />
+            <CrashBoundary api={session.connection.api}>
+              <Slot />
+            </CrashBoundary>
           </SafeFrame>
         </PromptProvider>
       </ThemeProvider>
