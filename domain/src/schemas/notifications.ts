@@ -10,6 +10,7 @@ export const notificationTypeSchema = z.enum([
   'evidence_received',
   'evidence_more',
   'schedule_changed',
+  'timetable_changed',
   'class_not_taught',
   'member_joined',
   'admin_requested',
