@@ -23,6 +23,8 @@ export interface ClassNotification {
     | 'deleted'
     | 'restored'
     | 'substituted'
+    | 'substitution_ended'
+    | 'removed'
     | 'Acknowledged'
     | 'Provisioned'
     | 'Declined';
