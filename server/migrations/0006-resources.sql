@@ -1,7 +1,7 @@
 create table resource_checks (
   class_id uuid primary key,
   school_id uuid not null,
-  items jsonb not null,
+  items jsonb not null check (jsonb_array_length(items) <= 50),
   confirmed_by uuid not null,
   confirmed_at timestamptz(3) not null,
   foreign key (class_id, school_id) references class_sessions (id, school_id) on delete cascade,
@@ -19,6 +19,7 @@ create table resource_requests (
   needed_by timestamptz(3) not null,
   state text not null default 'Open' check (state in ('Open', 'Acknowledged', 'Provisioned', 'Declined')),
   decline_reason text check (char_length(decline_reason) between 1 and 300),
+  declined_by_cancellation boolean not null default false check (state = 'Declined' or not declined_by_cancellation),
   handled_by uuid,
   created_at timestamptz(3) not null,
   provisioned_at timestamptz(3),
@@ -30,3 +31,13 @@ create table resource_requests (
   foreign key (school_id, handled_by) references staff_profiles (school_id, id)
 );
 create index on resource_requests (class_id);
+create unique index on resource_requests (class_id, item) where state in ('Open', 'Acknowledged');
+create index on resource_requests (school_id, state, needed_by, id);
+
+alter table class_sessions add column resource_check_flagged_at timestamptz(3);
+create index class_sessions_unconfirmed on class_sessions (school_id, end_at, id)
+  where resource_check = 'NotDone' and not cancelled and not_taught_reason is null;
+-- A flag that precedes end_at belongs to the time before the class was rescheduled.
+create index class_sessions_unflagged on class_sessions (end_at)
+  where resource_check = 'NotDone' and not cancelled and not_taught_reason is null
+    and (resource_check_flagged_at is null or resource_check_flagged_at < end_at);

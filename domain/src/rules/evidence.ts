@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../errors';
 import type { ClassSession } from '../schemas/classes';
 import type { EvidenceStatus } from '../schemas/evidence';
 
@@ -23,4 +24,14 @@ export function getEvidenceStatus(classSession: EvidenceState, now: Date): Evide
     classSession.notTaughtReason === null &&
     hasClassEnded(classSession, now);
   return isDue ? 'Due' : 'NotDue';
+}
+
+/** Returns why the class accepts no evidence at `now`, or null when it does. */
+export function getEvidenceSubmissionRefusal(classSession: EvidenceState, now: Date): ErrorCode | null {
+  const { cancelled, notTaughtReason, evidenceStatus } = classSession;
+  if (cancelled) return 'class_cancelled';
+  if (notTaughtReason !== null) return 'class_not_taught';
+  if (evidenceStatus === 'Received' || evidenceStatus === 'Accepted') return 'evidence_already_received';
+  if (!hasClassEnded(classSession, now)) return 'class_not_ended';
+  return getEvidenceStatus(classSession, now) === 'NotDue' ? 'resource_check_required' : null;
 }

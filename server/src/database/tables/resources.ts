@@ -1,7 +1,8 @@
 import type { RequestState, ResourceConfirmation } from '@lesson-tracker/domain/schemas/resources';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 export interface ResourceTables {
+  classSessions: { resourceCheckFlaggedAt: string | null };
   resourceChecks: {
     classId: string;
     schoolId: string;
@@ -20,9 +21,12 @@ export interface ResourceTables {
     neededBy: string;
     state: Generated<RequestState>;
     declineReason: string | null;
+    declinedByCancellation: Generated<boolean>;
     handledBy: string | null;
     createdAt: string;
     provisionedAt: string | null;
     updatedAt: string;
   };
 }
+
+export type RequestRow = Selectable<ResourceTables['resourceRequests']>;
