@@ -13,8 +13,22 @@ create table auth_sessions (
 );
 create index on auth_sessions (user_id);
 
+create table password_reset_codes (
+  user_id uuid primary key references users on delete cascade,
+  code_hash text not null,
+  attempt_count integer not null check (attempt_count between 0 and 5),
+  expires_at timestamptz(3) not null
+);
+
+create table rate_counters (
+  key text primary key,
+  attempt_count integer not null,
+  expires_at timestamptz(3) not null
+);
+
 create table idempotency_records (
-  user_id uuid not null references users on delete cascade,
+  -- No foreign key: a write that races with the deletion of its account would violate it.
+  user_id uuid not null,
   key text not null check (char_length(key) between 1 and 200),
   request_hash text not null,
   response json,

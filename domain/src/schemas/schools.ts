@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createTextSchema, idSchema } from './common';
+import { createTextSchema, idSchema, timestampSchema } from './common';
 
 export const JOIN_CODE_LENGTH = 8;
 
@@ -26,17 +26,19 @@ export const timeZoneSchema = createTextSchema('Time zone', 1, 64).refine(
   'Time zone must be a name such as Africa/Lagos.',
 );
 
-export const createSchoolBodySchema = z.object({
-  name: schoolNameSchema,
-  timeZone: timeZoneSchema,
-  displayName: displayNameSchema,
-});
+export const schoolDetailsSchema = z.object({ name: schoolNameSchema, timeZone: timeZoneSchema });
+
+export const createSchoolBodySchema = schoolDetailsSchema.extend({ displayName: displayNameSchema });
+
+/** A role that a user can ask for and an administrator can give. */
+export const assignableRoleSchema = roleSchema.exclude(['admin_pending']);
+export type AssignableRole = z.infer<typeof assignableRoleSchema>;
 
 export const joinSchoolBodySchema = z.object({
   joinCode: createTextSchema('Join code', 1, 64)
     .toUpperCase()
     .length(JOIN_CODE_LENGTH, `A join code has ${JOIN_CODE_LENGTH} characters.`),
-  role: z.enum(['teacher', 'admin']),
+  role: assignableRoleSchema,
   displayName: displayNameSchema,
 });
 
@@ -44,6 +46,43 @@ export const createdSchoolSchema = z.object({
   token: z.string(),
   school: z.object({ id: idSchema, name: z.string(), joinCode: z.string() }),
 });
+
+export const schoolSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  timeZone: z.string(),
+  /** Null for a teacher. */
+  joinCode: z.string().nullable(),
+});
+
+export type School = z.infer<typeof schoolSchema>;
+
+export const memberParamsSchema = z.object({ userId: idSchema });
+
+export const memberSchema = z.object({
+  userId: idSchema,
+  staffId: idSchema,
+  displayName: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  joinedAt: timestampSchema,
+});
+
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberDetailSchema = memberSchema.extend({
+  /** The classes that would need a teacher if the member were removed. */
+  futureClassCount: z.number(),
+});
+
+export type MemberDetail = z.infer<typeof memberDetailSchema>;
+
+export const profileChangesSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  notify: z.boolean().optional(),
+});
+
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const staffProfileSchema = z.object({
   id: idSchema,

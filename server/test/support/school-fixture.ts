@@ -31,6 +31,13 @@ export async function createMemberFixture(
   return { ...user, ...(await user.api.getAccount()).member };
 }
 
+/** Adds another administrator, whose request `admin` approves. */
+export async function createAdminFixture(server, school, admin, { displayName = 'Joseph Otieno' } = {}) {
+  const member = await createMemberFixture(server, school, { role: 'admin', displayName });
+  await admin.api.setMemberRole({ params: { userId: member.userId }, body: { role: 'admin' } });
+  return { ...member, role: 'admin' };
+}
+
 /** Creates a school with one administrator and one teacher. */
 export async function createSchoolFixture(server, { timeZone = 'UTC' } = {}) {
   const user = await createUserFixture(server);

@@ -1,78 +1,81 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
 import type { schoolRoutes } from '@lesson-tracker/domain/routes/schools';
-import { idSchema, MAX_PAGE_SIZE } from '@lesson-tracker/domain/schemas/common';
-import { displayNameSchema, type StaffProfile } from '@lesson-tracker/domain/schemas/schools';
-import { sql } from 'kysely';
-import * as z from 'zod';
+import type { FastifyRequest } from 'fastify';
 
-import { runTransaction } from '../../context';
-import { createPage, parseCursor } from '../../database/pagination';
+import { type Context, runTransaction, type UserActor } from '../../context';
 import type { Handlers } from '../../http/handler';
+import { runIdempotentWrite } from '../../http/idempotency';
 import { issueToken } from '../auth/sessions';
-import { notifyMembers } from '../notifications/notify';
-import { generateJoinCode } from './join-codes';
-import { addMember } from './members';
+import { createSchool, joinSchool, requireJoinCode } from './joining';
+import { deleteMember, setMemberRole, updateProfile } from './members';
+import { getMemberDetail, listMembers, listStaff } from './queries';
+import { lockOwnSchool, requireLockedMember } from './school-lock';
+import { getSchool, regenerateJoinCode, updateSchool } from './settings';
 
-const staffSortKeySchema = z.tuple([displayNameSchema, idSchema]);
+/** Gives a `user` route the transaction and Idempotency-Key of a `member` route, without storing its token. */
+function runUserWrite<Result>(
+  context: Context<UserActor>,
+  request: FastifyRequest,
+  write: (context: Context<UserActor>) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, (context) =>
+    runIdempotentWrite(context, request, () => write(context)),
+  ) as Promise<Result>;
+}
 
 export const schoolHandlers: Handlers<typeof schoolRoutes> = {
-  async createSchool(context, { body: { name, timeZone, displayName }, reply }) {
-    const { school, membership } = await runTransaction(context, async (context) => {
-      const school = await context.database
-        .insertInto('schools')
-        .values({ name, timeZone, joinCode: generateJoinCode(), createdAt: context.now.toISOString() })
-        .returning(['id', 'name', 'joinCode'])
-        .executeTakeFirstOrThrow();
-      return { school, membership: await addMember(context, school.id, 'admin', displayName) };
-    });
+  async createSchool(context, { body, request, reply }) {
+    const { school, membership } = await runUserWrite(context, request, (context) =>
+      createSchool(context, body),
+    );
     return { school, token: await issueToken(context, reply, { ...context.actor, membership }) };
   },
 
-  async joinSchool(context, { body: { joinCode, role, displayName }, reply }) {
-    const membership = await runTransaction(context, async (context) => {
-      const { id: schoolId } = await context.database
-        .selectFrom('schools')
-        .select('id')
-        .where('joinCode', '=', joinCode)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(() => new DomainError('invalid_join_code'));
-      const membership = await addMember(
-        context,
-        schoolId,
-        role === 'admin' ? 'admin_pending' : role,
-        displayName,
-      );
-      await notifyMembers(context, {
-        type: role === 'admin' ? 'admin_requested' : 'member_joined',
-        schoolId,
-        recipients: 'admins',
-        refId: membership.staffId,
-        personName: displayName,
-      });
-      return membership;
-    });
+  async joinSchool(context, { body, request, reply }) {
+    await requireJoinCode(context, body.joinCode, request.ip);
+    const membership = await runUserWrite(context, request, (context) => joinSchool(context, body));
     return { token: await issueToken(context, reply, { ...context.actor, membership }) };
   },
 
-  async listStaff({ database, actor }, { query: { cursor, limit = MAX_PAGE_SIZE } }) {
-    const sortKey = parseCursor(staffSortKeySchema, cursor);
-    let query = database
-      .selectFrom('staffProfiles')
-      .leftJoin('members', 'members.staffId', 'staffProfiles.id')
-      .select(['id', 'displayName'])
-      .select(
-        sql<
-          StaffProfile['status']
-        >`case when role is not null then 'member' when left_at is null then 'imported' else 'former' end`.as(
-          'status',
-        ),
-      )
-      .where('staffProfiles.schoolId', '=', actor.schoolId)
-      .where('role', 'is distinct from', 'admin_pending')
-      .orderBy('displayName')
-      .orderBy('id')
-      .limit(limit + 1);
-    if (sortKey) query = query.where(sql<boolean>`(display_name, id) > (${sortKey[0]}, ${sortKey[1]})`);
-    return createPage(await query.execute(), limit, (profile) => [profile.displayName, profile.id]);
+  getSchool,
+  updateSchool: (context, { body }) => updateSchool(context, body),
+  regenerateJoinCode,
+  listTimeZones: () =>
+    Promise.resolve({
+      items: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+      nextCursor: null,
+    }),
+  listMembers: (context, { query }) => listMembers(context, query),
+  getMember: (context, { params }) => getMemberDetail(context, params.userId),
+  listStaff: (context, { query }) => listStaff(context, query),
+
+  async setMemberRole(context, { params, body }) {
+    await setMemberRole(context, await requireLockedMember(context, params.userId), body.role);
+  },
+
+  async rejectAdminRequest(context, { params }) {
+    const member = await requireLockedMember(context, params.userId);
+    if (member.role !== 'admin_pending')
+      throw new DomainError('conflict', { message: 'This request has already been answered.' });
+    await deleteMember(context, member);
+  },
+
+  async removeMember(context, { params }) {
+    await deleteMember(context, await requireLockedMember(context, params.userId));
+  },
+
+  async updateProfile(context, { body, request }) {
+    await runUserWrite(context, request, async (context) => {
+      const member = await lockOwnSchool(context);
+      if (member === undefined) throw new DomainError('forbidden');
+      await updateProfile(context, member, body);
+    });
+  },
+
+  async leaveSchool(context, { request }) {
+    await runUserWrite(context, request, async (context) => {
+      const member = await lockOwnSchool(context);
+      if (member) await deleteMember(context, member);
+    });
   },
 };

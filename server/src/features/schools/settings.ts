@@ -1,0 +1,35 @@
+import type { School } from '@lesson-tracker/domain/schemas/schools';
+
+import type { MemberContext } from '../../context';
+import { publishEvent } from '../../events';
+import { generateJoinCode } from './join-codes';
+import { lockSchoolAsAdmin } from './school-lock';
+
+export async function getSchool({ database, actor }: MemberContext): Promise<School> {
+  const school = await database
+    .selectFrom('schools')
+    .select(['id', 'name', 'timeZone', 'joinCode'])
+    .where('id', '=', actor.schoolId)
+    .executeTakeFirstOrThrow();
+  return actor.role === 'admin' ? school : { ...school, joinCode: null };
+}
+
+export async function updateSchool(
+  context: MemberContext,
+  details: Pick<School, 'name' | 'timeZone'>,
+): Promise<void> {
+  const { schoolId } = context.actor;
+  await lockSchoolAsAdmin(context);
+  await context.database.updateTable('schools').set(details).where('id', '=', schoolId).execute();
+  // Each member's account holds the school's name, and this event makes the app refetch everything.
+  publishEvent(context, { schoolId, roles: ['admin', 'teacher'], staffIds: [] }, { type: 'account_changed' });
+}
+
+export async function regenerateJoinCode(context: MemberContext): Promise<{ joinCode: string }> {
+  const { schoolId } = context.actor;
+  const joinCode = generateJoinCode();
+  await lockSchoolAsAdmin(context);
+  await context.database.updateTable('schools').set({ joinCode }).where('id', '=', schoolId).execute();
+  publishEvent(context, { schoolId, roles: ['admin'], staffIds: [] }, { type: 'school_changed' });
+  return { joinCode };
+}
