@@ -59,6 +59,7 @@ async function insertNotifications(
     from json_to_recordset(${JSON.stringify(entries)}) as entry("staffId" uuid, "refId" uuid, details jsonb)
     join members on school_id = ${schoolId} and (staff_id = "staffId" or "staffId" is null and role = 'admin')
     where user_id is distinct from ${context.actor?.userId ?? null}
+    for key share of members
     returning user_id`.execute(context.database);
   if (rows.length > 0)
     publishEvent(context, { userIds: rows.map((row) => row.userId) }, { type: 'notifications_changed' });
