@@ -4,7 +4,9 @@ import { createTextSchema, idSchema } from './common';
 import { roleSchema } from './schools';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 1024;
+const MAX_PASSWORD_LENGTH = 1024;
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 export const emailSchema = createTextSchema('E-mail', 1, 254)
   .toLowerCase()
@@ -14,17 +16,40 @@ const passwordSchema = z
   .string('Password is required.')
   .max(MAX_PASSWORD_LENGTH, `Password can have up to ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const newPasswordSchema = passwordSchema.min(
+const currentPasswordSchema = passwordSchema.min(1, 'Password is required.');
+
+const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Password needs at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
 export const signUpBodySchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
-export const signInBodySchema = z.object({
+export const signInBodySchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export type Credentials = z.infer<typeof signInBodySchema>;
+
+export const resetRequestBodySchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({
   email: emailSchema,
-  password: passwordSchema.min(1, 'Password is required.'),
+  code: createTextSchema('Code', 1, 64).regex(
+    new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`),
+    `The code has ${RESET_CODE_LENGTH} digits.`,
+  ),
+  password: newPasswordSchema,
 });
+
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const deleteAccountBodySchema = z.object({ password: currentPasswordSchema });
 
 export const tokenResponseSchema = z.object({ token: z.string() });
 
