@@ -1,8 +1,12 @@
+import type { Readable } from 'node:stream';
+
 import type { LiveEvent } from '@lesson-tracker/domain/events';
+import type { UploadPurpose } from '@lesson-tracker/domain/rules/files';
 import type { PushContent, PushTarget } from '@lesson-tracker/domain/schemas/notifications';
 import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
+import type { ValidatedFile } from './database/tables/files';
 
 export interface Clock {
   getNow(): Date;
@@ -65,6 +69,65 @@ export interface JobQueue {
   startWorkers(workers: JobWorker[]): Promise<void>;
 }
 
+export interface WriteGrant {
+  path: string;
+  sizeBytes: number;
+}
+
+export interface ReadGrant {
+  path: string;
+  mimeType: string;
+  /** The name to save the download under. */
+  fileName?: string;
+}
+
+/** Files by `/`-separated path. A failure of the storage itself rejects with `service_unavailable`. */
+export interface FileStorage {
+  /** Replaces `path` atomically with a stream of any length. An error of `content` is rethrown unchanged. */
+  writeFile(path: string, content: Readable): Promise<void>;
+  /** Resolves to null if there is no such file. The caller consumes or destroys `content`. */
+  readFile(path: string): Promise<{ content: Readable; sizeBytes: number } | null>;
+  copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Like `deleteDirectory`, it succeeds if there is nothing to delete. */
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(directory: string): Promise<void>;
+  /** Lists the files at any depth under `directory`; '' is the root. */
+  listFiles(directory: string): AsyncIterable<{ path: string; modifiedAt: Date }>;
+  /** Both kinds of URL expire SIGNED_URL_LIFETIME_MS after `signedAt`. Equal arguments give equal URLs. */
+  createWriteUrl(grant: WriteGrant, signedAt: Date): Promise<string>;
+  createReadUrl(grant: ReadGrant, signedAt: Date): Promise<string>;
+  checkHealth(): Promise<void>;
+}
+
+/** Local paths: files pass to and from the converter on disk, and never through the server's memory. */
+export interface ConversionPaths {
+  inputPath: string;
+  outputDirectory: string;
+}
+
+export interface ValidationRequest extends ConversionPaths {
+  purpose: UploadPurpose;
+  /** Applies to an EXIF time without an offset. */
+  timeZone: string;
+}
+
+export interface PreviewRequest extends ConversionPaths {
+  mimeType: string;
+}
+
+export interface PreviewResult {
+  pageAspectRatios: number[];
+  textContent: string;
+}
+
+/** A refused file rejects with a 4xx `DomainError`; a crash or a timeout with `service_unavailable`. */
+export interface FileConverter {
+  /** Checks the content. An image is replaced by its normalized form, and its thumbnail is the output. */
+  validateFile(request: ValidationRequest): Promise<ValidatedFile>;
+  /** Outputs the page images and thumbnail of a PDF, or the HTML of a DOCX. */
+  renderPreview(request: PreviewRequest): Promise<PreviewResult>;
+}
+
 export interface Dependencies {
   logger: Logger;
   database: Database;
@@ -73,4 +136,6 @@ export interface Dependencies {
   pushSender: PushSender;
   eventBus: EventBus;
   jobQueue: JobQueue;
+  fileStorage: FileStorage;
+  fileConverter: FileConverter;
 }

@@ -1,8 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 
+import { createDiskFileStorage } from './adapters/disk-file-storage';
 import { createGraphileJobQueue } from './adapters/graphile-job-queue';
 import { createPostgresEventBus } from './adapters/postgres-event-bus';
+import { createProcessFileConverter } from './adapters/process-file-converter';
 import type { Config } from './config';
 import { createContext, type Services } from './context';
 import { createServer } from './create-server';
@@ -31,13 +33,23 @@ export interface RunningServer {
 /** Connects to PostgreSQL, migrates it, starts the job workers and listens. Every entry point calls it. */
 export async function startServer(config: Config, options: StartOptions): Promise<RunningServer> {
   const logger = options.dependencies.logger ?? pino({ level: config.logLevel });
+  const fileStorage = await createDiskFileStorage(config.storageDirectory, config);
+  const fileConverter = createProcessFileConverter();
   const pool = createPool(config.databaseUrl, logger);
   await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
   const database = createDatabase(pool);
   await migrateDatabase(database);
   const eventBus = await createPostgresEventBus(pool, config.databaseUrl, logger);
   const jobQueue = await createGraphileJobQueue(pool, logger);
-  const dependencies: Dependencies = { logger, database, eventBus, jobQueue, ...options.dependencies };
+  const dependencies: Dependencies = {
+    logger,
+    database,
+    eventBus,
+    jobQueue,
+    fileStorage,
+    fileConverter,
+    ...options.dependencies,
+  };
   const services: Services = { ...dependencies, config };
 
   const httpServer = await createServer(config, dependencies);
@@ -60,6 +72,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
     async close() {
       await httpServer.close();
       await jobQueue.close();
+      await fileConverter.close();
       await eventBus.close();
       await database.destroy();
     },

@@ -1,3 +1,5 @@
 import type { Job } from '../../job';
+import { deleteFileBytesJob, expireUploadsJob } from './cleanup';
+import { renderPreviewJob } from './preview';
 
-export const fileJobs: Job[] = [];
+export const fileJobs: Job[] = [renderPreviewJob, deleteFileBytesJob, expireUploadsJob];

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Handlers } from '../../http/handler';
 
 export const systemHandlers: Handlers<typeof systemRoutes> = {
-  async checkHealth({ database }) {
-    await sql`select`.execute(database);
+  async checkHealth({ database, services }) {
+    await Promise.all([sql`select`.execute(database), services.fileStorage.checkHealth()]);
   },
 };

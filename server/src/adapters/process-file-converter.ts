@@ -1,0 +1,27 @@
+import type { FileConverter } from '../dependencies';
+import { getWorkerPath } from '../paths';
+import { createProcessPool } from './process-pool';
+
+const MAX_MEMORY_BYTES = 2 ** 30;
+
+/** Validation has its own pool: a user waits for it, so it never queues behind a long PDF's preview. */
+export function createProcessFileConverter(): FileConverter & { close(): Promise<void> } {
+  const options = { workerPath: getWorkerPath('file-converter'), maxMemoryBytes: MAX_MEMORY_BYTES };
+  const validationPool = createProcessPool<FileConverter>({
+    ...options,
+    maxProcessCount: 2,
+    timeoutMs: 60_000,
+  });
+  const previewPool = createProcessPool<FileConverter>({
+    ...options,
+    maxProcessCount: 2,
+    timeoutMs: 300_000,
+  });
+  return {
+    validateFile: (request) => validationPool.runTask('validateFile', request),
+    renderPreview: (request) => previewPool.runTask('renderPreview', request),
+    async close() {
+      await Promise.all([validationPool.close(), previewPool.close()]);
+    },
+  };
+}
