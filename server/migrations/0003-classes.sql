@@ -37,3 +37,14 @@ create index on class_sessions (school_id, start_at, id);
 create index on class_sessions (teacher_id, start_at);
 create index on class_sessions (substitute_teacher_id, start_at) where substitute_teacher_id is not null;
 create index on class_sessions (series_id, start_at) where series_id is not null;
+-- The To do list includes these classes whatever their age.
+create index on class_sessions (teacher_id) where plan_status = 'Query' and not cancelled;
+create index on class_sessions (coalesce(substitute_teacher_id, teacher_id))
+  where evidence_status = 'MoreRequested' and not cancelled;
+
+create table calendar_feeds (
+  -- References the member, so that leaving the school revokes the link.
+  user_id uuid primary key references members on delete cascade,
+  token_hash text not null unique,
+  created_at timestamptz(3) not null
+);

@@ -1,12 +1,30 @@
+import {
+  calendarFeedQuerySchema,
+  calendarFeedSchema,
+  createdCalendarFeedSchema,
+  daySummaryQuerySchema,
+  daySummarySchema,
+} from '../schemas/calendar';
 import { classDetailSchema } from '../schemas/class-detail';
 import {
   classListQuerySchema,
   classSessionSchema,
   createClassBodySchema,
   suggestionsSchema,
+  updateClassBodySchema,
 } from '../schemas/classes';
-import { createPageSchema, idParamsSchema } from '../schemas/common';
+import { bulkResultSchema, createPageSchema, idParamsSchema } from '../schemas/common';
 import { queueCountsSchema } from '../schemas/queues';
+import { staffProfileSchema } from '../schemas/schools';
+import {
+  classSelectionSchema,
+  courseCountQuerySchema,
+  courseCountSchema,
+  freeStaffQuerySchema,
+  reassignmentBodySchema,
+  substitutionBodySchema,
+  vacancySchema,
+} from '../schemas/staffing';
 import type { RouteTable } from './route';
 
 export const classRoutes = {
@@ -41,6 +59,140 @@ export const classRoutes = {
     summary: 'Get a class with its records',
     params: idParamsSchema,
     response: classDetailSchema,
+  },
+  updateClass: {
+    method: 'PUT',
+    path: '/api/classes/:id',
+    access: 'admin',
+    summary: 'Edit a class, or it and the later classes of its series',
+    params: idParamsSchema,
+    body: updateClassBodySchema,
+  },
+  deleteClass: {
+    method: 'DELETE',
+    path: '/api/classes/:id',
+    access: 'admin',
+    summary: 'Delete a class that has no uploads',
+    params: idParamsSchema,
+  },
+  cancelClass: {
+    method: 'POST',
+    path: '/api/classes/:id/cancel',
+    access: 'admin',
+    summary: 'Cancel a class and decline its active requests',
+    params: idParamsSchema,
+  },
+  restoreClass: {
+    method: 'POST',
+    path: '/api/classes/:id/restore',
+    access: 'admin',
+    summary: 'Restore a cancelled class',
+    params: idParamsSchema,
+  },
+  listFollowingClasses: {
+    method: 'GET',
+    path: '/api/classes/:id/following',
+    access: 'admin',
+    summary: 'List a class and the later classes of its series',
+    params: idParamsSchema,
+    response: createPageSchema(classSessionSchema),
+  },
+  deleteFollowingClasses: {
+    method: 'DELETE',
+    path: '/api/classes/:id/following',
+    access: 'admin',
+    summary: 'Delete a class and the later classes of its series; those with uploads are cancelled',
+    params: idParamsSchema,
+  },
+  listDaySummaries: {
+    method: 'GET',
+    path: '/api/day-summaries',
+    access: 'member',
+    summary: 'Count the classes of each day by plan status',
+    query: daySummaryQuerySchema,
+    response: createPageSchema(daySummarySchema),
+  },
+  listToDoClasses: {
+    method: 'GET',
+    path: '/api/to-do-classes',
+    access: 'member',
+    summary: "List the caller's classes that may need their action",
+    response: createPageSchema(classSessionSchema),
+  },
+  listCourseCounts: {
+    method: 'GET',
+    path: '/api/course-counts',
+    access: 'admin',
+    summary: 'Count, by subject and group, the classes that a cancellation or reassignment would change',
+    query: courseCountQuerySchema,
+    response: createPageSchema(courseCountSchema),
+  },
+  cancelTeacherClasses: {
+    method: 'POST',
+    path: '/api/class-cancellations',
+    access: 'admin',
+    summary: "Cancel a teacher's classes with from <= startAt < to",
+    body: classSelectionSchema,
+    response: bulkResultSchema,
+  },
+  reassignTeacherClasses: {
+    method: 'POST',
+    path: '/api/class-reassignments',
+    access: 'admin',
+    summary: "Give a teacher's classes with from <= startAt < to to another teacher",
+    body: reassignmentBodySchema,
+    response: bulkResultSchema,
+  },
+  listVacancies: {
+    method: 'GET',
+    path: '/api/vacancies',
+    access: 'admin',
+    summary: 'List the former staff who have future classes',
+    response: createPageSchema(vacancySchema),
+  },
+  listFreeStaff: {
+    method: 'GET',
+    path: '/api/free-staff',
+    access: 'admin',
+    summary: 'List the staff who can substitute in all of the given classes',
+    query: freeStaffQuerySchema,
+    response: createPageSchema(staffProfileSchema.pick({ id: true, displayName: true })),
+  },
+  setSubstitute: {
+    method: 'POST',
+    path: '/api/substitutions',
+    access: 'admin',
+    summary: 'Set or remove the substitute of classes, atomically',
+    body: substitutionBodySchema,
+  },
+  getCalendarFeed: {
+    method: 'GET',
+    path: '/api/calendar-feed',
+    access: 'member',
+    summary: "Get the state of the caller's iCalendar link",
+    response: calendarFeedSchema,
+  },
+  createCalendarFeed: {
+    method: 'POST',
+    path: '/api/calendar-feed',
+    access: 'member',
+    summary: "Create the caller's iCalendar link and revoke the previous one",
+    response: createdCalendarFeedSchema,
+    transactional: false,
+  },
+  deleteCalendarFeed: {
+    method: 'DELETE',
+    path: '/api/calendar-feed',
+    access: 'member',
+    summary: "Revoke the caller's iCalendar link",
+  },
+  downloadCalendar: {
+    method: 'GET',
+    path: '/api/calendar.ics',
+    access: 'public',
+    summary: "Download a member's schedule as iCalendar; the token is the credential",
+    query: calendarFeedQuerySchema,
+    responseMediaType: 'text/calendar; charset=utf-8',
   },
   getSuggestions: {
     method: 'GET',

@@ -48,8 +48,15 @@ export const classSessionSchema = z.object({
 
 export type ClassSession = z.infer<typeof classSessionSchema>;
 
+function removeRepeatedNames(names: string[]): string[] {
+  const keys = names.map((name) => name.toLowerCase());
+  return names.filter((name, index) => keys.indexOf(name.toLowerCase()) === index);
+}
+
+export const teacherIdSchema = z.guid('Choose a teacher.').toLowerCase();
+
 const classFieldsSchema = z.object({
-  teacherId: z.guid('Choose a teacher.').toLowerCase(),
+  teacherId: teacherIdSchema,
   subject: createTextSchema('Subject', 1, MAX_SUBJECT_LENGTH),
   group: createTextSchema('Group', 1, MAX_GROUP_LENGTH),
   room: createOptionalTextSchema('Room', MAX_ROOM_LENGTH),
@@ -61,8 +68,11 @@ const classFieldsSchema = z.object({
       MAX_REQUIRED_RESOURCE_COUNT,
       `A class can have up to ${MAX_REQUIRED_RESOURCE_COUNT} required resources.`,
     )
-    .default([]),
+    .default([])
+    .transform(removeRepeatedNames),
 });
+
+export type ClassFields = z.output<typeof classFieldsSchema>;
 
 function checkClassDuration(
   { startAt, endAt }: { startAt: string; endAt: string },
@@ -83,6 +93,15 @@ export const createClassBodySchema = classFieldsSchema
   .extend({
     /** Includes the first class. */
     repeatWeekCount: z.int(repeatError).min(1).max(MAX_REPEAT_WEEK_COUNT).default(1),
+  })
+  .superRefine(checkClassDuration);
+
+export const updateClassBodySchema = classFieldsSchema
+  .extend({
+    /** The revision that the editor saw. */
+    revision: z.int('revision must be a whole number.'),
+    /** `following` also applies the changed fields to the later classes of the series. */
+    scope: z.enum(['class', 'following']).default('class'),
   })
   .superRefine(checkClassDuration);
 

@@ -29,6 +29,7 @@ export interface ClassTables {
     revision: Generated<number>;
     updatedAt: string;
   };
+  calendarFeeds: { userId: string; tokenHash: string; createdAt: string };
 }
 
 export type ClassRow = Selectable<ClassTables['classSessions']>;

@@ -1,30 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import { DomainError } from '@lesson-tracker/domain/errors';
 import type { ClassSession, createClassBodySchema } from '@lesson-tracker/domain/schemas/classes';
 import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
 
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
-import { publishClassChanges } from '../../events';
-import { notifyAboutClasses } from '../notifications/notify';
 import { loadPlanDueAtRule } from '../plans/deadline';
 import { getSchoolTimeZone } from '../schools/time-zone';
+import { announceStaffingChange } from './announce';
+import { acquireScheduleLock, findOverlaps, requireNoOverlap } from './overlap';
 import { fetchClasses, selectVisibleClasses } from './queries';
+import { requireAssignableStaff } from './staff';
 
+/** Creates the whole series or nothing. Each class has the first one's time of day in the school's zone. */
 export async function createClasses(
   context: MemberContext,
   { repeatWeekCount, ...fields }: z.output<typeof createClassBodySchema>,
 ): Promise<ClassSession[]> {
   const { database, now } = context;
   const { schoolId } = context.actor;
-  await database
-    .selectFrom('staffProfiles')
-    .select('id')
-    .where('id', '=', fields.teacherId)
-    .where('schoolId', '=', schoolId)
-    .executeTakeFirstOrThrow(() => new DomainError('forbidden'));
+  await acquireScheduleLock(context, schoolId);
+  await requireAssignableStaff(context, fields.teacherId);
   const getPlanDueAt = await loadPlanDueAtRule(database, schoolId);
   const firstStart = Temporal.Instant.from(fields.startAt).toZonedDateTimeISO(
     await getSchoolTimeZone(database, schoolId),
@@ -39,6 +36,7 @@ export async function createClasses(
       ...fields,
       id: randomUUID(),
       schoolId,
+      substituteTeacherId: null,
       seriesId,
       startAt,
       endAt,
@@ -46,17 +44,12 @@ export async function createClasses(
       updatedAt: now.toISOString(),
     };
   });
+  await requireNoOverlap(context, await findOverlaps(context, rows));
   await database.insertInto('classSessions').values(rows).execute();
   const classes = await fetchClasses(
     context,
     selectVisibleClasses(context).where('id', '=', matchAnyId(rows.map(({ id }) => id))),
   );
-  await notifyAboutClasses(context, {
-    type: 'schedule_changed',
-    change: 'added',
-    recipients: 'teachers',
-    classes,
-  });
-  publishClassChanges(context, classes);
+  await announceStaffingChange(context, 'added', [], classes);
   return classes;
 }

@@ -3,7 +3,8 @@ import { getTeachingStaffId } from '@lesson-tracker/domain/rules/classes';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import type { Context, MemberContext } from '../../context';
+import { getSchoolTimeZone } from '../schools/time-zone';
 
 /** A class as a write would store it. `id` may be that of a stored class, which it then replaces. */
 export type OverlapCandidate = Pick<
@@ -92,4 +93,12 @@ export function createOverlapError({ conflictingClass }: Overlap, timeZone: stri
     message: `This overlaps the teacher's class ${subject} (${group}) on ${date}, ${times.join('–')}.`,
     details: { conflictingClassId: id },
   });
+}
+
+/** Throws the error of the first of `overlaps`, if there is one. */
+export async function requireNoOverlap(
+  { database, actor }: MemberContext,
+  [overlap]: Overlap[],
+): Promise<void> {
+  if (overlap) throw createOverlapError(overlap, await getSchoolTimeZone(database, actor.schoolId));
 }

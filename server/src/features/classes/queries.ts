@@ -13,15 +13,15 @@ import * as z from 'zod';
 
 import { matchStaffClasses, matchVisibleClasses } from '../../access';
 import type { Context, MemberContext } from '../../context';
-import type { Tables } from '../../database/database';
+import type { Database, Tables } from '../../database/database';
 import { createPage, parseCursor } from '../../database/pagination';
 
 export type ClassQuery = SelectQueryBuilder<Tables, 'classSessions', ClassSession>;
 
 const classSortKeySchema = z.tuple([createTimestampSchema('cursor'), idSchema]);
 
-/** Selects the classes that the actor can view. Execute it with `fetchClasses` or `fetchClassPage`. */
-export function selectVisibleClasses({ database, actor }: MemberContext): ClassQuery {
+/** Selects classes of every school; the caller adds the access condition. */
+export function selectClasses(database: Database): ClassQuery {
   return database
     .selectFrom('classSessions')
     .select(['id', 'schoolId', 'teacherId', 'substituteTeacherId', 'subject', 'group', 'room'])
@@ -36,8 +36,12 @@ export function selectVisibleClasses({ database, actor }: MemberContext): ClassQ
       sql<RequestState[]>`array(select state from resource_requests where class_id = class_sessions.id)`.as(
         'requestStates',
       ),
-    ])
-    .where(matchVisibleClasses(actor));
+    ]);
+}
+
+/** Selects the classes that the actor can view. Execute it with `fetchClasses` or `fetchClassPage`. */
+export function selectVisibleClasses({ database, actor }: MemberContext): ClassQuery {
+  return selectClasses(database).where(matchVisibleClasses(actor));
 }
 
 /** Executes `query` in start order and derives each `evidenceStatus` at the context's time. */

@@ -1,0 +1,37 @@
+import type { DaySummary, daySummaryQuerySchema } from '@lesson-tracker/domain/schemas/calendar';
+import { sql } from 'kysely';
+import { Temporal } from 'temporal-polyfill';
+import type * as z from 'zod';
+
+import { matchVisibleClasses } from '../../access';
+import type { MemberContext } from '../../context';
+import { matchQueueFilter } from './queue-filter';
+
+export async function listDaySummaries(
+  { database, actor }: MemberContext,
+  { from, dayCount, timeZone, teacherId }: z.output<typeof daySummaryQuerySchema>,
+): Promise<DaySummary[]> {
+  // The day boundaries are computed here, because a device can name a zone that PostgreSQL does not know.
+  const firstDate = Temporal.Instant.from(from).toZonedDateTimeISO(timeZone).toPlainDate();
+  const getDayStart = (days: number): string =>
+    firstDate.add({ days }).toZonedDateTime(timeZone).toInstant().toString();
+  const dayStarts = Array.from({ length: dayCount }, (_value, index) => getDayStart(index));
+  const rows = await database
+    .selectFrom('classSessions')
+    .select(({ fn }) => [
+      sql<number>`width_bucket(start_at, ${dayStarts}::timestamptz[]) - 1`.as('dayIndex'),
+      'planStatus',
+      fn.countAll<number>().as('classCount'),
+    ])
+    .where(matchVisibleClasses(actor))
+    .where(matchQueueFilter({ teacherId, from, to: getDayStart(dayCount) }))
+    .where('cancelled', 'is', false)
+    .groupBy(['dayIndex', 'planStatus'])
+    .orderBy('dayIndex')
+    .orderBy('planStatus')
+    .execute();
+  return rows.map(({ dayIndex, ...counts }) => ({
+    date: firstDate.add({ days: dayIndex }).toString(),
+    ...counts,
+  }));
+}
