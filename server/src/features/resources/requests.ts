@@ -7,10 +7,11 @@ import type {
   RequestState,
   RequestTransition,
 } from '@lesson-tracker/domain/schemas/resources';
+import { sql } from 'kysely';
 
 import { type LockedClass, lockPermittedClasses, requireLockedClass } from '../../access';
 import { partitionBulkItems } from '../../bulk';
-import type { MemberContext } from '../../context';
+import type { Context, MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
 import type { RequestRow } from '../../database/tables/resources';
 import { publishClassChanges } from '../../events';
@@ -139,4 +140,17 @@ export async function transitionRequests(
   });
   publishClassChanges(context, classes);
   return result;
+}
+
+/** Moves each default `neededBy` from `previousStartAt` to the class's stored `startAt`. */
+export async function moveClassRequests(
+  { database }: Context,
+  moves: readonly { classId: string; previousStartAt: string }[],
+): Promise<void> {
+  await sql`
+    update resource_requests set needed_by = start_at
+    from json_to_recordset(${JSON.stringify(moves)}) as move("classId" uuid, "previousStartAt" timestamptz)
+    join class_sessions on class_sessions.id = "classId"
+    where class_id = "classId" and needed_by = "previousStartAt" and needed_by <> start_at
+  `.execute(database);
 }
