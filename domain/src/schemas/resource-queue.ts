@@ -16,6 +16,8 @@ export const requestListQuerySchema = pageQuerySchema.extend({
   order: z.enum(['asc', 'desc']).default('asc'),
 });
 
+export type RequestStateFilter = z.infer<typeof requestListQuerySchema>['state'];
+
 export const listedRequestSchema = resourceRequestSchema.extend({
   teacherName: z.string(),
   ...classSessionSchema.pick({ subject: true, group: true, room: true, startAt: true }).shape,

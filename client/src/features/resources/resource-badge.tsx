@@ -26,7 +26,7 @@ const CHECK_APPEARANCES: Record<ResourceCheckStatus, StatusAppearance> = {
   MissingReported: { label: 'Missing reported', icon: 'package-variant', tone: 'warning' },
 };
 
-const UNCONFIRMED_APPEARANCE: StatusAppearance = {
+export const UNCONFIRMED_APPEARANCE: StatusAppearance = {
   label: 'Resources unconfirmed',
   icon: 'alert-outline',
   tone: 'danger',

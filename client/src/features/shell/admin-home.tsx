@@ -9,6 +9,7 @@ import { Screen, type ScreenProps } from '../../ui/screen';
 import { CountBadge } from '../../ui/status';
 import { useAppTheme, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { UnconfirmedNotice } from '../resources/unconfirmed-notice';
 
 const TABS = [
   { name: 'plans', label: 'Plans to Review', countName: 'planCount' },
@@ -72,6 +73,7 @@ export function AdminHome({
           );
         })}
       </View>
+      <UnconfirmedNotice />
       {children}
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { RequestResourceScreen as default } from '../../../../../../features/resources/request-resource-screen';

@@ -1,0 +1,1 @@
+export { ResourceCheckScreen as default } from '../../../../../../features/resources/resource-check-screen';

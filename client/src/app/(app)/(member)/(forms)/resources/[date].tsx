@@ -1,0 +1,1 @@
+export { DayResourcesScreen as default } from '../../../../../features/resources/day-resources-screen';
