@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../errors';
 import type { ClassSession } from '../schemas/classes';
-import type { EvidenceStatus } from '../schemas/evidence';
+import type { EvidenceReview, EvidenceStatus } from '../schemas/evidence';
 
 export type EvidenceState = Pick<
   ClassSession,
@@ -34,4 +34,18 @@ export function getEvidenceSubmissionRefusal(classSession: EvidenceState, now: D
   if (evidenceStatus === 'Received' || evidenceStatus === 'Accepted') return 'evidence_already_received';
   if (!hasClassEnded(classSession, now)) return 'class_not_ended';
   return getEvidenceStatus(classSession, now) === 'NotDue' ? 'resource_check_required' : null;
+}
+
+export const EVIDENCE_STATUS_BY_DECISION: Record<EvidenceReview['decision'], EvidenceStatus> = {
+  accept: 'Accepted',
+  request_more: 'MoreRequested',
+};
+
+/** Returns why a submission cannot be reviewed, or null. Only a review lets a later submission follow it. */
+export function getEvidenceReviewRefusal(
+  { cancelled, evidenceStatus }: Pick<ClassSession, 'cancelled' | 'evidenceStatus'>,
+  isLatestSubmission: boolean,
+): ErrorCode | null {
+  if (cancelled) return 'class_cancelled';
+  return evidenceStatus === 'Received' && isLatestSubmission ? null : 'already_reviewed';
 }

@@ -1,12 +1,14 @@
 import * as z from 'zod';
 
 import {
+  createIdListSchema,
   createOptionalTextSchema,
   createTextSchema,
   createTimestampSchema,
   idSchema,
   timestampSchema,
 } from './common';
+import { storedFileSchema } from './files';
 
 export const MAX_EVIDENCE_PHOTO_COUNT = 5;
 export const MAX_CAPTION_LENGTH = 140;
@@ -17,7 +19,9 @@ export type EvidenceStatus = z.infer<typeof evidenceStatusSchema>;
 export const evidencePhotoSchema = z.object({
   id: idSchema,
   classId: idSchema,
+  evidenceSubmissionId: idSchema,
   fileId: idSchema,
+  ...storedFileSchema.omit({ id: true }).shape,
   caption: z.string().nullable(),
   takenAt: timestampSchema.nullable(),
   uploadedAt: timestampSchema,
@@ -25,8 +29,23 @@ export const evidencePhotoSchema = z.object({
 
 export type EvidencePhoto = z.infer<typeof evidencePhotoSchema>;
 
-/** The evidence fields of a class's detail. */
-export const evidenceRecordsSchema = z.object({ evidencePhotos: z.array(evidencePhotoSchema) });
+const photoRemovalSchema = z.object({
+  /** The id that the photo had. */
+  id: idSchema,
+  classId: idSchema,
+  removedBy: idSchema,
+  removedByName: z.string(),
+  removedAt: timestampSchema,
+  reason: z.string(),
+});
+
+/** The evidence fields of a class's detail; both lists are oldest first. */
+export const evidenceRecordsSchema = z.object({
+  /** The submission that a review must name. */
+  latestEvidenceSubmissionId: idSchema.nullable(),
+  evidencePhotos: z.array(evidencePhotoSchema),
+  photoRemovals: z.array(photoRemovalSchema),
+});
 
 export type EvidenceRecords = z.infer<typeof evidenceRecordsSchema>;
 
@@ -51,3 +70,19 @@ export const submitEvidenceBodySchema = z.object({
   /** A repeat of a committed `submissionId` succeeds and changes nothing. */
   submissionId: createTextSchema('submissionId', 1, 200).nullish(),
 });
+
+export const evidenceReviewBodySchema = z
+  .object({
+    /** The submissions that the reviewer saw. */
+    evidenceSubmissionIds: createIdListSchema('classes'),
+    decision: z.enum(['accept', 'request_more']),
+    note: createOptionalTextSchema('Note', 1000),
+  })
+  .refine(({ decision, note }) => decision === 'accept' || note !== null, {
+    path: ['note'],
+    error: 'Note is required.',
+  });
+
+export type EvidenceReview = z.infer<typeof evidenceReviewBodySchema>;
+
+export const removePhotoBodySchema = z.object({ reason: createTextSchema('Reason', 1, 300) });

@@ -3,8 +3,10 @@ import type { Generated, GeneratedAlways } from 'kysely';
 export interface EvidenceTables {
   evidenceSubmissions: {
     id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
     schoolId: string;
     classId: string;
+    submissionId: string | null;
     uploadedBy: string;
     uploadedAt: string;
   };
@@ -18,5 +20,13 @@ export interface EvidenceTables {
     caption: string | null;
     takenAt: string | null;
     uploadedAt: string;
+  };
+  photoRemovals: {
+    id: string;
+    schoolId: string;
+    classId: string;
+    removedBy: string;
+    removedAt: string;
+    reason: string;
   };
 }
