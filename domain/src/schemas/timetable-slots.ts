@@ -61,6 +61,8 @@ export const readerOptionsSchema = z.object({
   /** The file's day name to its day; null leaves that day's lessons out, with warnings. */
   days: z.record(z.string().max(1000), timetableDaySchema.nullable()).optional(),
   sheet: z.string().max(1000).optional(),
+  /** One of `termNames`. Without it, the lessons of every term are read. */
+  termName: z.string().max(1000).optional(),
 });
 
 export const timetableReadingSchema = z.object({
@@ -72,6 +74,8 @@ export const timetableReadingSchema = z.object({
   /** A workbook's non-empty sheets and the one that was read; empty and null for other files. */
   sheetNames: z.array(z.string()),
   sheet: z.string().nullable(),
+  /** The terms of an aSc file whose lessons differ by term. Otherwise empty. */
+  termNames: z.array(z.string()),
   /** The columns of a file of rows, with unique headers, and the mapping in effect. Otherwise empty. */
   columns: z.array(z.object({ header: z.string(), sampleValues: z.array(z.string()) })),
   columnMapping: columnMappingSchema,
@@ -79,6 +83,8 @@ export const timetableReadingSchema = z.object({
   missingFields: z.array(columnFieldSchema),
   /** To ask: day names that were not recognized. Their lessons are warnings until they are mapped. */
   unknownDayNames: z.array(z.string()),
+  /** Days that the file only numbers. They are read as ISO weekdays unless `days` maps them. */
+  numberedDayNames: z.array(z.string()),
 });
 
 export type TimetableFormat = z.infer<typeof timetableFormatSchema>;

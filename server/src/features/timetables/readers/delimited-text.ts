@@ -1,0 +1,47 @@
+import Papa from 'papaparse';
+
+import { createUnreadableError } from './errors';
+import { appendRow, SAMPLE_ROW_COUNT, type TableRow } from './table';
+import { normalizeText } from './text';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SEPARATOR_LINE_PATTERN = /^"?sep=([^"\n])"?[,;\t ]*$/im;
+const SAMPLE_LENGTH = 100_000;
+
+/** The number of delimiters in rows of equal width. Papa Parse's own guess is misled by title rows. */
+function scoreDelimiter(text: string, delimiter: string): number {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const scoresByWidth = new Map<number, number>();
+  for (const { length } of Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data) {
+    scoresByWidth.set(length, (scoresByWidth.get(length) ?? 0) + length - 1);
+  }
+  return Math.max(0, ...scoresByWidth.values());
+}
+
+function chooseDelimiter(text: string): string | undefined {
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(text, delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+/** Parses CSV or cells pasted from a spreadsheet. */
+export function parseDelimitedText(source: string): TableRow[] {
+  const text = source.replace(/\r\n?/g, '\n').trimEnd();
+  const declaredDelimiter = SEPARATOR_LINE_PATTERN.exec(text.split('\n', 1).join())?.[1];
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: declaredDelimiter ?? chooseDelimiter(text),
+    newline: '\n',
+    step: ({ data: cells, errors }) => {
+      rowNumber++;
+      // A stray quotation mark makes the parser read the following rows as one cell.
+      if (errors.length > 0) {
+        throw createUnreadableError(
+          `Row ${rowNumber} has a quotation mark (") that is not closed. Correct it, or export the file again.`,
+        );
+      }
+      if (rowNumber > 1 || !declaredDelimiter) appendRow(rows, rowNumber, cells.map(normalizeText));
+    },
+  });
+  return rows;
+}
