@@ -1,11 +1,30 @@
+alter table schools
+  add column plan_deadline jsonb not null default '{"kind": "class_start"}' check (
+    case plan_deadline ->> 'kind'
+      when 'class_start' then true
+      when 'hours_before' then (plan_deadline ->> 'hourCount')::integer between 1 and 336
+      when 'weekly' then (plan_deadline ->> 'isoWeekday')::integer between 1 and 7
+        and (plan_deadline ->> 'firstIsoWeekday')::integer between 1 and 7
+      else false
+    end
+  ),
+  add column reminder_hour integer not null default 16 check (reminder_hour between 0 and 23);
+
+-- The highest plan_versions.version of the class. It is on the locked row so that a review can lock, check
+-- and write in one statement, whose snapshot misses a version that was committed while it waited.
+alter table class_sessions add column latest_plan_version integer not null default 0;
+create index on class_sessions (school_id) where plan_status = 'Submitted' and not cancelled;
+
 create table plan_documents (
   id uuid primary key default gen_random_uuid(),
+  sequence_number bigint generated always as identity,
   school_id uuid not null,
   uploaded_by uuid not null,
   created_at timestamptz(3) not null,
   unique (id, school_id),
   foreign key (school_id, uploaded_by) references staff_profiles (school_id, id)
 );
+create index on plan_documents (uploaded_by, sequence_number);
 
 create table plan_document_files (
   school_id uuid not null,
@@ -25,6 +44,7 @@ create table plan_versions (
   version integer not null check (version >= 1),
   uploaded_by uuid not null,
   uploaded_at timestamptz(3) not null,
+  submission_id text check (char_length(submission_id) between 1 and 200),
   unique (id, school_id),
   unique (class_id, version),
   foreign key (class_id, school_id) references class_sessions (id, school_id),
@@ -32,6 +52,7 @@ create table plan_versions (
   foreign key (school_id, uploaded_by) references staff_profiles (school_id, id)
 );
 create index on plan_versions (document_id);
+create index on plan_versions (submission_id) where submission_id is not null;
 
 create table feedback_messages (
   id uuid primary key default gen_random_uuid(),
@@ -49,3 +70,4 @@ create table feedback_messages (
   foreign key (school_id, author_id) references staff_profiles (school_id, id)
 );
 create index on feedback_messages (class_id);
+create index on feedback_messages (author_id, sequence_number) where kind = 'query';

@@ -1,8 +1,19 @@
-import type { FeedbackMessage } from '@lesson-tracker/domain/schemas/plans';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { FeedbackMessage, PlanDeadline } from '@lesson-tracker/domain/schemas/plans';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 export interface PlanTables {
-  planDocuments: { id: Generated<string>; schoolId: string; uploadedBy: string; createdAt: string };
+  schools: {
+    planDeadline: ColumnType<PlanDeadline, string | undefined, string>;
+    reminderHour: Generated<number>;
+  };
+  classSessions: { latestPlanVersion: Generated<number> };
+  planDocuments: {
+    id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
+    schoolId: string;
+    uploadedBy: string;
+    createdAt: string;
+  };
   planDocumentFiles: { schoolId: string; documentId: string; pageNumber: number; fileId: string };
   planVersions: {
     id: Generated<string>;
@@ -12,6 +23,7 @@ export interface PlanTables {
     version: number;
     uploadedBy: string;
     uploadedAt: string;
+    submissionId: string | null;
   };
   feedbackMessages: {
     id: Generated<string>;

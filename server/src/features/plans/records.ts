@@ -1,10 +1,9 @@
-import type { StoredFile } from '@lesson-tracker/domain/schemas/files';
 import type { PlanRecords } from '@lesson-tracker/domain/schemas/plans';
-import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { matchAnyId } from '../../database/expressions';
 import { groupRows } from '../../database/group-rows';
+import { selectDocumentFiles } from './documents';
 
 /** Loads the plan records of `classIds` and returns a lookup by class id. */
 export async function loadPlanRecords(
@@ -14,14 +13,7 @@ export async function loadPlanRecords(
   const versions = await database
     .selectFrom('planVersions')
     .select(['id', 'classId', 'documentId', 'version', 'uploadedBy', 'uploadedAt'])
-    .select(
-      sql<StoredFile[]>`(
-        select json_agg(
-          json_build_object('id', file.id, 'fileName', file_name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
-          order by page_number)
-        from plan_document_files page join stored_files file on file.id = page.file_id
-        where page.document_id = plan_versions.document_id)`.as('files'),
-    )
+    .select(selectDocumentFiles('planVersions.documentId').as('files'))
     .where('classId', '=', matchAnyId(classIds))
     .orderBy('version')
     .execute();

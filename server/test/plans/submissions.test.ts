@@ -1,0 +1,221 @@
+import { randomUUID } from 'node:crypto';
+
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { getPlanTimeliness } from '@lesson-tracker/domain/rules/plans';
+import { fetchAllPages } from '@lesson-tracker/domain/routes/api-client';
+import { uploadFile } from '../../dev/upload-file';
+import { getPlanDueAt } from '../../src/features/plans/deadline';
+import { createPlanPdf, reviewPlanFixture, submitPlanFixture } from '../support/plan-fixture';
+import { createClassFixture, createMemberFixture, createSchoolFixture } from '../support/school-fixture';
+import { DAY_MS } from '../support/test-time';
+import { useTestServer } from '../support/use-test-server';
+import { createWeekClasses, getClassDetails, getPlanStatuses, listNotificationRefIds } from './plan-records';
+
+const server = await useTestServer();
+
+function uploadPlanFile(teacher, { id }, fileName = 'Plan.pdf', bytes = createPlanPdf()) {
+  return uploadFile(teacher.api, { classId: id, purpose: 'plan', fileName, bytes });
+}
+
+describe('submitPlan', () => {
+  test('revises one of five approved classes alone, and does not make it late', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const classes = await createWeekClasses(admin, teacher);
+    const versions = await submitPlanFixture(teacher, classes);
+    expect(new Set(versions.map(({ files }) => files[0].id)).size).toBe(1);
+    expect(await listNotificationRefIds(server, admin, 'plan_submitted')).toEqual([classes[0].id]);
+    await reviewPlanFixture(admin, versions);
+
+    server.clock.setTime('2027-01-21T09:30:00Z');
+    await submitPlanFixture(teacher, [classes[3]]);
+
+    const details = await getClassDetails(teacher, classes);
+    expect(details.map(({ planStatus }) => planStatus)).toEqual([
+      'Approved',
+      'Approved',
+      'Approved',
+      'Submitted',
+      'Approved',
+    ]);
+    expect(details.map(({ planVersions }) => planVersions.length)).toEqual([1, 1, 1, 2, 1]);
+    expect(getPlanTimeliness(details[3], server.clock.getNow())).toBe('on_time');
+    expect((await admin.api.listWaitingPlans({ query: {} })).items).toMatchObject([
+      { classes: [{ id: classes[3].id, version: 2, isLate: false }] },
+    ]);
+  });
+
+  test('stores photographed pages in the order of uploadIds', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const classSession = await createClassFixture(admin, teacher);
+    const bytes = await sharp({ create: { width: 40, height: 60, channels: 3, background: 'white' } })
+      .jpeg()
+      .toBuffer();
+    const ids = [];
+    for (const name of ['a.jpg', 'b.jpg', 'c.jpg'])
+      ids.push(await uploadPlanFile(teacher, classSession, name, bytes));
+
+    await teacher.api.submitPlan({
+      body: { classIds: [classSession.id], uploadIds: [ids[2], ids[0], ids[1]] },
+    });
+
+    const [{ planVersions }] = await getClassDetails(admin, [classSession]);
+    expect(planVersions.map(({ files }) => files.map(({ fileName }) => fileName))).toEqual([
+      ['c.jpg', 'a.jpg', 'b.jpg'],
+    ]);
+  });
+
+  test.each([
+    ['with a submissionId', randomUUID()],
+    ['without a submissionId', undefined],
+  ])(
+    'adds nothing for a repeat %s, whether concurrent or weeks after a cancellation',
+    async (_name, submissionId) => {
+      const { admin, teacher } = await createSchoolFixture(server);
+      const classSession = await createClassFixture(admin, teacher);
+      const body = {
+        classIds: [classSession.id],
+        uploadIds: [await uploadPlanFile(teacher, classSession)],
+        submissionId,
+      };
+
+      await Promise.all([1, 2, 3].map(() => teacher.api.submitPlan({ body })));
+      expect((await admin.sendRequest('POST', `/api/classes/${classSession.id}/cancel`, {})).status).toBe(
+        200,
+      );
+      server.clock.advanceTime(21 * DAY_MS);
+      await teacher.api.submitPlan({ body });
+
+      expect((await getClassDetails(teacher, [classSession]))[0].planVersions).toHaveLength(1);
+      expect(await listNotificationRefIds(server, admin, 'plan_submitted')).toHaveLength(1);
+    },
+  );
+
+  test('numbers concurrent submissions consecutively', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const classes = await createWeekClasses(admin, teacher, 2);
+
+    await Promise.all(
+      [classes, [...classes].reverse(), classes].map((order) => submitPlanFixture(teacher, order)),
+    );
+
+    for (const { planVersions } of await getClassDetails(teacher, classes)) {
+      expect(planVersions.map(({ version }) => version)).toEqual([1, 2, 3]);
+    }
+  });
+
+  test("changes no class when one is cancelled, unknown or another teacher's, and keeps the upload", async () => {
+    const { school, admin, teacher } = await createSchoolFixture(server);
+    const [ownClass, cancelledClass] = await createWeekClasses(admin, teacher, 2);
+    const otherClass = await createClassFixture(admin, await createMemberFixture(server, school));
+    await admin.sendRequest('POST', `/api/classes/${cancelledClass.id}/cancel`, {});
+    const uploadIds = [await uploadPlanFile(teacher, ownClass)];
+    const submitWith = (...ids) =>
+      teacher.api.submitPlan({ body: { classIds: [ownClass.id, ...ids], uploadIds } });
+
+    await expect(submitWith(cancelledClass.id)).rejects.toMatchObject({ code: 'class_cancelled' });
+    await expect(submitWith(otherClass.id)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(submitWith(randomUUID())).rejects.toMatchObject({ code: 'forbidden' });
+    expect(await getPlanStatuses(admin, [ownClass, cancelledClass, otherClass])).toEqual(
+      Array(3).fill('Pending'),
+    );
+
+    await submitWith();
+    expect(await getPlanStatuses(admin, [ownClass])).toEqual(['Submitted']);
+  });
+
+  test('reuses an earlier document only for a teacher who can read it', async () => {
+    const { school, admin, teacher } = await createSchoolFixture(server);
+    const otherTeacher = await createMemberFixture(server, school);
+    const classes = await createWeekClasses(admin, teacher, 3);
+    const otherClass = await createClassFixture(admin, otherTeacher);
+    const [{ documentId }] = await submitPlanFixture(teacher, [classes[0]], { fileName: 'First.pdf' });
+    await submitPlanFixture(teacher, [classes[1]], { fileName: 'Second.pdf' });
+
+    await teacher.api.submitPlan({ body: { classIds: [classes[2].id], documentId } });
+
+    expect(await getClassDetails(teacher, [classes[2]])).toMatchObject([
+      { planStatus: 'Submitted', planVersions: [{ documentId }] },
+    ]);
+    expect(
+      await fetchAllPages((cursor) => teacher.api.listPlanDocuments({ query: { cursor, limit: 1 } })),
+    ).toMatchObject([
+      { files: [{ fileName: 'Second.pdf' }] },
+      { files: [{ fileName: 'First.pdf' }], startAt: classes[2].startAt },
+    ]);
+    expect((await otherTeacher.api.listPlanDocuments({ query: {} })).items).toEqual([]);
+    await expect(
+      otherTeacher.api.submitPlan({ body: { classIds: [otherClass.id], documentId } }),
+    ).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(teacher.api.submitPlan({ body: { classIds: [classes[2].id] } })).rejects.toMatchObject({
+      status: 400,
+    });
+  });
+});
+
+describe('deadlines', () => {
+  const fridayDeadline = { kind: 'weekly', isoWeekday: 5, time: '12:00', firstIsoWeekday: 1 };
+  const mondayDeadline = { ...fridayDeadline, isoWeekday: 1, time: '08:00' };
+  const sundayWeekDeadline = { ...fridayDeadline, isoWeekday: 4, firstIsoWeekday: 7 };
+
+  test.each([
+    ['hours before', { kind: 'hours_before', hourCount: 48 }, 'UTC', '2027-01-20T09:00', '2027-01-18T09:00'],
+    ['a Friday afternoon class', fridayDeadline, 'Africa/Lagos', '2027-01-22T14:00', '2027-01-15T11:00'],
+    [
+      'the week after a clock change',
+      fridayDeadline,
+      'Europe/London',
+      '2027-03-30T08:00',
+      '2027-03-26T12:00',
+    ],
+    [
+      'a Monday that is Sunday in UTC',
+      fridayDeadline,
+      'Pacific/Auckland',
+      '2027-01-17T20:00',
+      '2027-01-14T23:00',
+    ],
+    ['a deadline on the first day', mondayDeadline, 'UTC', '2027-01-20T09:00', '2027-01-18T08:00'],
+    ['a class before that deadline', mondayDeadline, 'UTC', '2027-01-18T07:30', '2027-01-18T07:30'],
+    ['Sunday in a Sunday week', sundayWeekDeadline, 'Asia/Riyadh', '2027-01-17T05:00', '2027-01-14T09:00'],
+    ['Thursday in a Sunday week', sundayWeekDeadline, 'Asia/Riyadh', '2027-01-21T10:00', '2027-01-14T09:00'],
+  ])('getPlanDueAt handles %s', (_name, deadline, timeZone, startAt, expectedDueAt) => {
+    expect(getPlanDueAt(deadline, timeZone, `${startAt}:00.000Z`)).toBe(`${expectedDueAt}:00.000Z`);
+  });
+
+  test('applies a new deadline to future classes and makes no plan late or overdue', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const classes = [];
+    for (const day of ['08', '12', '13', '19']) {
+      classes.push(await createClassFixture(admin, teacher, { startAt: `2027-01-${day}T09:00:00.000Z` }));
+    }
+    await submitPlanFixture(teacher, [classes[1]]);
+    const settings = { planDeadline: fridayDeadline, reminderHour: 7 };
+
+    await admin.api.updateDeadlineSettings({ body: settings });
+
+    classes.push(await createClassFixture(admin, teacher, { startAt: '2027-01-20T09:00:00.000Z' }));
+    expect(await teacher.api.getDeadlineSettings()).toEqual(settings);
+    expect((await getClassDetails(teacher, classes)).map(({ planDueAt }) => planDueAt)).toEqual([
+      ...classes.slice(0, 3).map(({ startAt }) => startAt),
+      ...Array(2).fill('2027-01-15T12:00:00.000Z'),
+    ]);
+
+    server.clock.setTime('2027-01-15T12:01:00Z');
+    await submitPlanFixture(teacher, [classes[3]]);
+    const { items } = await admin.api.listWaitingPlans({ query: { classId: classes[3].id } });
+    expect(items).toMatchObject([{ classes: [{ isLate: true }] }]);
+  });
+
+  test('refuses invalid settings with a message that names the field', async () => {
+    const { admin } = await createSchoolFixture(server);
+    const sendSettings = (planDeadline, reminderHour = 16) =>
+      admin.api.updateDeadlineSettings({ body: { planDeadline, reminderHour } });
+
+    await expect(sendSettings({ kind: 'hours_before', hourCount: 0 })).rejects.toThrow('Hours must be');
+    await expect(sendSettings({ ...fridayDeadline, time: '24:00' })).rejects.toThrow('Time must be');
+    await expect(sendSettings(fridayDeadline, 24)).rejects.toThrow('Reminder hour must be');
+    expect((await admin.api.getDeadlineSettings()).planDeadline).toEqual({ kind: 'class_start' });
+  });
+});
