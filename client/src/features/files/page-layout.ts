@@ -1,0 +1,82 @@
+export const MIN_ZOOM = 0.5;
+export const MAX_ZOOM = 5;
+
+const PAGE_GAP = 8;
+const MAX_FITTED_WIDTH = 1100;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PageFrame extends Size {
+  left: number;
+  top: number;
+}
+
+export interface ViewState {
+  viewport: Size;
+  /** At 1, a page fits the viewport's width. */
+  zoom: number;
+  quarterTurns: number;
+  offset: Point;
+}
+
+export function clampZoom(zoom: number): number {
+  return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+}
+
+/** Lays the pages out in one centred column of equal width. */
+export function layOutPages(
+  aspectRatios: readonly number[],
+  { viewport, zoom, quarterTurns }: ViewState,
+): { frames: PageFrame[]; contentSize: Size } {
+  const gap = PAGE_GAP * zoom;
+  const columnWidth = Math.min(viewport.width, MAX_FITTED_WIDTH) * zoom;
+  const contentWidth = Math.max(columnWidth, viewport.width);
+  const width = Math.max(columnWidth - 2 * gap, 0);
+  let bottom = gap;
+  const frames = aspectRatios.map((aspectRatio) => {
+    const height = quarterTurns % 2 === 0 ? width / aspectRatio : width * aspectRatio;
+    const frame = { left: (contentWidth - width) / 2, top: bottom, width, height };
+    bottom += height + gap;
+    return frame;
+  });
+  return { frames, contentSize: { width: contentWidth, height: bottom } };
+}
+
+/** The reference line moves from the viewport's top to its bottom, so that the first and last page both count. */
+export function findCurrentPageIndex(aspectRatios: readonly number[], view: ViewState): number {
+  const { frames, contentSize } = layOutPages(aspectRatios, view);
+  const scrollRange = contentSize.height - view.viewport.height;
+  const referenceY = scrollRange > 0 ? (view.offset.y / scrollRange) * contentSize.height : 0;
+  return Math.max(frames.filter(({ top }) => top <= referenceY).length - 1, 0);
+}
+
+/** Only pages within one viewport height of the visible area are loaded. */
+export function isNearViewport({ top, height }: PageFrame, { viewport, offset }: ViewState): boolean {
+  return top < offset.y + 2 * viewport.height && top + height > offset.y - viewport.height;
+}
+
+/** Applies `changes`, and scrolls so that the content at `focus`, a point of the viewport, stays there. */
+export function changeView(
+  aspectRatios: readonly number[],
+  view: ViewState,
+  changes: Partial<ViewState>,
+  focus: Point,
+): ViewState {
+  const nextView = { ...view, ...changes };
+  const previousSize = layOutPages(aspectRatios, view).contentSize;
+  const nextSize = layOutPages(aspectRatios, nextView).contentSize;
+  function scaleOffset(axis: keyof Point, side: keyof Size): number {
+    const offset =
+      ((view.offset[axis] + focus[axis]) * nextSize[side]) / (previousSize[side] || 1) - focus[axis];
+    return Math.max(Math.min(offset, nextSize[side] - nextView.viewport[side]), 0);
+  }
+  return { ...nextView, offset: { x: scaleOffset('x', 'width'), y: scaleOffset('y', 'height') } };
+}
