@@ -10,7 +10,7 @@ export function isLoopbackHost(hostname: string): boolean {
   return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/.test(hostname);
 }
 
-const publicUrlSchema = z
+const secureOriginSchema = z
   .url({ protocol: /^https?$/, error: 'expected an http or https URL', abort: true })
   .transform((text) => new URL(text))
   .refine(
@@ -25,9 +25,14 @@ const environmentSchema = z
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('expected a port number from 1 to 65535').int().min(1).max(65_535).default(3000),
-    PUBLIC_URL: publicUrlSchema,
+    PUBLIC_URL: secureOriginSchema,
     SIGNING_SECRET: z.string().min(32, 'expected at least 32 characters'),
-    STORAGE_DIRECTORY: z.string(),
+    STORAGE_DIRECTORY: z.string().default(''),
+    S3_BUCKET: z.string().optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ENDPOINT: secureOriginSchema.optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     SCHOOL_STORAGE_QUOTA_GB: z.coerce.number('expected a positive number').positive().default(1000),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string().includes('@', 'expected an e-mail address'),
@@ -45,13 +50,35 @@ const environmentSchema = z
       error: 'expected together with VAPID_PUBLIC_KEY',
     },
   )
+  .refine((settings) => settings.STORAGE_DIRECTORY || settings.S3_BUCKET, {
+    path: ['STORAGE_DIRECTORY'],
+    when: () => true,
+  })
+  .refine((settings) => !settings.S3_ACCESS_KEY_ID === !settings.S3_SECRET_ACCESS_KEY, {
+    path: ['S3_SECRET_ACCESS_KEY'],
+    error: 'expected together with S3_ACCESS_KEY_ID',
+  })
   .transform((settings) => ({
     databaseUrl: settings.DATABASE_URL,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
     signingSecret: settings.SIGNING_SECRET,
-    storageDirectory: settings.STORAGE_DIRECTORY,
+    storage: settings.S3_BUCKET
+      ? {
+          kind: 's3' as const,
+          bucket: settings.S3_BUCKET,
+          clientOptions: {
+            region: settings.S3_REGION,
+            endpoint: settings.S3_ENDPOINT,
+            forcePathStyle: settings.S3_ENDPOINT !== undefined,
+            credentials:
+              settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY
+                ? { accessKeyId: settings.S3_ACCESS_KEY_ID, secretAccessKey: settings.S3_SECRET_ACCESS_KEY }
+                : undefined,
+          },
+        }
+      : { kind: 'disk' as const, directory: settings.STORAGE_DIRECTORY },
     schoolStorageQuotaBytes: settings.SCHOOL_STORAGE_QUOTA_GB * 2 ** 30,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,

@@ -54,6 +54,8 @@ export interface JobRequest {
   /** A job with this key that has not started is replaced. */
   key?: string;
   maxAttempts?: number;
+  /** Jobs with a lower number start first; the default is 0. */
+  priority?: number;
 }
 
 export interface JobWorker {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 
-import { createDiskFileStorage } from './adapters/disk-file-storage';
+import { createFileStorage } from './adapters/file-storage';
 import { createGraphileJobQueue } from './adapters/graphile-job-queue';
 import { createPostgresEventBus } from './adapters/postgres-event-bus';
 import { createProcessFileConverter } from './adapters/process-file-converter';
@@ -33,7 +33,7 @@ export interface RunningServer {
 /** Connects to PostgreSQL, migrates it, starts the job workers and listens. Every entry point calls it. */
 export async function startServer(config: Config, options: StartOptions): Promise<RunningServer> {
   const logger = options.dependencies.logger ?? pino({ level: config.logLevel });
-  const fileStorage = await createDiskFileStorage(config.storageDirectory, config);
+  const fileStorage = await createFileStorage(config);
   const fileConverter = createProcessFileConverter();
   const pool = createPool(config.databaseUrl, logger);
   await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));

@@ -29,12 +29,15 @@ export async function createGraphileJobQueue(
   let runner: Runner | undefined;
   await runMigrations({ pgPool, logger });
   return {
-    async enqueueJob(database, { name, payload, delayMs = 0, key, maxAttempts = DEFAULT_MAX_ATTEMPTS }) {
+    async enqueueJob(
+      database,
+      { name, payload, delayMs = 0, key, priority = 0, maxAttempts = DEFAULT_MAX_ATTEMPTS },
+    ) {
       await sql`
         select from graphile_worker.add_job(
           ${name}, ${JSON.stringify(payload)}::json,
           run_at => now() + ${delayMs} * interval '1 millisecond',
-          max_attempts => ${maxAttempts}, job_key => ${key ?? null}
+          max_attempts => ${maxAttempts}, job_key => ${key ?? null}, priority => ${priority}
         )`.execute(database);
     },
     async startWorkers(workers) {

@@ -1,5 +1,5 @@
 import type { Job } from '../../job';
 import { deleteFileBytesJob, expireUploadsJob } from './cleanup';
-import { renderPreviewJob } from './preview';
+import { renderPreviewJob, resumePreviewsJob } from './preview';
 
-export const fileJobs: Job[] = [renderPreviewJob, deleteFileBytesJob, expireUploadsJob];
+export const fileJobs: Job[] = [renderPreviewJob, resumePreviewsJob, deleteFileBytesJob, expireUploadsJob];

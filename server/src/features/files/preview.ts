@@ -1,5 +1,6 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { getClassStaffIds } from '@lesson-tracker/domain/rules/permissions';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { publishEvent } from '../../events';
@@ -7,6 +8,9 @@ import { enqueueJob, type Job } from '../../job';
 import { listFileClasses } from './file-classes';
 import { runConversion, storeOutputFiles } from './run-conversion';
 import { getPreviewPath } from './storage-paths';
+
+const STALLED_PREVIEW_AGE_MS = 20 * 60_000;
+const MAX_RESUMED_PREVIEW_COUNT = 100;
 
 export const renderPreviewJob: Job<{ fileId: string }> = {
   name: 'render_preview',
@@ -46,5 +50,27 @@ export const renderPreviewJob: Job<{ fileId: string }> = {
 };
 
 export function enqueuePreview(context: Context, fileId: string): Promise<void> {
-  return enqueueJob(context, renderPreviewJob, { fileId }, { key: `preview:${fileId}`, maxAttempts: 3 });
+  return enqueueJob(
+    context,
+    renderPreviewJob,
+    { fileId },
+    { key: `preview:${fileId}`, maxAttempts: 3, priority: 1 },
+  );
 }
+
+/** The queue keeps the job of a killed instance locked for four hours, which is too long for a reviewer. */
+export const resumePreviewsJob: Job = {
+  name: 'resume_previews',
+  schedule: '*/20 * * * *',
+  async runJob(context) {
+    const files = await context.database
+      .selectFrom('storedFiles')
+      .select('id')
+      .where('previewState', '=', sql.lit('pending'))
+      .where('createdAt', '<', new Date(context.now.getTime() - STALLED_PREVIEW_AGE_MS).toISOString())
+      .orderBy('createdAt')
+      .limit(MAX_RESUMED_PREVIEW_COUNT)
+      .execute();
+    for (const { id } of files) await enqueuePreview(context, id);
+  },
+};

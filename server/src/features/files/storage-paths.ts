@@ -3,7 +3,8 @@ import { extname } from 'node:path';
 import { correctFileExtension } from '@lesson-tracker/domain/rules/files';
 
 export const UPLOADS_DIRECTORY = 'uploads';
-export const PREVIEWS_DIRECTORY = 'previews';
+export const EXPORTS_DIRECTORY = 'exports';
+const PREVIEWS_DIRECTORY = 'previews';
 export const THUMBNAIL_NAME = 'thumbnail.webp';
 export const DOCX_PREVIEW_NAME = 'document.json';
 

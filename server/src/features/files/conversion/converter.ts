@@ -1,20 +1,36 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { isImageMimeType, JPEG_MIME_TYPE, requireAcceptedMimeType } from '@lesson-tracker/domain/rules/files';
-import { fileTypeFromFile } from 'file-type';
+import {
+  DOCX_MIME_TYPE,
+  isImageMimeType,
+  JPEG_MIME_TYPE,
+  PDF_MIME_TYPE,
+  requireAcceptedMimeType,
+} from '@lesson-tracker/domain/rules/files';
 
 import type { FileConverter } from '../../../dependencies';
+import { detectMimeType } from './detection';
 
-export const fileConverter: Pick<FileConverter, 'validateFile'> = {
+/** Runs in a child process. A format's libraries load on first use, which shortens a cold start. */
+export const fileConverter: FileConverter = {
   async validateFile(request) {
-    const mimeType = requireAcceptedMimeType(
-      (await fileTypeFromFile(request.inputPath))?.mime,
-      request.purpose,
-    );
-    const image = isImageMimeType(mimeType) ? await (await import('./image')).normalizeImage(request) : null;
-    const bytes = await readFile(request.inputPath);
-    const sha256 = createHash('sha256').update(bytes).digest('hex');
-    return { mimeType: image ? JPEG_MIME_TYPE : mimeType, sizeBytes: bytes.length, sha256, image };
+    const input = await readFile(request.inputPath);
+    const mimeType = requireAcceptedMimeType(await detectMimeType(input), request.purpose);
+    if (mimeType === PDF_MIME_TYPE) await (await import('./pdf-document')).openPdf(input);
+    if (mimeType === DOCX_MIME_TYPE) await (await import('./docx-archive')).readDocxParts(input);
+    const image = isImageMimeType(mimeType)
+      ? await (await import('./image')).normalizeImage(input, request)
+      : null;
+    const output = image ? await readFile(request.inputPath) : input;
+    const sha256 = createHash('sha256').update(output).digest('hex');
+    return { mimeType: image ? JPEG_MIME_TYPE : mimeType, sizeBytes: output.length, sha256, image };
+  },
+
+  async renderPreview({ inputPath, outputDirectory, mimeType }) {
+    const input = await readFile(inputPath);
+    return mimeType === PDF_MIME_TYPE
+      ? (await import('./pdf-preview')).renderPdfPreview(input, outputDirectory)
+      : (await import('./docx-preview')).renderDocxPreview(input, outputDirectory);
   },
 };

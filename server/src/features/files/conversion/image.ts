@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { MAX_IMAGE_SIDE_PIXELS } from '@lesson-tracker/domain/rules/files';
@@ -25,12 +25,10 @@ async function decodeHeic(buffer: Buffer): Promise<Sharp> {
 }
 
 /** Replaces the input with an upright sRGB JPEG without metadata, and outputs its thumbnail. */
-export async function normalizeImage({
-  inputPath,
-  outputDirectory,
-  timeZone,
-}: ValidationRequest): Promise<ValidatedFile['image']> {
-  const bytes = await readFile(inputPath);
+export async function normalizeImage(
+  bytes: Buffer,
+  { inputPath, outputDirectory, timeZone }: ValidationRequest,
+): Promise<ValidatedFile['image']> {
   const metadata = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwUnreadableImage);
   const isHeic = metadata.format === 'heif';
   const maxMegapixels = isHeic || metadata.isProgressive ? MAX_BUFFERED_MEGAPIXELS : MAX_MEGAPIXELS;
@@ -47,7 +45,7 @@ export async function normalizeImage({
     .jpeg({ quality: 82 })
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnreadableImage);
-  await Promise.all([writeFile(inputPath, data), writeThumbnail(data, outputDirectory)]);
+  await Promise.all([writeFile(inputPath, data), writeThumbnail(sharp(data), outputDirectory)]);
   return {
     aspectRatio: info.width / info.height,
     takenAt: metadata.exif ? readCaptureTime(metadata.exif, timeZone) : null,
