@@ -16,6 +16,15 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
     'expo-secure-store',
+    'expo-background-task',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Photograph lesson plans, the board or the work, not faces.',
+        photosPermission: 'Choose photos of lesson plans, the board or the work.',
+        microphonePermission: false,
+      },
+    ],
   ],
 };
 

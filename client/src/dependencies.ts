@@ -1,5 +1,7 @@
 import { type ComponentType, createContext, useContext } from 'react';
 
+import type { IsolatedHtmlViewProps } from './adapters/isolated-html-document';
+import type { PutFile, UploadStorage } from './data/upload-queue/ports';
 import type { DateTimeInputProps } from './ui/form/date-time-value';
 
 /** Persistent storage for small JSON documents. */
@@ -75,6 +77,18 @@ export interface Sharer {
   copyText(text: string): Promise<void>;
 }
 
+export interface Images {
+  /** Limits the longest side to 2048 px. Rejects for an image that the device cannot decode. */
+  compressImage(file: PickedFile): Promise<PickedFile>;
+  createImageUri(content: Blob): string;
+  releaseImageUri(uri: string): void;
+}
+
+export interface BackgroundUploads {
+  /** Sets whether the system periodically starts the app to send its queue. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
 /** The device's capabilities. `main.tsx` passes the real ones, and a test passes fakes. */
 export interface Dependencies {
   defaultServerUrl: string;
@@ -85,8 +99,16 @@ export interface Dependencies {
   filePicker: FilePicker;
   fileOpener: FileOpener;
   sharer: Sharer;
+  images: Images;
+  backgroundUploads: BackgroundUploads;
+  /** `accountKey` identifies the server and the user. */
+  openUploadStorage: (accountKey: string) => UploadStorage;
+  putFile: PutFile;
+  /** Opens the app's page in the phone's settings. */
+  openSettings: () => Promise<void>;
   createUuid: () => string;
   PlatformDateTimeInput: ComponentType<DateTimeInputProps>;
+  IsolatedHtmlView: ComponentType<IsolatedHtmlViewProps>;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

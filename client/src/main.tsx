@@ -5,17 +5,24 @@ import { randomUUID } from 'expo-crypto';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
+import { defineBackgroundUploads } from './adapters/background-uploads';
 import { PlatformDateTimeInput } from './adapters/date-time-input';
 import { fileOpener } from './adapters/file-opener';
 import { filePicker } from './adapters/file-picker';
 import { loadIconFont } from './adapters/icon-font';
+import { images } from './adapters/images';
+import { IsolatedHtmlView } from './adapters/isolated-html-view';
 import { keyValueStore } from './adapters/key-value-store';
 import { defaultServerUrl, network } from './adapters/network';
+import { putFile } from './adapters/put-file';
 import { sharer } from './adapters/sharer';
 import { toaster, ToastHost } from './adapters/toaster';
 import { tokenStore } from './adapters/token-store';
+import { openUploadStorage } from './adapters/upload-storage';
 import { type Dependencies, DependenciesContext } from './dependencies';
+import { uploadInBackground } from './features/uploads/create-worker';
 
 const dependencies: Dependencies = {
   defaultServerUrl,
@@ -26,8 +33,14 @@ const dependencies: Dependencies = {
   filePicker,
   fileOpener,
   sharer,
+  images,
+  backgroundUploads: defineBackgroundUploads(() => uploadInBackground(dependencies)),
+  openUploadStorage,
+  putFile,
+  openSettings: () => Linking.openSettings(),
   createUuid: randomUUID,
   PlatformDateTimeInput,
+  IsolatedHtmlView,
 };
 
 function App(): ReactNode {

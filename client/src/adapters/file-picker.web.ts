@@ -24,7 +24,14 @@ export const filePicker: FilePicker = {
     openFileInput({ accept: mimeTypes.join(','), multiple: allowsMultiple }),
   // Windows and Linux have no MIME type for HEIC.
   pickPhotos: (maxCount) => openFileInput({ accept: 'image/*,.heic,.heif', multiple: maxCount > 1 }),
-  takePhoto: () => openFileInput({ accept: 'image/*', capture: 'environment' }),
+  async takePhoto() {
+    const photos = await openFileInput({ accept: 'image/*', capture: 'environment' });
+    // Safari removes the EXIF data of a capture.
+    return photos.map((photo) => ({
+      ...photo,
+      takenAt: new Date((photo.content as File).lastModified).toISOString(),
+    }));
+  },
   getPendingPhotos: () => Promise.resolve([]),
   readBase64: ({ content }) =>
     new Promise((resolve, reject) => {

@@ -2,9 +2,11 @@ import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { createElement } from 'react';
+import { Text } from 'react-native';
 import WebSocket from 'ws';
 
 import { TextInput } from '../../src/ui/form/text-field';
+import { createFakeUploadStorage, createPutFile } from './fake-upload-storage';
 
 function createKeyValueStore() {
   const values = new Map();
@@ -61,11 +63,13 @@ function createFilePicker() {
 
 /** Creates the app's dependencies. Rendering again with the same device simulates a restart. */
 export function createFakeDevice(server) {
+  const network = createNetwork();
+  const uploadStorages = new Map();
   return {
     defaultServerUrl: server.url,
     keyValueStore: createKeyValueStore(),
     tokenStore: createTokenStore(),
-    network: createNetwork(),
+    network,
     toaster: { showSuccess: jest.fn(), showError: jest.fn() },
     filePicker: createFilePicker(),
     fileOpener: { openUrl: jest.fn().mockResolvedValue(), saveCopy: jest.fn().mockResolvedValue() },
@@ -74,7 +78,21 @@ export function createFakeDevice(server) {
       shareText: jest.fn().mockResolvedValue(),
       copyText: jest.fn().mockResolvedValue(),
     },
+    images: {
+      compressImage: async (file) => file,
+      createImageUri: () => 'file:///photo.jpg',
+      releaseImageUri: jest.fn(),
+    },
+    backgroundUploads: { setEnabled: jest.fn().mockResolvedValue() },
+    uploadStorages,
+    openUploadStorage(accountKey) {
+      if (!uploadStorages.has(accountKey)) uploadStorages.set(accountKey, createFakeUploadStorage());
+      return uploadStorages.get(accountKey);
+    },
+    putFile: jest.fn(createPutFile((url, init) => network.fetch(url, init))),
+    openSettings: jest.fn().mockResolvedValue(),
     createUuid: randomUUID,
+    IsolatedHtmlView: ({ title, html }) => createElement(Text, { 'aria-label': title }, html),
     PlatformDateTimeInput: ({ mode, onChange, ...props }) =>
       createElement(TextInput, { ...props, onChangeText: onChange }),
   };

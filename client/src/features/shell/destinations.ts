@@ -1,6 +1,7 @@
 import { useAccount } from '../../data/session-context';
 import type { IconName } from '../../ui/icon';
 import { useIsWide } from '../../ui/theme';
+import { useUnsentUploads } from '../uploads/use-unsent-uploads';
 
 export interface Destination {
   label: string;
@@ -13,10 +14,16 @@ export interface Destination {
 export function useDestinations(): Destination[] {
   const { member } = useAccount();
   const isWide = useIsWide();
+  const { unsentCount } = useUnsentUploads();
   if (member === null || member.role === 'admin_pending') return [];
 
   const schedule: Destination = { label: 'Schedule', icon: 'calendar-month-outline', href: '/schedule' };
-  const uploads: Destination = { label: 'Uploads', icon: 'cloud-upload-outline', href: '/uploads' };
+  const uploads: Destination = {
+    label: 'Uploads',
+    icon: 'cloud-upload-outline',
+    href: '/uploads',
+    count: unsentCount,
+  };
   const overview: Destination = { label: 'Overview', icon: 'chart-box-outline', href: '/overview' };
   const notifications: Destination = { label: 'Notifications', icon: 'bell-outline', href: '/notifications' };
   const profile: Destination = { label: 'Profile', icon: 'account-circle-outline', href: '/profile' };

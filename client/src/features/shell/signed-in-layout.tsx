@@ -1,4 +1,12 @@
-import { Redirect, Stack, useIsFocused, useSegments, useUnstableGlobalHref } from 'expo-router';
+import {
+  Redirect,
+  Stack,
+  useGlobalSearchParams,
+  useIsFocused,
+  usePathname,
+  useSegments,
+  useUnstableGlobalHref,
+} from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +15,7 @@ import { useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
+import { UploadQueueProvider } from '../uploads/upload-queue-provider';
 import { NavigationBar } from './navigation-bar';
 import { RoleGuard } from './role-guard';
 
@@ -23,9 +32,16 @@ function ScreenContainer({ routeName, children }: { routeName: string; children:
   );
 }
 
+/** On a phone, a form and Plan Review take the whole screen. */
+function BottomTabs(): ReactNode {
+  const segments: string[] = useSegments();
+  const { classId } = useGlobalSearchParams();
+  const isPlanReview = usePathname() === '/admin/plans' && Boolean(classId);
+  return !segments.includes(FORMS_GROUP) && !isPlanReview && <NavigationBar />;
+}
+
 function AppFrame(): ReactNode {
   const isWide = useIsWide();
-  const segments: string[] = useSegments();
   return (
     <View style={[layout.fill, isWide && styles.wideFrame]}>
       {isWide && <NavigationBar />}
@@ -37,7 +53,7 @@ function AppFrame(): ReactNode {
           )}
         />
       </View>
-      {!isWide && !segments.includes(FORMS_GROUP) && <NavigationBar />}
+      {!isWide && <BottomTabs />}
     </View>
   );
 }
@@ -58,7 +74,9 @@ export function SignedInLayout(): ReactNode {
     );
   return (
     <AccountProvider account={account}>
-      <AppFrame />
+      <UploadQueueProvider>
+        <AppFrame />
+      </UploadQueueProvider>
     </AccountProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { EvidenceUploadScreen as default } from '../../../../../../features/uploads/evidence-upload-screen';

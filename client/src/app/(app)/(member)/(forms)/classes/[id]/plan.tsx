@@ -1,0 +1,1 @@
+export { UploadPlanScreen as default } from '../../../../../../features/uploads/upload-plan-screen';

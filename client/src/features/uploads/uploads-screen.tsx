@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStore } from '../../data/store';
+import { isQueued, type UploadEntry } from '../../data/upload-queue/upload-entry';
+import type { QueueContents } from '../../data/upload-queue/upload-queue';
+import { ListRow, RowPanel } from '../../ui/panel';
+import { Screen } from '../../ui/screen';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { Heading } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { useDestinations } from '../shell/destinations';
+import { DiscardButton } from './entry-actions';
+import { EntryRow } from './entry-row';
+import { useUploadQueue } from './queue-context';
+
+function Section({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
+  if (rows.length === 0) return null;
+  return (
+    <View style={layout.tightStack}>
+      <Heading>{title}</Heading>
+      <RowPanel>{rows}</RowPanel>
+    </View>
+  );
+}
+
+function UploadSections({ entries, unreadableIds }: QueueContents): ReactNode {
+  if (entries.length + unreadableIds.length === 0)
+    return (
+      <EmptyState
+        icon="cloud-check-outline"
+        title="Everything is sent."
+        hint="Plans and photos wait here until they reach your school, even without a connection."
+      />
+    );
+  const renderRows = (isIncluded: (entry: UploadEntry) => boolean): ReactNode[] =>
+    entries.filter(isIncluded).map((entry) => <EntryRow key={entry.id} entry={entry} showsClass />);
+  const unreadableRows = unreadableIds.map((id) => (
+    <ListRow
+      key={id}
+      icon="file-question-outline"
+      title="Saved by another version of the app"
+      description="Update the app to send it. Its files are kept."
+      trailing={<DiscardButton entryId={id} content="This item" isCompact />}
+    />
+  ));
+  return (
+    <>
+      <Section
+        title="Needs attention"
+        rows={[...renderRows(({ refusal }) => refusal !== null), ...unreadableRows]}
+      />
+      <Section title="Sending" rows={renderRows(isQueued)} />
+      <Section title="Drafts" rows={renderRows(({ stage }) => stage === 'draft')} />
+    </>
+  );
+}
+
+export function UploadsScreen(): ReactNode {
+  const contents = useStore(useUploadQueue().contents);
+  const isDestination = useDestinations().some(({ href }) => href === '/uploads');
+  return (
+    <Screen title="Uploads" navigation={isDestination ? 'none' : 'back'}>
+      {contents ? <UploadSections {...contents} /> : <LoadingState />}
+    </Screen>
+  );
+}
