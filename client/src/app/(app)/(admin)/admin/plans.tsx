@@ -1,0 +1,1 @@
+export { PlanQueueScreen as default } from '../../../../features/plans/plan-queue-screen';

@@ -1,0 +1,1 @@
+export { PlanVersionScreen as default } from '../../../../../../features/plans/plan-version-screen';

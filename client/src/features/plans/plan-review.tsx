@@ -1,0 +1,169 @@
+import { DomainError } from '@lesson-tracker/domain/errors';
+import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getUserMessage } from '../../data/errors';
+import { useIsOnline } from '../../data/session-context';
+import { useDependencies } from '../../dependencies';
+import { Button, type IconButtonProps, OnlineButton } from '../../ui/button';
+import { Notice } from '../../ui/status';
+import { layout, useIsWide } from '../../ui/theme';
+import { KeyboardShortcuts } from '../../ui/keyboard-shortcuts';
+import { FileViewer } from '../files/file-viewer';
+import { usePrefetchFiles } from '../files/queries';
+import { formatPlanTitle } from './format';
+import { PlanClassesButton } from './plan-summary';
+import { PreviousVersion } from './previous-version';
+import { type PlanDecision, useReviewMutation } from './queries';
+import { QueryDialog } from './query-dialog';
+import { ReviewFrame } from './review-frame';
+
+/** A plan cannot be approved for this long after it opens, so the second tap of a double tap decides nothing. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+interface PlanReviewProps {
+  plan: WaitingPlan;
+  previousPlan?: WaitingPlan;
+  nextPlan?: WaitingPlan;
+  /** Says how the plan has changed on the server since it was opened. */
+  changeMessage: string | undefined;
+  /** Replaces `plan` with its current state. */
+  onRefresh: () => Promise<void>;
+  /** Opens another plan, or closes Plan Review when it is undefined. */
+  onOpenPlan: (plan: WaitingPlan | undefined) => void;
+}
+
+export function PlanReview({
+  plan,
+  previousPlan,
+  nextPlan,
+  changeMessage,
+  onRefresh,
+  onOpenPlan,
+}: PlanReviewProps): ReactNode {
+  const { toaster } = useDependencies();
+  const isOnline = useIsOnline();
+  const buttonStyle = useIsWide() ? styles.wideButton : styles.narrowButton;
+  const mutation = useReviewMutation(plan);
+  const [phase, setPhase] = useState<'opening' | 'open' | 'decided'>('opening');
+  const [isQuerying, setIsQuerying] = useState(false);
+  const [isPreviousShown, setIsPreviousShown] = useState(false);
+  const [conflictMessage, setConflictMessage] = useState<string>();
+  const prefetchFiles = usePrefetchFiles();
+
+  useEffect(() => {
+    if (nextPlan) prefetchFiles(nextPlan.files);
+  }, [prefetchFiles, nextPlan]);
+
+  useEffect(() => {
+    if (phase !== 'opening') return;
+    const timer = setTimeout(() => setPhase('open'), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  // An effect, so that a response that arrives after the reviewer has moved on opens nothing.
+  const leavePlan = useEffectEvent(() => onOpenPlan(nextPlan));
+  useEffect(() => {
+    if (phase === 'decided') leavePlan();
+  }, [phase]);
+
+  async function decidePlan(decision: PlanDecision): Promise<void> {
+    await mutation.sendDecision(decision);
+    toaster.showSuccess(
+      `${decision.decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`,
+    );
+    setIsQuerying(false);
+    setPhase('decided');
+  }
+
+  const isBusy = phase !== 'open' || mutation.isPending;
+  function approvePlan(): void {
+    if (isBusy || !isOnline) return;
+    decidePlan({ decision: 'approve', text: null }).catch((error: unknown) => {
+      if (error instanceof DomainError && error.status === 409) setConflictMessage(error.message);
+      else toaster.showError(getUserMessage(error));
+    });
+  }
+
+  function togglePreviousVersion(): void {
+    setIsPreviousShown(!isPreviousShown);
+    // Approve appears where the button that returns to the new version was.
+    setPhase('opening');
+  }
+
+  const openQueryDialog = (): void => setIsQuerying(isOnline && !mutation.isPending);
+  const revisedClasses = plan.classes.filter(({ version }) => version > 1);
+  const [firstRevisedClass] = revisedClasses;
+  const openNextPlan = nextPlan && (() => onOpenPlan(nextPlan));
+  const actions: IconButtonProps[] = [];
+  if (firstRevisedClass && !isPreviousShown)
+    actions.push({ icon: 'history', label: 'Previous version', onPress: togglePreviousVersion });
+  if (openNextPlan) actions.push({ icon: 'skip-next-outline', label: 'Next plan', onPress: openNextPlan });
+  const shortcuts = [
+    { key: 'A', label: 'approve', onPress: isPreviousShown ? undefined : approvePlan },
+    { key: 'Q', label: 'query', onPress: isPreviousShown ? undefined : openQueryDialog },
+    { key: 'J', label: 'next', onPress: openNextPlan },
+    { key: 'K', label: 'back', onPress: previousPlan && (() => onOpenPlan(previousPlan)) },
+    { key: 'V', label: 'switch version', onPress: firstRevisedClass && togglePreviousVersion },
+  ];
+  const noticeMessage = conflictMessage ?? (isBusy ? undefined : changeMessage);
+
+  const footer = (
+    <>
+      {noticeMessage !== undefined && (
+        <Notice
+          tone={conflictMessage === undefined ? 'warning' : 'danger'}
+          message={noticeMessage}
+          action={<OnlineButton mode="text" label="Refresh" onPress={onRefresh} />}
+        />
+      )}
+      <View style={layout.wrappingRow}>
+        <KeyboardShortcuts shortcuts={shortcuts} />
+        {isPreviousShown ? (
+          <Button
+            mode="contained-tonal"
+            label="Back to the new version"
+            onPress={togglePreviousVersion}
+            style={buttonStyle}
+          />
+        ) : (
+          <>
+            <OnlineButton label="Send Query" onPress={openQueryDialog} style={buttonStyle} />
+            <OnlineButton
+              mode="contained"
+              label="Approve"
+              isPending={isBusy}
+              onPress={approvePlan}
+              style={buttonStyle}
+            />
+          </>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <>
+      <ReviewFrame
+        title={formatPlanTitle(plan)}
+        subtitle={plan.teacherName}
+        actions={actions}
+        summary={<PlanClassesButton plan={plan} />}
+        footer={footer}
+      >
+        {isPreviousShown && firstRevisedClass ? (
+          <PreviousVersion initialClass={firstRevisedClass} revisedClasses={revisedClasses} />
+        ) : (
+          <FileViewer files={plan.files} />
+        )}
+      </ReviewFrame>
+      {isQuerying && <QueryDialog plan={plan} onSubmit={decidePlan} onDismiss={() => setIsQuerying(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideButton: { minWidth: 144 },
+  narrowButton: { flexGrow: 1, minWidth: 144 },
+});

@@ -1,0 +1,126 @@
+import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
+import { canApplyPlanAction } from '@lesson-tracker/domain/rules/plans';
+import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
+import type { PlanRecords } from '@lesson-tracker/domain/schemas/plans';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMember } from '../../data/session-context';
+import { Button, OnlineButton } from '../../ui/button';
+import { formatCount, formatDayAndTime } from '../../ui/format';
+import { ListRow, RowPanel } from '../../ui/panel';
+import { StepPanel } from '../../ui/step-panel';
+import { Heading, SecondaryText } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { ClassUploads } from '../uploads/class-uploads';
+import { FeedbackThread } from './feedback-thread';
+import { formatDocumentName } from './format';
+import { PlanStatusChip } from './plan-status';
+import { ReplyDialog } from './reply-dialog';
+
+function VersionHistory({ planVersions }: PlanRecords): ReactNode {
+  if (planVersions.length === 0) return null;
+  return (
+    <RowPanel>
+      {[...planVersions].reverse().map(({ id, classId, version, files, uploadedAt }) => (
+        <ListRow
+          key={id}
+          icon={files[0]?.mimeType.startsWith('image/') ? 'image-multiple-outline' : 'file-document-outline'}
+          title={`Version ${version}`}
+          description={formatDocumentName(files)}
+          onPress={() => router.push(`/classes/${classId}/versions/${version}`)}
+        >
+          <SecondaryText variant="bodySmall">{formatDayAndTime(uploadedAt)}</SecondaryText>
+        </ListRow>
+      ))}
+    </RowPanel>
+  );
+}
+
+/** With `startsAtLatestReview`, the messages before the latest query or approval are collapsed. */
+function Feedback({
+  feedbackMessages,
+  planVersions,
+  startsAtLatestReview = false,
+}: PlanRecords & { startsAtLatestReview?: boolean }): ReactNode {
+  const [isCollapsed, setIsCollapsed] = useState(startsAtLatestReview);
+  const messages = feedbackMessages.filter(({ kind }) => kind !== 'evidence_note');
+  if (messages.length === 0) return null;
+  const hiddenCount = isCollapsed ? messages.findLastIndex(({ kind }) => kind !== 'reply') : 0;
+  return (
+    <View style={layout.tightStack}>
+      <Heading level={3}>Feedback</Heading>
+      {hiddenCount > 0 && (
+        <Button
+          mode="text"
+          label={`Show ${formatCount(hiddenCount, 'earlier message')}`}
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+      <FeedbackThread messages={messages.slice(hiddenCount)} versions={planVersions} />
+    </View>
+  );
+}
+
+interface PlanSectionProps {
+  classDetail: ClassDetail;
+  /** The label of an action that the screen shows elsewhere. */
+  omittedAction?: string;
+}
+
+/** `?section=feedback` moves the latest feedback to the top, where it is in view when the screen opens. */
+export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): ReactNode {
+  const { id: classId, planStatus, planDueAt, planVersions, feedbackMessages, cancelled } = classDetail;
+  const member = useMember();
+  const isFeedbackFirst = useLocalSearchParams().section === 'feedback';
+  const [isReplying, setIsReplying] = useState(false);
+  const isTeacher = hasClassPermission(member, classDetail, 'plan');
+  const canReply = isTeacher && canApplyPlanAction(classDetail, 'reply');
+  const hasUploadAction =
+    isTeacher && canApplyPlanAction(classDetail, 'upload') && omittedAction !== 'Upload Plan';
+  const hasReviewAction =
+    hasClassPermission(member, classDetail, 'manage') &&
+    canApplyPlanAction(classDetail, 'approve') &&
+    omittedAction !== 'Review Plan';
+  const latestQuery = feedbackMessages.findLast(({ kind }) => kind === 'query');
+  const summary = [
+    planVersions.length === 0 && 'No plan yet.',
+    canReply && 'Upload a new version to have it reviewed again.',
+    !cancelled && !canReply && `Due ${formatDayAndTime(planDueAt)}.`,
+  ].filter(Boolean);
+
+  return (
+    <StepPanel
+      stepNumber={1}
+      title="Plan"
+      isComplete={planStatus === 'Approved'}
+      status={<PlanStatusChip classSession={classDetail} />}
+    >
+      {isFeedbackFirst && <Feedback {...classDetail} startsAtLatestReview />}
+      {summary.length > 0 && <SecondaryText>{summary.join(' ')}</SecondaryText>}
+      <ClassUploads classId={classId} purpose="plan" />
+      <VersionHistory {...classDetail} />
+      {!isFeedbackFirst && <Feedback {...classDetail} />}
+      {(canReply || hasUploadAction || hasReviewAction) && (
+        <View style={[layout.wrappingRow, styles.actions]}>
+          {canReply && <OnlineButton label="Reply to Query" onPress={() => setIsReplying(true)} />}
+          {hasUploadAction && (
+            <Button label="Upload Plan" onPress={() => router.push(`/classes/${classId}/plan`)} />
+          )}
+          {hasReviewAction && (
+            <Button
+              label="Review Plan"
+              onPress={() => router.push({ pathname: '/admin/plans', params: { classId } })}
+            />
+          )}
+        </View>
+      )}
+      {isReplying && latestQuery && (
+        <ReplyDialog classId={classId} queryText={latestQuery.text} onDismiss={() => setIsReplying(false)} />
+      )}
+    </StepPanel>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { alignItems: 'flex-start' } });
