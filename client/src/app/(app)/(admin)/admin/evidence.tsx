@@ -1,0 +1,1 @@
+export { EvidenceQueueScreen as default } from '../../../../features/evidence/evidence-queue-screen';

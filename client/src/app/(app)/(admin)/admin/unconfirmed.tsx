@@ -1,0 +1,1 @@
+export { UnconfirmedScreen as default } from '../../../../features/resources/unconfirmed-screen';

@@ -1,0 +1,88 @@
+import {
+  getEvidenceReviewRefusal,
+  getEvidenceSubmissionRefusal,
+  hasEvidence,
+} from '@lesson-tracker/domain/rules/evidence';
+import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
+import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline, useMember } from '../../data/session-context';
+import { useNow } from '../../data/use-now';
+import { Button, type ButtonProps } from '../../ui/button';
+import { formatTime } from '../../ui/format';
+import { StepPanel } from '../../ui/step-panel';
+import { SecondaryText } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { EvidenceBadge } from './evidence-badge';
+import { EvidenceNotes } from './evidence-notes';
+import { PhotoGrid } from './thumbnails';
+
+function useEvidenceActions(classDetail: ClassDetail): ButtonProps[] {
+  const { id, startAt, endAt } = classDetail;
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const now = useNow(endAt);
+  const refusal = hasClassPermission(member, classDetail, 'teach')
+    ? getEvidenceSubmissionRefusal(classDetail, now)
+    : 'forbidden';
+  const upload = { label: 'Upload Evidence', onPress: (): void => router.push(`/classes/${id}/evidence`) };
+
+  if (refusal === 'class_not_ended') {
+    const disabledUpload = { ...upload, disabledReason: `Available after ${formatTime(endAt)}` };
+    return startAt <= now.toISOString()
+      ? [disabledUpload, { ...upload, label: 'Take photos' }]
+      : [disabledUpload];
+  }
+  // Offline, the photos are queued first and their entry asks for the check later.
+  if (refusal === 'resource_check_required' && isOnline) {
+    return [{ ...upload, onPress: () => router.push(`/classes/${id}/resources?next=evidence`) }];
+  }
+  if (refusal === null || refusal === 'resource_check_required') return [upload];
+  if (member.role === 'admin' && getEvidenceReviewRefusal(classDetail, true) === null) {
+    return [{ label: 'Review Evidence', onPress: () => router.push(`/admin/evidence?classId=${id}`) }];
+  }
+  return [];
+}
+
+interface EvidenceSectionProps {
+  classDetail: ClassDetail;
+  /** The label of the button that the screen's footer shows instead. */
+  omittedAction?: string;
+}
+
+export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionProps): ReactNode {
+  const { id, startAt, evidenceStatus, evidencePhotos } = classDetail;
+  const actions = useEvidenceActions(classDetail).filter(({ label }) => label !== omittedAction);
+  return (
+    <StepPanel
+      stepNumber={3}
+      title="Evidence"
+      isComplete={evidenceStatus === 'Accepted'}
+      status={<EvidenceBadge classSession={classDetail} />}
+    >
+      {!hasEvidence(classDetail) && (
+        <SecondaryText>Photos of the board or the activity, sent after the class.</SecondaryText>
+      )}
+      {evidencePhotos.length > 0 && (
+        <PhotoGrid
+          photos={evidencePhotos}
+          classStartAt={startAt}
+          onOpenPhoto={(photoId) => router.push(`/classes/${id}/photos?view=${photoId}`)}
+        />
+      )}
+      <EvidenceNotes classDetail={classDetail} />
+      {actions.length > 0 && (
+        <View style={[layout.wrappingRow, styles.actions]}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </View>
+      )}
+    </StepPanel>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { alignItems: 'flex-start' } });
