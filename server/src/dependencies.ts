@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
 import type { ValidatedFile } from './database/tables/files';
+import type { TimetableProcessor } from './features/timetables/processor';
 
 export interface Clock {
   getNow(): Date;
@@ -140,4 +141,5 @@ export interface Dependencies {
   jobQueue: JobQueue;
   fileStorage: FileStorage;
   fileConverter: FileConverter;
+  timetableProcessor: TimetableProcessor;
 }

@@ -5,6 +5,7 @@ import { createFileStorage } from './adapters/file-storage';
 import { createGraphileJobQueue } from './adapters/graphile-job-queue';
 import { createPostgresEventBus } from './adapters/postgres-event-bus';
 import { createProcessFileConverter } from './adapters/process-file-converter';
+import { createProcessTimetableProcessor } from './adapters/process-timetable-processor';
 import type { Config } from './config';
 import { createContext, type Services } from './context';
 import { createServer } from './create-server';
@@ -35,6 +36,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
   const logger = options.dependencies.logger ?? pino({ level: config.logLevel });
   const fileStorage = await createFileStorage(config);
   const fileConverter = createProcessFileConverter();
+  const timetableProcessor = createProcessTimetableProcessor(config.databaseUrl);
   const pool = createPool(config.databaseUrl, logger);
   await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
   const database = createDatabase(pool);
@@ -48,6 +50,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
     jobQueue,
     fileStorage,
     fileConverter,
+    timetableProcessor,
     ...options.dependencies,
   };
   const services: Services = { ...dependencies, config };
@@ -73,6 +76,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
       await httpServer.close();
       await jobQueue.close();
       await fileConverter.close();
+      await timetableProcessor.close();
       await eventBus.close();
       await database.destroy();
     },

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { MAX_FILE_NAME_LENGTH, UPLOAD_PURPOSES } from '../rules/files';
-import { createTextSchema, idSchema, timestampSchema } from './common';
+import { createTextSchema, idSchema } from './common';
 
 export const storedFileSchema = z.object({
   id: idSchema,
@@ -60,8 +60,6 @@ export const fileAccessSchema = z.object({
   /** Width divided by height, for each of `pageUrls`. */
   pageAspectRatios: z.array(z.number()),
   thumbnailUrl: z.string().nullable(),
-  /** When the URLs stop working. */
-  expiresAt: timestampSchema,
 });
 
 export type FileAccess = z.infer<typeof fileAccessSchema>;

@@ -1,14 +1,14 @@
 import { json } from 'node:stream/consumers';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
-import { isImageMimeType, SIGNED_URL_LIFETIME_MS } from '@lesson-tracker/domain/rules/files';
+import { isImageMimeType } from '@lesson-tracker/domain/rules/files';
 import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
 import type { DocxPreview, FileAccess } from '@lesson-tracker/domain/schemas/files';
 
 import type { MemberContext } from '../../context';
 import { listFileClasses } from './file-classes';
 import { DOCX_PREVIEW_NAME, getPageName, getPreviewPath } from './storage-paths';
-import { getReadSigningTime, signFileUrls, signPreviewUrl } from './urls';
+import { signFileUrls, signPreviewUrl } from './urls';
 
 async function requireFilePermission(context: MemberContext, fileId: string): Promise<void> {
   const classes = await listFileClasses(context, fileId);
@@ -36,7 +36,6 @@ export async function getFileAccess(context: MemberContext, fileId: string): Pro
     pageUrls,
     pageAspectRatios,
     thumbnailUrl: pageUrls.length > 0 ? thumbnailUrl : null,
-    expiresAt: new Date(getReadSigningTime(context).getTime() + SIGNED_URL_LIFETIME_MS).toISOString(),
   };
 }
 

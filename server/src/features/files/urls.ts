@@ -11,7 +11,7 @@ export interface FileLocation {
   mimeType: string;
 }
 
-export function getReadSigningTime({ now }: Context): Date {
+function getReadSigningTime({ now }: Context): Date {
   return new Date(now.getTime() - (now.getTime() % READ_URL_INTERVAL_MS));
 }
 
