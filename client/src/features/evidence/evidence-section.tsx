@@ -16,6 +16,7 @@ import { formatTime } from '../../ui/format';
 import { StepPanel } from '../../ui/step-panel';
 import { SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
+import { ClassUploads } from '../uploads/class-uploads';
 import { EvidenceBadge } from './evidence-badge';
 import { EvidenceNotes } from './evidence-notes';
 import { PhotoGrid } from './thumbnails';
@@ -74,6 +75,7 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
         />
       )}
       <EvidenceNotes classDetail={classDetail} />
+      <ClassUploads classId={id} purpose="evidence" />
       {actions.length > 0 && (
         <View style={[layout.wrappingRow, styles.actions]}>
           {actions.map((action) => (
