@@ -1,6 +1,7 @@
 import { DomainError } from '../errors';
 import type { ClassSession } from '../schemas/classes';
 import { hasEvidence } from './evidence';
+import { getResourceKey } from './resources';
 
 export type ClassStaffing = Pick<ClassSession, 'teacherId' | 'substituteTeacherId'>;
 
@@ -33,8 +34,8 @@ export function shouldResetResourceCheck(
   now: Date,
 ): boolean {
   if (current.teacherId !== edited.teacherId) return true;
-  const currentNames = current.requiredResources.map((name) => name.toLowerCase());
-  const hasNewResource = edited.requiredResources.some((name) => !currentNames.includes(name.toLowerCase()));
+  const currentKeys = current.requiredResources.map(getResourceKey);
+  const hasNewResource = edited.requiredResources.some((name) => !currentKeys.includes(getResourceKey(name)));
   return hasNewResource && Date.parse(edited.startAt) > now.getTime();
 }
 
@@ -49,4 +50,10 @@ export function replaceStaff(
       ? { ...classSession, teacherId: newStaffId }
       : { ...classSession, substituteTeacherId: newStaffId };
   return { teacherId, substituteTeacherId: substituteTeacherId === teacherId ? null : substituteTeacherId };
+}
+
+/** Keeps the first spelling of each item. */
+export function removeRepeatedResources(names: readonly string[]): string[] {
+  const keys = names.map(getResourceKey);
+  return names.filter((name, index) => keys.indexOf(getResourceKey(name)) === index);
 }

@@ -29,6 +29,14 @@ export interface CalendarKeys {
   getWeekKey: (timestamp: string) => string;
 }
 
+export interface ToDoOptions {
+  staffId: string;
+  now: Date;
+  keys: CalendarKeys;
+  /** Classes whose work is done but has not reached the server. */
+  excludedClassIds?: Partial<Record<ToDoKind, ReadonlySet<string>>>;
+}
+
 /** Returns whether the class's status leaves this work open, whoever has to do it and whenever it is due. */
 export function isWorkOpen(kind: ToDoKind, classSession: ClassSession, now: Date): boolean {
   if (classSession.cancelled) return false;
@@ -82,14 +90,13 @@ function compareEvidenceItems({ classes: [first] }: ToDoItem, { classes: [second
  */
 export function getToDoItems(
   classes: readonly ClassSession[],
-  staffId: string,
-  now: Date,
-  keys: CalendarKeys,
+  { staffId, now, keys, excludedClassIds }: ToDoOptions,
 ): ToDoItem[] {
   return TO_DO_KINDS.flatMap((kind) => {
     const itemsByKey = new Map<string, ToDoItem>();
     for (const classSession of classes) {
-      if (!isListed(kind, classSession, staffId, now)) continue;
+      if (!isListed(kind, classSession, staffId, now) || excludedClassIds?.[kind]?.has(classSession.id))
+        continue;
       const key = getGroupKey(kind, classSession, keys);
       const item = itemsByKey.get(key);
       if (item) item.classes.push(classSession);

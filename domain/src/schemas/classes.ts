@@ -48,11 +48,6 @@ export const classSessionSchema = z.object({
 
 export type ClassSession = z.infer<typeof classSessionSchema>;
 
-function removeRepeatedNames(names: string[]): string[] {
-  const keys = names.map((name) => name.toLowerCase());
-  return names.filter((name, index) => keys.indexOf(name.toLowerCase()) === index);
-}
-
 export const teacherIdSchema = z.guid('Choose a teacher.').toLowerCase();
 
 const classFieldsSchema = z.object({
@@ -68,8 +63,7 @@ const classFieldsSchema = z.object({
       MAX_REQUIRED_RESOURCE_COUNT,
       `A class can have up to ${MAX_REQUIRED_RESOURCE_COUNT} required resources.`,
     )
-    .default([])
-    .transform(removeRepeatedNames),
+    .default([]),
 });
 
 export type ClassFields = z.output<typeof classFieldsSchema>;

@@ -1,6 +1,6 @@
 import type { QueueFilter } from '@lesson-tracker/domain/schemas/queues';
 import { addWeeks } from 'date-fns/addWeeks';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
@@ -28,7 +28,7 @@ function useSelection(): Preference<z.infer<typeof selectionSchema>> {
 /** Returns the remembered filter of the review queues as query parameters. */
 export function useQueueFilter(): { filter: QueueFilter; isLoaded: boolean; isActive: boolean } {
   const { value, isLoaded } = useSelection();
-  const weekStart = addWeeks(startOfISOWeek(useNow()), Number(value.weekOffset));
+  const weekStart = addWeeks(startOfWeek(useNow()), Number(value.weekOffset));
   const range =
     value.weekOffset === ''
       ? {}
@@ -39,7 +39,7 @@ export function useQueueFilter(): { filter: QueueFilter; isLoaded: boolean; isAc
 
 export function QueueFilterBar(): ReactNode {
   const { value: selection, setValue: setSelection } = useSelection();
-  const currentWeekStart = startOfISOWeek(useNow());
+  const currentWeekStart = startOfWeek(useNow());
   const teacherOptions = useStaffQuery().data?.map(({ id, displayName }) => ({
     value: id,
     label: displayName,

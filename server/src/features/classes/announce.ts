@@ -1,8 +1,7 @@
 import { getClassStaffIds } from '@lesson-tracker/domain/rules/permissions';
 
 import type { Context } from '../../context';
-import { matchAnyId } from '../../database/expressions';
-import { publishClassChanges, publishEvent } from '../../events';
+import { publishClassChanges } from '../../events';
 import { type ClassNotification, type NotifiedClass, notifyAboutClasses } from '../notifications/notify';
 
 export type ScheduleChange = NonNullable<ClassNotification['change']>;
@@ -17,18 +16,6 @@ export async function announceScheduleChange(
   publishClassChanges(context, classes);
 }
 
-/** An administrator's account tells the app whether they have classes. */
-async function publishAdminAccountChanges(context: Context, staffIds: string[]): Promise<void> {
-  const admins = await context.database
-    .selectFrom('members')
-    .select('userId')
-    .where('staffId', '=', matchAnyId(staffIds))
-    .where('role', '=', 'admin')
-    .execute();
-  if (admins.length === 0) return;
-  publishEvent(context, { userIds: admins.map(({ userId }) => userId) }, { type: 'account_changed' });
-}
-
 /**
  * Announces a write that can change who has a class. Each person gets one notification: `removed` if they
  * lost their classes, `added` if an edit gave them theirs, and otherwise `change`.
@@ -40,8 +27,7 @@ export async function announceStaffingChange(
   currentClasses: readonly NotifiedClass[],
 ): Promise<void> {
   const allClasses = [...previousClasses, ...currentClasses];
-  const staffIds = [...new Set(allClasses.flatMap(getClassStaffIds))];
-  for (const staffId of staffIds) {
+  for (const staffId of new Set(allClasses.flatMap(getClassStaffIds))) {
     const isOwnClass = (classSession: NotifiedClass): boolean =>
       getClassStaffIds(classSession).includes(staffId);
     const previous = previousClasses.filter(isOwnClass);
@@ -57,5 +43,4 @@ export async function announceStaffingChange(
     });
   }
   publishClassChanges(context, allClasses);
-  await publishAdminAccountChanges(context, staffIds);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { removeRepeatedResources } from '@lesson-tracker/domain/rules/classes';
 import type { ClassSession, createClassBodySchema } from '@lesson-tracker/domain/schemas/classes';
 import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
@@ -37,6 +38,7 @@ export async function createClasses(
       id: randomUUID(),
       schoolId,
       substituteTeacherId: null,
+      requiredResources: removeRepeatedResources(fields.requiredResources),
       seriesId,
       startAt,
       endAt,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
-import { replaceStaff } from '@lesson-tracker/domain/rules/classes';
+import { removeRepeatedResources, replaceStaff } from '@lesson-tracker/domain/rules/classes';
 import type { ClassFields, updateClassBodySchema } from '@lesson-tracker/domain/schemas/classes';
 import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
@@ -55,7 +55,10 @@ export async function updateClass(
   if (origin.cancelled) throw new DomainError('class_cancelled');
   if (origin.revision !== revision) throw new DomainError('stale_revision');
 
-  const { teacherId, startAt, endAt, ...otherChanges } = getChangedFields(origin, fields);
+  const { teacherId, startAt, endAt, ...otherChanges } = getChangedFields(origin, {
+    ...fields,
+    requiredResources: removeRepeatedResources(fields.requiredResources),
+  });
   if (teacherId) await requireAssignableStaff(context, teacherId);
   const timeZone = await getSchoolTimeZone(database, actor.schoolId);
   const getPlanDueAt = await loadPlanDueAtRule(database, actor.schoolId);

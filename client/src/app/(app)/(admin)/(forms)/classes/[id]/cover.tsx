@@ -1,0 +1,1 @@
+export { SubstitutionScreen as default } from '../../../../../../features/classes/staffing/substitution-screen';

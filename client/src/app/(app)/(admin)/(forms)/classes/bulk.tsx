@@ -1,0 +1,1 @@
+export { BulkChangeScreen as default } from '../../../../../features/classes/staffing/bulk-change-screen';

@@ -1,0 +1,1 @@
+export { AdminScheduleScreen as default } from '../../../../features/classes/admin-schedule-screen';

@@ -1,0 +1,1 @@
+export { VacanciesScreen as default } from '../../../../features/classes/staffing/vacancies-screen';

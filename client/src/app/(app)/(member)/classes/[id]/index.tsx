@@ -1,0 +1,1 @@
+export { ClassDetailScreen as default } from '../../../../../features/classes/detail/class-detail-screen';

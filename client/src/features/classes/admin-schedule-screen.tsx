@@ -1,0 +1,182 @@
+import { idSchema } from '@lesson-tracker/domain/schemas/common';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { FilterButton } from '../../ui/choices';
+import { Dialog } from '../../ui/dialog';
+import { formatDateValue } from '../../ui/form/date-time-value';
+import type { IconName } from '../../ui/icon';
+import { ListRow, RowPanel } from '../../ui/panel';
+import { EmptyState } from '../../ui/states';
+import { Notice } from '../../ui/status';
+import { layout, useAppTheme, useIsWide } from '../../ui/theme';
+import { JoinCodePanel } from '../schools/join-code-panel';
+import { useStaffQuery } from '../schools/queries';
+import { AdminHome } from '../shell/admin-home';
+import { Calendar } from './calendar/calendar';
+import { useCalendarState } from './calendar/use-calendar-state';
+import { formatClassCount } from './format';
+import { useVacanciesQuery } from './staffing/queries';
+import { createStaffOption } from './staffing/staff-options';
+
+const MORE_ACTIONS: {
+  title: string;
+  description: string;
+  icon: IconName;
+  pathname: string;
+  takesSelection?: true;
+}[] = [
+  {
+    title: 'Cancel or reassign',
+    description: "A teacher's classes between two dates",
+    icon: 'account-switch-outline',
+    pathname: '/classes/bulk',
+    takesSelection: true,
+  },
+  {
+    title: 'Import timetable',
+    description: 'From a spreadsheet, aSc, FET or Untis',
+    icon: 'table-arrow-down',
+    pathname: '/school/timetable',
+  },
+  {
+    title: 'Terms and holidays',
+    description: 'Days without classes',
+    icon: 'calendar-range-outline',
+    pathname: '/school/terms',
+  },
+];
+
+function VacancyNotice(): ReactNode {
+  const classCount = useVacanciesQuery().data?.reduce((sum, vacancy) => sum + vacancy.classCount, 0);
+  const { colors } = useAppTheme();
+  if (!classCount) return null;
+  return (
+    <View style={[styles.notice, { backgroundColor: colors.surface }]}>
+      <Notice
+        tone="warning"
+        icon="account-alert-outline"
+        message={`Needs a teacher: ${formatClassCount(classCount)}`}
+        action={
+          <Button
+            mode="text"
+            label="Reassign"
+            onPress={() => router.push('/school/unassigned')}
+            style={styles.noticeAction}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+/** `selection` prefills the forms that the actions open. */
+function ScheduleActions({ selection }: { selection: Record<string, string> }): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
+  return (
+    <>
+      <Button icon="dots-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
+      <Button
+        mode="contained"
+        icon="plus"
+        label="New class"
+        onPress={() => router.push({ pathname: '/classes/new', params: selection })}
+        style={styles.mainAction}
+      />
+      {isMenuOpen && (
+        <Dialog
+          title="Change the schedule"
+          onDismiss={closeMenu}
+          actions={<Button mode="text" label="Close" onPress={closeMenu} />}
+        >
+          <RowPanel>
+            {MORE_ACTIONS.map(({ pathname, takesSelection, ...row }) => (
+              <ListRow
+                key={pathname}
+                {...row}
+                onPress={() => {
+                  closeMenu();
+                  router.push({ pathname, params: takesSelection && selection });
+                }}
+              />
+            ))}
+          </RowPanel>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function EmptySchedule({ isFiltered }: { isFiltered: boolean }): ReactNode {
+  return (
+    <View style={styles.emptySchedule}>
+      {!isFiltered && <JoinCodePanel />}
+      <EmptyState
+        icon="calendar-blank-outline"
+        title="Nothing waiting."
+        hint="No classes scheduled yet. Import the school's timetable, or add a class."
+        action={
+          <Button
+            icon="table-arrow-down"
+            label="Import timetable"
+            onPress={() => router.push('/school/timetable')}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+export function AdminScheduleScreen(): ReactNode {
+  const { colors } = useAppTheme();
+  const isWide = useIsWide();
+  const state = useCalendarState();
+  const teacherId = idSchema.safeParse(useLocalSearchParams().teacherId).data;
+  const staffOptions = useStaffQuery().data?.map(createStaffOption) ?? [];
+  const actions = (
+    <ScheduleActions selection={{ date: formatDateValue(state.date), ...(teacherId && { teacherId }) }} />
+  );
+  return (
+    <AdminHome tab="schedule">
+      <Calendar
+        state={state}
+        teacherId={teacherId}
+        header={<VacancyNotice />}
+        emptyState={<EmptySchedule isFiltered={teacherId !== undefined} />}
+        controls={
+          <>
+            <FilterButton
+              label="Teacher"
+              options={[{ value: '', label: 'All teachers' }, ...staffOptions]}
+              value={teacherId ?? ''}
+              onChange={(value) => router.setParams({ teacherId: value || undefined })}
+            />
+            {isWide && actions}
+          </>
+        }
+      />
+      {!isWide && (
+        <View
+          style={[
+            layout.wrappingRow,
+            styles.footer,
+            { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          ]}
+        >
+          {actions}
+        </View>
+      )}
+    </AdminHome>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 16, paddingTop: 8 },
+  noticeAction: { marginVertical: -8 },
+  mainAction: { flexGrow: 1 },
+  emptySchedule: { alignSelf: 'center', width: '100%', maxWidth: 560, padding: 16 },
+  footer: { paddingHorizontal: 16, paddingVertical: 8, borderTopWidth: 1 },
+});

@@ -1,0 +1,148 @@
+import { hasClassEnded } from '@lesson-tracker/domain/rules/evidence';
+import { getNextAction, type NextAction } from '@lesson-tracker/domain/rules/next-action';
+import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+
+import { isAccessError } from '../../../data/errors';
+import { useMember } from '../../../data/session-context';
+import { useNow } from '../../../data/use-now';
+import { Button, OnlineButton } from '../../../ui/button';
+import { formatTime } from '../../../ui/format';
+import type { IconName } from '../../../ui/icon';
+import { Screen } from '../../../ui/screen';
+import { QueryView } from '../../../ui/states';
+import { layout, useIsWide } from '../../../ui/theme';
+import { EvidenceSection } from '../../evidence/evidence-section';
+import { PlanSection } from '../../plans/plan-section';
+import { ResourceSection } from '../../resources/resource-section';
+import { ClassDropTarget } from '../../uploads/class-drop-target';
+import { useQueuedClassIds } from '../../uploads/use-queued-class-ids';
+import { useClassDetailQuery } from '../queries';
+import { ClassSummary } from './class-summary';
+
+const TITLE = 'Class';
+const MAX_WIDTH = 1120;
+
+/** An upload is queued on the device, so it needs no connection. */
+const ACTIONS: Record<NextAction, { label: string; icon: IconName; path: string; isUpload?: true }> = {
+  upload_plan: {
+    label: 'Upload Plan',
+    icon: 'file-upload-outline',
+    path: '/classes/:id/plan',
+    isUpload: true,
+  },
+  confirm_resources: {
+    label: 'Confirm Resources',
+    icon: 'package-variant-closed-check',
+    path: '/classes/:id/resources',
+  },
+  upload_evidence: {
+    label: 'Upload Evidence',
+    icon: 'camera-outline',
+    path: '/classes/:id/evidence',
+    isUpload: true,
+  },
+  review_plan: { label: 'Review Plan', icon: 'file-eye-outline', path: '/admin/plans?classId=:id' },
+  review_evidence: {
+    label: 'Review Evidence',
+    icon: 'image-search-outline',
+    path: '/admin/evidence?classId=:id',
+  },
+};
+
+/** The URL parameter `section` opens the screen at the section with that name. */
+const SECTIONS = [
+  { name: 'plan', Section: PlanSection },
+  { name: 'resources', Section: ResourceSection },
+  { name: 'evidence', Section: EvidenceSection },
+];
+
+function NextActionButton({
+  action,
+  classDetail,
+  now,
+}: {
+  action: NextAction;
+  classDetail: ClassDetail;
+  now: Date;
+}): ReactNode {
+  const { label, icon, path, isUpload } = ACTIONS[action];
+  const ActionButton = isUpload ? Button : OnlineButton;
+  const isTooEarly = action === 'upload_evidence' && !hasClassEnded(classDetail, now);
+  return (
+    <ActionButton
+      mode="contained"
+      label={label}
+      icon={icon}
+      disabledReason={isTooEarly ? `Available after ${formatTime(classDetail.endAt)}` : null}
+      onPress={() => router.push(path.replace(':id', classDetail.id))}
+      style={useIsWide() && styles.wideAction}
+    />
+  );
+}
+
+function ClassDetailView({ classDetail }: { classDetail: ClassDetail }): ReactNode {
+  const { section } = useLocalSearchParams<{ section?: string }>();
+  const isWide = useIsWide();
+  const now = useNow(classDetail.endAt);
+  const action = getNextAction(useMember(), classDetail, now, {
+    isPlanQueued: useQueuedClassIds('plan').has(classDetail.id),
+    isEvidenceQueued: useQueuedClassIds('evidence').has(classDetail.id),
+  });
+  const scrollView = useRef<ScrollView>(null);
+  const hasRevealedSection = useRef(false);
+
+  function revealSection({ y }: LayoutRectangle): void {
+    if (hasRevealedSection.current) return;
+    hasRevealedSection.current = true;
+    scrollView.current?.scrollTo({ y, animated: false });
+  }
+
+  const sections = SECTIONS.map(({ name, Section }) => (
+    <View key={name} onLayout={({ nativeEvent }) => name === section && revealSection(nativeEvent.layout)}>
+      <Section classDetail={classDetail} omittedAction={action ? ACTIONS[action].label : undefined} />
+    </View>
+  ));
+
+  return (
+    <Screen
+      title={TITLE}
+      isScrollable={false}
+      maxWidth={MAX_WIDTH}
+      footer={action && <NextActionButton action={action} classDetail={classDetail} now={now} />}
+    >
+      <ClassDropTarget isWholeScreen classSession={classDetail} style={layout.fill}>
+        <ScrollView
+          ref={scrollView}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+        >
+          <View style={isWide && styles.wideSummary}>
+            <ClassSummary classDetail={classDetail} />
+          </View>
+          {isWide ? <View style={[layout.fill, layout.stack]}>{sections}</View> : sections}
+        </ScrollView>
+      </ClassDropTarget>
+    </Screen>
+  );
+}
+
+export function ClassDetailScreen(): ReactNode {
+  const query = useClassDetailQuery(useLocalSearchParams<{ id: string }>().id);
+  if (query.data && !isAccessError(query.error)) return <ClassDetailView classDetail={query.data} />;
+  return (
+    <Screen title={TITLE}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH, gap: 16, padding: 16 },
+  wideContent: { flexDirection: 'row', alignItems: 'flex-start' },
+  wideSummary: { width: 340 },
+  wideAction: { alignSelf: 'flex-end', minWidth: 240 },
+});
