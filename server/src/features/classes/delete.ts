@@ -4,13 +4,15 @@ import { hasUploads } from '@lesson-tracker/domain/rules/classes';
 import { type LockedClass, requireClassPermission } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
+import { recordDeletedClasses } from '../timetables/deleted-classes';
 import { announceScheduleChange } from './announce';
 import { cancelClasses } from './cancellation';
 import { lockMatchingClasses, lockScheduledClasses, matchFollowingClasses } from './locks';
 
-async function deleteRows({ database }: MemberContext, classes: LockedClass[]): Promise<void> {
+async function deleteRows(context: MemberContext, classes: LockedClass[]): Promise<void> {
   const classIds = classes.map(({ id }) => id);
-  await database.deleteFrom('classSessions').where('id', '=', matchAnyId(classIds)).execute();
+  await recordDeletedClasses(context, classes);
+  await context.database.deleteFrom('classSessions').where('id', '=', matchAnyId(classIds)).execute();
 }
 
 export async function deleteClass(context: MemberContext, classId: string): Promise<void> {

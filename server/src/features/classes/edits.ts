@@ -1,15 +1,22 @@
 import { getEditError, shouldResetResourceCheck } from '@lesson-tracker/domain/rules/classes';
+import type { ClassFields } from '@lesson-tracker/domain/schemas/classes';
 import { sql } from 'kysely';
 
 import type { LockedClass } from '../../access';
 import type { MemberContext } from '../../context';
 import { resetResourceChecks } from '../resources/checks';
+import { moveClassRequests } from '../resources/requests';
 import { announceStaffingChange, type ScheduleChange } from './announce';
 import { findOverlaps, requireNoOverlap } from './overlap';
 
-export interface ClassEdit {
-  current: LockedClass;
-  edited: LockedClass;
+type EditableClass = Pick<
+  LockedClass,
+  keyof ClassFields | 'id' | 'substituteTeacherId' | 'planDueAt' | 'evidenceStatus' | 'cancelled'
+>;
+
+export interface ClassEdit<Row extends EditableClass = EditableClass> {
+  current: Row;
+  edited: Row;
 }
 
 /** Throws unless every one of `edits` is allowed and free of overlap. */
@@ -22,36 +29,37 @@ export async function requireValidEdits(context: MemberContext, edits: ClassEdit
   await requireNoOverlap(context, await findOverlaps(context, editedClasses));
 }
 
-/** Stores and announces `edits`. An active request that is needed by a class's start moves with the class. */
-export async function applyEdits(
-  context: MemberContext,
-  edits: ClassEdit[],
-  change: ScheduleChange,
-): Promise<void> {
+/** Stores `edits` with their effects on resource checks and requests. The caller notifies and publishes. */
+export async function storeEdits(context: MemberContext, edits: readonly ClassEdit[]): Promise<void> {
   const { database, now } = context;
-  const currentClasses = edits.map(({ current }) => current);
-  const editedClasses = edits.map(({ edited }) => edited);
   await sql`
-    with edited as (
-      select * from json_to_recordset(${JSON.stringify(editedClasses)}) as edited(
-        id uuid, "teacherId" uuid, "substituteTeacherId" uuid, subject text, "group" text, room text,
-        "startAt" timestamptz, "endAt" timestamptz, "planDueAt" timestamptz, "requiredResources" text[])
-    ), moved_requests as (
-      update resource_requests set needed_by = "startAt", updated_at = ${now}
-      from edited join class_sessions using (id)
-      where class_id = edited.id and "startAt" <> start_at and state in ('Open', 'Acknowledged')
-        and (needed_by = start_at or needed_by > "startAt")
-    )
     update class_sessions set
       teacher_id = "teacherId", substitute_teacher_id = "substituteTeacherId",
       subject = edited.subject, "group" = edited."group", room = edited.room,
       start_at = "startAt", end_at = "endAt", plan_due_at = "planDueAt", required_resources = "requiredResources",
       evidence_status = case when evidence_status = 'Due' and "endAt" > ${now} then 'NotDue' else evidence_status end,
       revision = revision + 1, updated_at = ${now}
-    from edited where class_sessions.id = edited.id`.execute(database);
+    from json_to_recordset(${JSON.stringify(edits.map(({ edited }) => edited))}) as edited(
+      id uuid, "teacherId" uuid, "substituteTeacherId" uuid, subject text, "group" text, room text,
+      "startAt" timestamptz, "endAt" timestamptz, "planDueAt" timestamptz, "requiredResources" text[])
+    where class_sessions.id = edited.id`.execute(database);
   const resetClassIds = edits.flatMap(({ current, edited }) =>
     shouldResetResourceCheck(current, edited, now) ? current.id : [],
   );
   await resetResourceChecks(context, resetClassIds);
+  const moves = edits.flatMap(({ current, edited }) =>
+    current.startAt === edited.startAt ? [] : { classId: current.id, previousStartAt: current.startAt },
+  );
+  await moveClassRequests(context, moves);
+}
+
+export async function applyEdits(
+  context: MemberContext,
+  edits: ClassEdit<LockedClass>[],
+  change: ScheduleChange,
+): Promise<void> {
+  await storeEdits(context, edits);
+  const currentClasses = edits.map(({ current }) => current);
+  const editedClasses = edits.map(({ edited }) => edited);
   await announceStaffingChange(context, change, currentClasses, editedClasses);
 }
