@@ -14,8 +14,9 @@ export class Session {
   readonly connection: ServerConnection;
   /** Undefined until restored, and null while signed out. */
   readonly account = new Store<Account | null | undefined>(undefined);
-  /** Incremented when the token changes, so that the response to an earlier request is ignored. */
-  private tokenGeneration = 0;
+  private refreshCount = 0;
+  /** The response to a refresh up to this number is older than the current account or token, and is ignored. */
+  private lastOutdatedRefresh = 0;
 
   constructor(
     private readonly dependencies: Dependencies,
@@ -43,26 +44,32 @@ export class Session {
 
   /** Starts using the token that signing in, or creating or joining a school, returned. */
   async applyToken(token: string): Promise<void> {
-    this.tokenGeneration += 1;
     await this.dependencies.tokenStore.setToken(token);
+    this.lastOutdatedRefresh = this.refreshCount;
     await this.setAccount(await this.connection.api.getAccount());
   }
 
   /** Reloads the account. An ended session signs out but keeps unsent files; other failures change nothing. */
   async refreshAccount(): Promise<void> {
-    const { tokenGeneration } = this;
+    const refreshNumber = ++this.refreshCount;
     const account = await this.connection.api
       .getAccount()
       .catch((error: unknown) => (error instanceof DomainError && error.status === 401 ? null : undefined));
-    if (account !== undefined && tokenGeneration === this.tokenGeneration) await this.setAccount(account);
+    if (account === undefined || refreshNumber <= this.lastOutdatedRefresh) return;
+    this.lastOutdatedRefresh = refreshNumber;
+    await this.setAccount(account);
   }
 
   /** Signs out on this device and erases the account's local data, after the server has ended the session. */
   async eraseAccount(userId: string): Promise<void> {
-    const { keyValueStore, tokenStore } = this.dependencies;
-    this.tokenGeneration += 1;
+    this.lastOutdatedRefresh = this.refreshCount;
+    await this.dependencies.tokenStore.setToken(null);
     await this.setAccount(null);
-    await tokenStore.setToken(null);
+    await this.eraseLocalData(userId);
+  }
+
+  async eraseLocalData(userId: string): Promise<void> {
+    const { keyValueStore } = this.dependencies;
     const accountKeys = (await keyValueStore.getAllKeys()).filter((key) =>
       key.startsWith(this.getStoragePrefix(userId)),
     );

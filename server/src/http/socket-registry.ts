@@ -54,7 +54,9 @@ export class SocketRegistry {
       .then(() => this.authenticator.loadActor(connection.actor.sessionId))
       .then((actor) => {
         if (socket.readyState !== socket.OPEN) return;
-        if (actor === null) return socket.close(WEBSOCKET_CLOSE_CODES.sessionEnded);
+        const hasAccessEnded =
+          actor === null || (connection.actor.membership !== null && actor.membership === null);
+        if (hasAccessEnded) return socket.close(WEBSOCKET_CLOSE_CODES.sessionEnded);
         this.removeConnection(connection);
         connection.actor = actor;
         this.addConnection(connection);

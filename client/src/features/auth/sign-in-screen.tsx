@@ -1,39 +1,45 @@
 import { signInBodySchema } from '@lesson-tracker/domain/schemas/auth';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useSession } from '../../data/session-context';
 import { Button } from '../../ui/button';
-import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
-import { Screen } from '../../ui/screen';
-import { Notice } from '../../ui/status';
+import { layout } from '../../ui/theme';
+import { EntryScreen } from './entry-screen';
+import { EmailField, PasswordField, SubmitSection } from './fields';
+import { useEntryNavigation } from './navigation';
+import { throwSignInError } from './queries';
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
+  const { isJoining, openScreen } = useEntryNavigation();
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInBodySchema,
-    onSubmit: async (body) => session.applyToken((await session.connection.api.signIn({ body })).token),
+    onSubmit: (body) =>
+      session.connection.api
+        .signIn({ body })
+        .then(({ token }) => session.applyToken(token))
+        .catch(throwSignInError),
   });
   return (
-    <Screen title="Lesson Tracker" navigation="none" maxWidth={400}>
-      <TextField
-        form={form}
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-      />
-      <TextField
-        form={form}
-        name="password"
-        label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-      />
-      {form.submitError !== undefined && <Notice tone="danger" message={form.submitError} />}
-      <Button mode="contained" label="Sign in" isPending={form.isSubmitting} onPress={form.submitForm} />
-    </Screen>
+    <EntryScreen
+      role="main"
+      title={isJoining ? "You're invited" : 'Welcome'}
+      description={
+        isJoining
+          ? 'Create an account to join your school, or sign in if you have one.'
+          : 'Sign in to see your classes.'
+      }
+    >
+      <EmailField form={form} />
+      <PasswordField form={form} />
+      <SubmitSection form={form} label="Sign in" />
+      <View style={layout.tightStack}>
+        <Button label="Create an account" onPress={() => openScreen('/sign-up')} />
+        <Button mode="text" label="Forgot your password?" onPress={() => openScreen('/reset-password')} />
+      </View>
+    </EntryScreen>
   );
 }

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getUserMessage } from '../../data/errors';
+import { useAccount, useIsOnline, useMember, useSession } from '../../data/session-context';
+import { useDependencies } from '../../dependencies';
+import { Avatar } from '../../ui/avatar';
+import { Button, OnlineButton } from '../../ui/button';
+import { SwitchRow } from '../../ui/choices';
+import { ListRow, Panel, RowPanel } from '../../ui/panel';
+import { Screen } from '../../ui/screen';
+import { StatusChip } from '../../ui/status';
+import { Heading, SecondaryText } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { LeaveSchoolButton } from '../schools/leave-school-button';
+import { useUpdateProfileMutation } from '../schools/queries';
+import { ROLE_APPEARANCES } from '../schools/roles';
+import { ChangeNameDialog, ChangePasswordDialog, DeleteAccountDialog } from './profile-dialogs';
+import { useAccountExit } from './use-account-exit';
+
+function IdentityPanel(): ReactNode {
+  const { email, member } = useAccount();
+  const name = member?.displayName ?? email;
+  return (
+    <Panel style={styles.identity}>
+      <Avatar name={name} size={64} />
+      <View style={[layout.fill, layout.tightStack]}>
+        <View>
+          <Heading variant={member ? 'titleLarge' : 'titleMedium'}>{name}</Heading>
+          {member && <SecondaryText>{email}</SecondaryText>}
+          <SecondaryText>{member?.schoolName ?? 'No school yet'}</SecondaryText>
+        </View>
+        {member && <StatusChip {...ROLE_APPEARANCES[member.role]} />}
+      </View>
+    </Panel>
+  );
+}
+
+function NotificationSwitch(): ReactNode {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const { toaster } = useDependencies();
+  const { mutateAsync } = useUpdateProfileMutation();
+  const [unsavedValue, setUnsavedValue] = useState<boolean>();
+  const savedValue = useMember().notify;
+
+  async function saveValue(notify: boolean): Promise<void> {
+    if (unsavedValue !== undefined) return;
+    setUnsavedValue(notify);
+    await mutateAsync({ body: { notify } }).then(
+      () => session.refreshAccount(),
+      (error: unknown) => toaster.showError(getUserMessage(error)),
+    );
+    setUnsavedValue(undefined);
+  }
+
+  return (
+    <SwitchRow
+      label="Notify me"
+      description={
+        isOnline ? 'Alerts on your devices. The Notifications list works either way.' : 'Needs a connection'
+      }
+      isChecked={unsavedValue ?? savedValue}
+      disabled={!isOnline}
+      onChange={(notify) => void saveValue(notify)}
+    />
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { member } = useAccount();
+  const { signOut, isSigningOut } = useAccountExit();
+  const [openDialog, setOpenDialog] = useState<'name' | 'password' | 'deletion'>();
+  const closeDialog = (): void => setOpenDialog(undefined);
+  const hasNavigationBar = member !== null && member.role !== 'admin_pending';
+
+  return (
+    <Screen title="Profile" navigation={hasNavigationBar ? 'none' : 'back'} maxWidth={640}>
+      <IdentityPanel />
+      {member?.role === 'admin' && member.hasClasses && (
+        <RowPanel>
+          <ListRow
+            icon="calendar-month-outline"
+            title="Classes I teach"
+            onPress={() => router.push('/schedule')}
+          />
+          <ListRow icon="cloud-upload-outline" title="My uploads" onPress={() => router.push('/uploads')} />
+        </RowPanel>
+      )}
+      {member && (
+        <RowPanel>
+          <NotificationSwitch />
+        </RowPanel>
+      )}
+      <RowPanel>
+        {member && (
+          <ListRow icon="account-edit-outline" title="Change name" onPress={() => setOpenDialog('name')} />
+        )}
+        <ListRow icon="lock-outline" title="Change password" onPress={() => setOpenDialog('password')} />
+      </RowPanel>
+      <OnlineButton icon="logout" label="Sign out" isPending={isSigningOut} onPress={signOut} />
+      <View style={styles.destructiveActions}>
+        {member && <LeaveSchoolButton />}
+        <Button mode="text" label="Delete account" isDestructive onPress={() => setOpenDialog('deletion')} />
+      </View>
+      {openDialog === 'name' && <ChangeNameDialog onDismiss={closeDialog} />}
+      {openDialog === 'password' && <ChangePasswordDialog onDismiss={closeDialog} />}
+      {openDialog === 'deletion' && <DeleteAccountDialog onDismiss={closeDialog} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', gap: 16, padding: 16 },
+  destructiveActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
+});

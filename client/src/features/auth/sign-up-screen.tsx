@@ -1,0 +1,34 @@
+import { signUpBodySchema } from '@lesson-tracker/domain/schemas/auth';
+import type { ReactNode } from 'react';
+
+import { useApi } from '../../data/session-context';
+import { Button } from '../../ui/button';
+import { useForm } from '../../ui/form/use-form';
+import { EntryScreen } from './entry-screen';
+import { EmailField, PasswordField, SubmitSection } from './fields';
+import { useEntryNavigation } from './navigation';
+import { useNewPasswordMutation } from './queries';
+
+export function SignUpScreen(): ReactNode {
+  const { isJoining, openScreen } = useEntryNavigation();
+  const signUp = useNewPasswordMutation(useApi().signUp);
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    schema: signUpBodySchema,
+    onSubmit: signUp,
+  });
+  return (
+    <EntryScreen
+      role="main"
+      title="Create your account"
+      description={
+        isJoining ? 'Next you will join your school.' : 'Next you will join your school, or create one.'
+      }
+    >
+      <EmailField form={form} />
+      <PasswordField form={form} isNew />
+      <SubmitSection form={form} label="Sign up" />
+      <Button mode="text" label="I already have an account" onPress={() => openScreen('/sign-in')} />
+    </EntryScreen>
+  );
+}

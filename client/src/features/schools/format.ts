@@ -1,0 +1,3 @@
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/_/g, ' ');
+}
