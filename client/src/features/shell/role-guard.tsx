@@ -32,6 +32,8 @@ export function RoleGuard({ routeName, children }: { routeName: string; children
   const role = getAccountRole(useAccount());
   const [group = ''] = routeName.split('/');
   if (ROLES_BY_GROUP[group]?.includes(role) ?? true) return children;
+  // The creator of a new school starts at its empty Schedule tab, which shows the join code.
+  if (group === '(no-school)' && role === 'admin') return <Redirect href="/admin/schedule" />;
   if (group !== '(admin)' || role !== 'teacher') return <HomeRedirect />;
   return (
     <Screen title="Administrators only">
