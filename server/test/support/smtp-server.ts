@@ -3,11 +3,11 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
-/** Starts a real SMTP server on loopback. It refuses the next `refusalCount` connections with 421. */
+/** Starts a real SMTP server on loopback, without TLS. It refuses the next `refusalCount` connections with 421. */
 export async function startSmtpServer(options = {}) {
   const state = { messages: [], refusalCount: 0 };
   const server = new SMTPServer({
-    authOptional: true,
+    disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect(_session, callback) {
       if (state.refusalCount === 0) return callback();

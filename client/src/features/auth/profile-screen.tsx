@@ -16,6 +16,7 @@ import { layout } from '../../ui/theme';
 import { LeaveSchoolButton } from '../schools/leave-school-button';
 import { useUpdateProfileMutation } from '../schools/queries';
 import { ROLE_APPEARANCES } from '../schools/roles';
+import { useUnsentUploads } from '../uploads/use-unsent-uploads';
 import { ChangeNameDialog, ChangePasswordDialog, DeleteAccountDialog } from './profile-dialogs';
 import { useAccountExit } from './use-account-exit';
 
@@ -34,6 +35,32 @@ function IdentityPanel(): ReactNode {
         {member && <StatusChip {...ROLE_APPEARANCES[member.role]} />}
       </View>
     </Panel>
+  );
+}
+
+/** Links to screens that the navigation bar can lack. */
+function WorkLinks(): ReactNode {
+  const { member } = useAccount();
+  const { unsentCount } = useUnsentUploads();
+  const isTeachingAdmin = member?.role === 'admin' && member.hasClasses;
+  if (!isTeachingAdmin && unsentCount === 0) return null;
+  return (
+    <RowPanel>
+      {isTeachingAdmin && (
+        <ListRow
+          icon="calendar-month-outline"
+          title="Classes I teach"
+          onPress={() => router.push('/schedule')}
+        />
+      )}
+      {unsentCount > 0 && (
+        <ListRow
+          icon="cloud-upload-outline"
+          title={`Unsent uploads (${unsentCount})`}
+          onPress={() => router.push('/uploads')}
+        />
+      )}
+    </RowPanel>
   );
 }
 
@@ -78,16 +105,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen title="Profile" navigation={hasNavigationBar ? 'none' : 'back'} maxWidth={640}>
       <IdentityPanel />
-      {member?.role === 'admin' && member.hasClasses && (
-        <RowPanel>
-          <ListRow
-            icon="calendar-month-outline"
-            title="Classes I teach"
-            onPress={() => router.push('/schedule')}
-          />
-          <ListRow icon="cloud-upload-outline" title="My uploads" onPress={() => router.push('/uploads')} />
-        </RowPanel>
-      )}
+      <WorkLinks />
       {member && (
         <RowPanel>
           <NotificationSwitch />

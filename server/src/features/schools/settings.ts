@@ -2,8 +2,10 @@ import type { School } from '@lesson-tracker/domain/schemas/schools';
 
 import type { MemberContext } from '../../context';
 import { publishEvent } from '../../events';
+import { updatePlanDueTimes } from '../plans/deadline';
 import { generateJoinCode } from './join-codes';
 import { lockSchoolAsAdmin } from './school-lock';
+import { getSchoolTimeZone } from './time-zone';
 
 export async function getSchool({ database, actor }: MemberContext): Promise<School> {
   const school = await database
@@ -20,7 +22,9 @@ export async function updateSchool(
 ): Promise<void> {
   const { schoolId } = context.actor;
   await lockSchoolAsAdmin(context);
+  const previousTimeZone = await getSchoolTimeZone(context.database, schoolId);
   await context.database.updateTable('schools').set(details).where('id', '=', schoolId).execute();
+  if (details.timeZone !== previousTimeZone) await updatePlanDueTimes(context);
   // Each member's account holds the school's name, and this event makes the app refetch everything.
   publishEvent(context, { schoolId, roles: ['admin', 'teacher'], staffIds: [] }, { type: 'account_changed' });
 }
