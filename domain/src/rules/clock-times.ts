@@ -1,9 +1,9 @@
-/** Returns the minutes since midnight of an HH:MM time. */
+/** Returns the minutes since midnight of an HH:MM time, or NaN for an empty one. */
 export function parseClockTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return parseInt(time, 10) * 60 + Number(time.slice(3));
 }
 
-/** Returns HH:MM, or '' when `minuteCount` is past the end of the day. */
+/** Returns HH:MM, or '' when `minuteCount` is NaN or past the end of the day. */
 function formatClockTime(minuteCount: number): string {
   return minuteCount < 24 * 60 ? new Date(minuteCount * 60_000).toISOString().slice(11, 16) : '';
 }
@@ -21,7 +21,7 @@ export interface PeriodPattern {
 export function fillPeriodTimes(
   periods: readonly { label: string; startTime: string | null; endTime: string | null }[],
   { firstStartTime, lengthMinutes, gapMinutes }: PeriodPattern,
-): { startTime: string; endTime: string }[] {
+): { label: string; startTime: string; endTime: string }[] {
   let nextStart = parseClockTime(firstStartTime);
   return periods.map(({ label, startTime, endTime }, index) => {
     const skippedCount = Number(label) - Number(periods[index - 1]?.label) - 1;
@@ -29,6 +29,6 @@ export function fillPeriodTimes(
     const start = startTime === null ? nextStart : parseClockTime(startTime);
     const end = endTime === null ? start + lengthMinutes : parseClockTime(endTime);
     nextStart = end + gapMinutes;
-    return { startTime: formatClockTime(start), endTime: formatClockTime(end) };
+    return { label, startTime: formatClockTime(start), endTime: formatClockTime(end) };
   });
 }

@@ -6,7 +6,10 @@ import { classOverlapSchema } from './terms';
 const MAX_CANCELLED_CLASS_COUNT = 10_000;
 
 /** A staff profile without a member, and the staff id of the member who may be that person. */
-export const profileMatchSchema = z.object({ profileId: idSchema, memberStaffId: idSchema });
+export const profileMatchSchema = z.object({
+  profileId: z.guid('Choose a name.').toLowerCase(),
+  memberStaffId: z.guid('Choose a member.').toLowerCase(),
+});
 
 export const profileMergeBodySchema = profileMatchSchema.extend({
   /** The `cancelledClass` ids of a previous 409 response, which the administrator has accepted. */
