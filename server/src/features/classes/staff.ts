@@ -11,18 +11,22 @@ export const TEACHING_STAFF_ID = sql<string>`coalesce(substitute_teacher_id, tea
 export const IS_ASSIGNABLE_STAFF = sql<boolean>`(left_at is null and not exists (
   select from members where staff_id = staff_profiles.id and role = 'admin_pending'))`;
 
-/** Throws unless `staffId` can be given a class in the actor's school. */
-export async function requireAssignableStaff(
+/** Throws 403 unless `staffId` is a profile of the actor's school. */
+export function requireStaffProfile(
   { database, actor }: MemberContext,
   staffId: string,
-): Promise<void> {
-  const { displayName, leftAt, isAssignable } = await database
+): Promise<{ displayName: string; leftAt: string | null; isAssignable: boolean }> {
+  return database
     .selectFrom('staffProfiles')
     .select(['displayName', 'leftAt', IS_ASSIGNABLE_STAFF.as('isAssignable')])
     .where('id', '=', staffId)
     .where('schoolId', '=', actor.schoolId)
-    .forKeyShare()
     .executeTakeFirstOrThrow(() => new DomainError('forbidden'));
+}
+
+/** Throws unless `staffId` can be given a class in the actor's school. */
+export async function requireAssignableStaff(context: MemberContext, staffId: string): Promise<void> {
+  const { displayName, leftAt, isAssignable } = await requireStaffProfile(context, staffId);
   if (isAssignable) return;
   const reason = leftAt === null ? 'is still waiting for approval' : 'has left the school';
   throw new DomainError('conflict', { message: `${displayName} ${reason}. Choose another teacher.` });

@@ -20,7 +20,7 @@ import { applyEdits } from './edits';
 import { lockMatchingClasses } from './locks';
 import { createOverlapError, findOverlaps } from './overlap';
 import { matchQueueFilter } from './queue-filter';
-import { requireAssignableStaff, TEACHING_STAFF_ID } from './staff';
+import { requireAssignableStaff, requireStaffProfile, TEACHING_STAFF_ID } from './staff';
 
 /** A cancellation leaves out the teacher's classes that have a substitute, since those take place without them. */
 function matchSelection(
@@ -37,14 +37,15 @@ function matchSelection(
   return builder.and(conditions);
 }
 
-export function listCourseCounts(
-  { database, actor }: MemberContext,
+export async function listCourseCounts(
+  context: MemberContext,
   { action, ...selection }: z.output<typeof courseCountQuerySchema>,
 ): Promise<CourseCount[]> {
-  return database
+  await requireStaffProfile(context, selection.teacherId);
+  return context.database
     .selectFrom('classSessions')
     .select(({ fn }) => ['subject', 'group', fn.countAll<number>().as('classCount')])
-    .where('schoolId', '=', actor.schoolId)
+    .where('schoolId', '=', context.actor.schoolId)
     .where(matchSelection(selection, action))
     .groupBy(['subject', 'group'])
     .orderBy('subject')
@@ -56,6 +57,7 @@ export async function cancelTeacherClasses(
   context: MemberContext,
   selection: ClassSelection,
 ): Promise<BulkResult> {
+  await requireStaffProfile(context, selection.teacherId);
   const classes = await lockMatchingClasses(context, matchSelection(selection, 'cancel'));
   await announceScheduleChange(context, 'cancelled', await cancelClasses(context, classes, 'manual'));
   return { appliedIds: classes.map(({ id }) => id), failures: [] };
@@ -69,6 +71,7 @@ export async function reassignTeacherClasses(
   if (newTeacherId === selection.teacherId) {
     throw new DomainError('invalid_input', { message: 'Choose a different teacher.' });
   }
+  await requireStaffProfile(context, selection.teacherId);
   const classes = await lockMatchingClasses(context, matchSelection(selection, 'reassign'));
   await requireAssignableStaff(context, newTeacherId);
   const edits = classes.map((current) => ({
