@@ -77,6 +77,7 @@ export class ServerConnection {
       () => controller.abort(),
       timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS),
     );
+    if (signal?.aborted) controller.abort();
     signal?.addEventListener('abort', () => controller.abort());
     try {
       const init = { method, headers, body: JSON.stringify(body), signal: controller.signal };

@@ -37,7 +37,11 @@ export function createFakeUploadStorage() {
 /** Creates a PutFile function that sends through `fetchUrl`. */
 export function createPutFile(fetchUrl) {
   return async ({ url, headers, content, onProgress }) => {
-    const response = await fetchUrl(url, { method: 'PUT', headers, body: content });
+    const response = await fetchUrl(url, {
+      method: 'PUT',
+      headers,
+      body: Buffer.from(await content.arrayBuffer()),
+    });
     onProgress(content.size);
     return { status: response.status, body: await response.text() };
   };

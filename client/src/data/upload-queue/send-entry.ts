@@ -16,7 +16,10 @@ const MAX_INACTIVE_CHECK_COUNT = 9;
 const LOST_RESERVATION_CODES: ErrorCode[] = ['upload_expired', 'upload_incomplete', 'forbidden'];
 
 export interface Transport {
-  api: Pick<Api, 'getAccount' | 'reserveUpload' | 'validateUpload' | 'submitPlan' | 'submitEvidence'>;
+  api: Pick<
+    Api,
+    'getAccount' | 'getClass' | 'reserveUpload' | 'validateUpload' | 'submitPlan' | 'submitEvidence'
+  >;
   putFile: PutFile;
 }
 

@@ -1,6 +1,7 @@
 import { DomainError, type ErrorCode } from '@lesson-tracker/domain/errors';
+import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
 
-import { getUserMessage, isTransientError } from '../errors';
+import { getUserMessage, isAccessError, isTransientError } from '../errors';
 import type { Store } from '../store';
 import type { EntryActivity, QueueClock } from './ports';
 import { sendEntry, type Transport } from './send-entry';
@@ -129,6 +130,7 @@ export class UploadWorker {
       if (this.isUnauthenticated || signal.aborted) return { type: 'idle' };
       if (!isRefusal(error)) throw error;
       const { code, message, details } = error;
+      if (await this.removeUnavailableClasses(entry)) return { type: 'idle' };
       const refusal = { code, message, fileId: typeof details.fileId === 'string' ? details.fileId : null };
       await queue.updateEntry(entry.id, () => ({ refusal }));
       onSettled({ ...entry, refusal });
@@ -140,6 +142,31 @@ export class UploadWorker {
     await queue.deleteEntry(entry.id);
     onSettled(entry);
     return { type: 'sent' };
+  }
+
+  /** Lets a plan reach its other classes when some were cancelled, deleted or reassigned. Returns whether any were. */
+  private async removeUnavailableClasses({ id: entryId, classes }: UploadEntry): Promise<boolean> {
+    const { api, queue, userId } = this.options;
+    if (classes.length === 1) return false;
+    const { member, ...account } = await api.getAccount();
+    if (member === null || account.userId !== userId) return false;
+    const availableClasses = [];
+    for (const entryClass of classes) {
+      try {
+        const classSession = await api.getClass({ params: { id: entryClass.id } });
+        if (!classSession.cancelled && hasClassPermission(member, classSession, 'plan'))
+          availableClasses.push(entryClass);
+      } catch (error) {
+        if (!isAccessError(error)) throw error;
+      }
+    }
+    const [firstClass, ...otherClasses] = availableClasses;
+    if (firstClass === undefined || availableClasses.length === classes.length) return false;
+    await queue.updateEntry(entryId, () => ({
+      classes: [firstClass, ...otherClasses],
+      stage: 'transferring',
+    }));
+    return true;
   }
 
   private startBackoff({ id }: UploadEntry, error: unknown): EntryActivity {

@@ -32,7 +32,7 @@ export function DiscardButton({ entryId, content, isCompact }: DiscardButtonProp
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Discard this upload?',
-      message: `${content} will be removed from the app without being sent.`,
+      message: `${content} will be deleted from the app. This cannot be undone.`,
       confirmLabel: 'Discard upload',
       cancelLabel: 'Keep',
       isDestructive: true,
