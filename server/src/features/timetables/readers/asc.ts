@@ -20,7 +20,7 @@ function getName({ attributes }: XmlElement): string {
 }
 
 function listSetBits(bits: string): number[] {
-  return /^[01]+$/.test(bits) ? [...bits.matchAll(/1/g)].map(({ index }) => index) : [];
+  return /^[01]{1,64}$/.test(bits) ? [...bits.matchAll(/1/g)].map(({ index }) => index) : [];
 }
 
 function readNameTables(root: XmlElement, builder: ReadingBuilder): NameTables {

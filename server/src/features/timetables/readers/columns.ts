@@ -5,7 +5,7 @@ import {
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { findLabelTimes, parseTimeRange } from './clock-times';
-import { matchHeader } from './header-names';
+import { isSectionHeader, matchHeader } from './header-names';
 import { getCell, listDistinctCells, SAMPLE_ROW_COUNT, sampleColumn, type TableRow } from './table';
 import { foldText, matchesMajority, numberDuplicates } from './text';
 import { isWeekdayName } from './weekday-names';
@@ -18,6 +18,8 @@ export interface ColumnLayout {
   /** A unique, non-empty name for each column. */
   headers: string[];
   columnIndexes: Map<ColumnField, number>;
+  /** The column that completes the group, as in class "10", section "A". */
+  sectionIndex: number | undefined;
   missingFields: ColumnField[];
   isFetExport: boolean;
 }
@@ -27,6 +29,8 @@ const MIN_COLUMN_COUNT = 3;
 const FET_HEADERS = ['day', 'hour', 'students sets', 'teachers'];
 
 function isClockTime(value: string): boolean {
+  // A spreadsheet stores 8.10 as 8.1.
+  if (/^\d{1,2}[.,][1-5]$/.test(value)) return true;
   if (!parseTimeRange(value)) return false;
   return findLabelTimes(value).startTime !== null || /^(?:\d{3}|0[.,]\d+|\d+h)$/.test(value);
 }
@@ -119,5 +123,17 @@ export function findColumnLayout(rows: TableRow[], mapping: ColumnMapping = {}):
   const requiredFields: ColumnField[] = ['teacherName', 'weekday'];
   if (!columnIndexes.has('startTime')) requiredFields.push('periodLabel');
   const missingFields = requiredFields.filter((field) => !columnIndexes.has(field));
-  return { headerRow, dataRows, headers, columnIndexes, missingFields, isFetExport };
+  const assignedIndexes = new Set(columnIndexes.values());
+  const sectionIndex = [...headers.keys()].find(
+    (index) => !assignedIndexes.has(index) && isSectionHeader(getCell(headerRow, index)),
+  );
+  return {
+    headerRow,
+    dataRows,
+    headers,
+    columnIndexes,
+    sectionIndex: columnIndexes.has('group') ? sectionIndex : undefined,
+    missingFields,
+    isFetExport,
+  };
 }

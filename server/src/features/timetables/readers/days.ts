@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { TimetableDay } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { foldText } from './text';
@@ -49,6 +51,17 @@ function classifyQualifiers(
   if (hasPairs) return 'halfDay';
   const hasDates = qualifiedDays.length === weekdayCount && qualifiers.every((text) => /\d/.test(text));
   return hasDates ? 'date' : 'unknown';
+}
+
+/** Marks as half-days the adjacent `labels` that the user has mapped to the same day. */
+export function markHalfDays(labels: string[], days: Map<string, ResolvedDay | null>): void {
+  for (const [index, label] of labels.entries()) {
+    const nextLabel = labels[index + 1] ?? '';
+    const [day, nextDay] = [days.get(label), days.get(nextLabel)];
+    if (!day || day.halfDay || !isDeepStrictEqual(day, nextDay)) continue;
+    days.set(label, { ...day, halfDay: 'AM' });
+    days.set(nextLabel, { ...day, halfDay: 'PM' });
+  }
 }
 
 /**

@@ -127,12 +127,15 @@ function numberRepeatedHeaders(columns: GridColumn[]): GridColumn[] {
 /** Returns null if the leading rows have no header with a column for each day and period. */
 export function findGridHeader(rows: TableRow[]): GridHeader | null {
   for (const [dayRowIndex, row] of rows.slice(0, SAMPLE_ROW_COUNT).entries()) {
-    const nextRow = rows[dayRowIndex + 1];
+    const nextRowIndex = rows.findIndex(
+      ({ cells }, index) => index > dayRowIndex && cells.slice(2).some(Boolean),
+    );
+    const nextRow = rows[nextRowIndex];
     const combinedColumns = readCombinedHeader(row);
     const columns = combinedColumns ?? (nextRow && readStackedHeader(row, nextRow));
     // A row of weeks above a row of days has the same structure as days above periods.
     if (!columns || (!combinedColumns && hasDaysAsPeriods(columns))) continue;
-    const periodRowIndex = combinedColumns ? dayRowIndex : dayRowIndex + 1;
+    const periodRowIndex = combinedColumns ? dayRowIndex : nextRowIndex;
     return { columns: numberRepeatedHeaders(columns), dayRowIndex, periodRowIndex };
   }
   return null;

@@ -10,8 +10,9 @@ import { findHeaderIndex } from './columns';
 import { groupColumnsByDay, TOTALS_PATTERN, type GridColumn, type GridHeader } from './grid-header';
 import { isHeaderOf, matchHeader } from './header-names';
 import { ReadingBuilder } from './reading-builder';
+import { SpellingRegistry } from './spellings';
 import { describeRow, getCell, listDistinctCells, sampleColumn, type TableRow } from './table';
-import { isBlank, matchesMajority, splitList } from './text';
+import { isBlank, matchesMajority } from './text';
 import { isAlternatingWeek, parseWeekType } from './week-types';
 
 /** Returns null for a grid whose rows are classes or rooms. */
@@ -107,6 +108,7 @@ export function readGrid(
 
   const dayNames = columns.map(({ dayName }) => dayName);
   const builder = new ReadingBuilder('grid', dayNames, options);
+  const spellings = new SpellingRegistry();
   const handledIndexes = new Set(columns.map(({ index }) => index));
   for (const row of dataRows) {
     const teacherName = getCell(row, teacherIndex);
@@ -117,9 +119,14 @@ export function readGrid(
       continue;
     }
     for (const [position, { index, dayName, period }] of columns.entries()) {
-      const groups = splitList(getCell(row, index));
+      const groups = spellings.splitNames('group', getCell(row, index));
       if (groups.length === 0) continue;
-      const lesson = { teacherNames: splitList(teacherName), subject: '', groups, rooms: [] };
+      const lesson = {
+        teacherNames: spellings.splitNames('teacherName', teacherName),
+        subject: '',
+        groups,
+        rooms: [],
+      };
       builder.addPlacement({
         ...lesson,
         row: row.number,

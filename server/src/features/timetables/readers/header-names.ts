@@ -13,6 +13,7 @@ const TIME_OR_PERIOD_NAMES = `time, times, time slot, timeslot, timing, hour, ho
   hora, horario, ora, orario, tijd, uur, tid, aika, godzina, godziny, cas, saat, jam, waktu, masa, saa, muda, giờ,
   время, час, ώρα, الوقت, الساعة, التوقيت, שעה, समय, เวลา, 时间, 時間, 시간`;
 const LESSON_NAMES = 'lesson, lektion, leçon, lección, lezione, les, lekcja, ders, урок';
+const SECTION_NAMES = 'section, stream, arm, division, sección, sezione, şube, الشعبة';
 
 /** Comma-separated header names, the most specific first. */
 const HEADER_NAMES: Record<ColumnField, string> = {
@@ -48,8 +49,8 @@ const HEADER_NAMES: Record<ColumnField, string> = {
   group: `class, classes, class group, class section, students sets, klasse, klassen, classe, clase, turma, klas,
     klass, luokka, klasa, oddział, třída, trieda, razred, osztály, clasa, sınıf, kelas, darasa, lớp, класс, клас,
     τμήμα, τάξη, الصف, الفصل, القسم, کلاس, כיתה, कक्षा, ชั้น, 班级, 班級, クラス, 학급, group, groups, student group,
-    teaching group, gruppe, lerngruppe, groupe, grupo, gruppo, groep, grupp, grupa, şube, группа, група, form,
-    section, stream, set, curso, grade, grade level, year group, students`,
+    teaching group, gruppe, lerngruppe, groupe, grupo, gruppo, groep, grupp, grupa, группа, група, form,
+    curso, grade, grade level, year group, ${SECTION_NAMES}, set, students`,
   room: `room, rooms, classroom, classrooms, class room, raum, zimmer, salle, sala, salón, lokaal, sal, lokale, rom,
     tila, učebna, učionica, terem, derslik, ruang, ruangan, bilik, chumba, phòng, кабинет, аудитория, кабінет,
     αίθουσα, القاعة, الغرفة, חדר, कमरा, ห้อง, 教室, 교실, aula, venue, location, local`,
@@ -88,6 +89,10 @@ function matchName(name: string): HeaderMatch[] | undefined {
 export function matchHeader(header: string): HeaderMatch[] {
   if (header.length > MAX_HEADER_LENGTH) return [];
   return matchName(header) ?? matchName(header.replace(/[([/].*/, '')) ?? [];
+}
+
+export function isSectionHeader(header: string): boolean {
+  return SECTION_NAMES.split(',').map(foldText).includes(foldText(header));
 }
 
 export function isHeaderOf(field: ColumnField, header: string): boolean {

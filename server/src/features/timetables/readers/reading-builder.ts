@@ -10,7 +10,7 @@ import {
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { NO_TIMES } from './clock-times';
-import { isDayNumber, resolveDays, type ResolvedDay } from './days';
+import { isDayNumber, markHalfDays, resolveDays, type ResolvedDay } from './days';
 import { createLimitError } from './errors';
 import { inferPeriods } from './periods';
 import { isBlank } from './text';
@@ -86,6 +86,7 @@ export class ReadingBuilder {
       ...resolveDays(this.#dayNames, FORMAT_TRAITS[format].hasDayList),
       ...Object.entries(options.days ?? {}),
     ]);
+    if (format === 'fet') markHalfDays(this.#dayNames, this.#days);
   }
 
   addWarning(row: number, fullValue: string, message: string): void {

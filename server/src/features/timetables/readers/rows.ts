@@ -6,8 +6,16 @@ import type {
 
 import { findLabelTimes, parseTimeRange } from './clock-times';
 import type { ColumnLayout } from './columns';
-import { ReadingBuilder } from './reading-builder';
-import { describeRow, getCell, listDistinctCells, sampleColumn, type TableRow } from './table';
+import { ReadingBuilder, type Lesson } from './reading-builder';
+import { SpellingRegistry } from './spellings';
+import {
+  describeRow,
+  getCell,
+  getIntegerCell,
+  listDistinctCells,
+  sampleColumn,
+  type TableRow,
+} from './table';
 import { isBlank, splitList } from './text';
 import { parseWeekType, UNKNOWN_WEEK_MESSAGE } from './week-types';
 
@@ -17,6 +25,7 @@ interface Notation {
   hasDecimalMinutes: boolean;
   /** A period such as 3 exists, so 8-9 is a double period, and not a range of hours. */
   hasPeriodNumbers: boolean;
+  spellings: SpellingRegistry;
 }
 
 const SAMPLE_VALUE_COUNT = 3;
@@ -28,7 +37,7 @@ const PERIOD_RANGE_PATTERN = /^(\d{1,2})\.? ?\p{Pd} ?(\d{1,2})\.?$/u;
 const PERIOD_LIST_PATTERN = /^\d{1,2}(?: ?[,+&/] ?\d{1,2}){1,9}$/;
 
 function getField(row: TableRow | undefined, field: ColumnField, layout: ColumnLayout): string {
-  const value = getCell(row, layout.columnIndexes.get(field));
+  const value = getIntegerCell(row, layout.columnIndexes.get(field));
   return isBlank(value) ? '' : value;
 }
 
@@ -53,13 +62,28 @@ function expandPeriodLabel(label: string): string[] {
   return Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
 }
 
+function readLesson(row: TableRow, layout: ColumnLayout, spellings: SpellingRegistry): Lesson {
+  const listNames = (field: ColumnField, separator?: RegExp): string[] =>
+    spellings.splitNames(field, getField(row, field, layout), separator);
+  const group = getField(row, 'group', layout);
+  const section = getCell(row, layout.sectionIndex);
+  return {
+    teacherNames: listNames('teacherName', layout.isFetExport ? undefined : TEACHER_SEPARATOR),
+    subject: spellings.getSpelling('subject', getField(row, 'subject', layout)),
+    groups: spellings.splitNames('group', isBlank(section) ? group : `${group} ${section}`),
+    rooms: listNames('room'),
+    resources: listNames('resources', RESOURCE_SEPARATOR),
+  };
+}
+
 function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder: ReadingBuilder): void {
   const getValue = (field: ColumnField): string => getField(row, field, layout);
   const getTime = (field: ColumnField): string =>
     notation.hasDecimalMinutes ? getValue(field).replace(/^[1-9]\d?[.,]\d$/, '$&0') : getValue(field);
   const rejectRow = (value: string, message: string): void => builder.addWarning(row.number, value, message);
 
-  const label = getValue('periodLabel');
+  const { spellings } = notation;
+  const label = spellings.getSpelling('periodLabel', getValue('periodLabel'));
   const startText = getTime('startTime');
   const labelTimes = findLabelTimes(label);
   const times =
@@ -79,13 +103,7 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
   } else if (!times) {
     rejectRow(getValue('endTime'), 'This is not a time after the start, so the lesson was left out.');
   } else {
-    const lesson = {
-      teacherNames: splitList(getValue('teacherName'), layout.isFetExport ? undefined : TEACHER_SEPARATOR),
-      subject: getValue('subject'),
-      groups: splitList(getValue('group')),
-      rooms: splitList(getValue('room')),
-      resources: splitList(getValue('resources'), RESOURCE_SEPARATOR),
-    };
+    const lesson = readLesson(row, layout, spellings);
     const labels =
       notation.hasPeriodNumbers && !times.startTime
         ? expandPeriodLabel(label)
@@ -111,6 +129,7 @@ export function readRows(layout: ColumnLayout, options: ReaderOptions): Timetabl
       hasValue(field, /^[1-9]\d?[.,](?:[1-4]0?|[01345]5)$/),
     ),
     hasPeriodNumbers: !isFetExport && hasValue('periodLabel', /^\d{1,2}$/),
+    spellings: new SpellingRegistry(),
   };
   const dayNames = rows.flatMap((row) => listDayNames(row, layout));
   const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : 'rows', dayNames, options);

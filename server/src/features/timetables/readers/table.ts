@@ -25,6 +25,11 @@ export function getCell(row: TableRow | undefined, columnIndex: number | undefin
   return columnIndex === undefined ? '' : (row?.cells[columnIndex] ?? '');
 }
 
+/** Without the ".0" that data tools append to an integer. */
+export function getIntegerCell(row: TableRow | undefined, columnIndex: number | undefined): string {
+  return getCell(row, columnIndex).replace(/^(\d+)[.,]0$/, '$1');
+}
+
 export function sampleColumn(rows: TableRow[], columnIndex: number): string[] {
   return rows
     .slice(0, SAMPLE_ROW_COUNT)

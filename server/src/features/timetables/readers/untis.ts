@@ -2,7 +2,7 @@ import type { ReaderOptions, TimetableReading } from '@lesson-tracker/domain/sch
 
 import { NO_TIMES } from './clock-times';
 import { ReadingBuilder } from './reading-builder';
-import { describeRow, getCell, SAMPLE_ROW_COUNT, type TableRow } from './table';
+import { describeRow, getCell, getIntegerCell, SAMPLE_ROW_COUNT, type TableRow } from './table';
 import { splitList } from './text';
 import { parseWeekType, UNKNOWN_WEEK_MESSAGE } from './week-types';
 
@@ -11,7 +11,7 @@ const LIST_SEPARATOR = /~/;
 
 function hasNumericFields(row: TableRow): boolean {
   return [COLUMNS.lessonNumber, COLUMNS.day, COLUMNS.period].every((index) =>
-    /^\d+$/.test(getCell(row, index)),
+    /^\d+$/.test(getIntegerCell(row, index)),
   );
 }
 
@@ -21,29 +21,29 @@ function isHeaderRow(row: TableRow): boolean {
 
 /** GPU001 has no header, so it is recognized by its numeric fields. */
 export function isUntisTable(rows: TableRow[]): boolean {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter((row) => getCell(row, COLUMNS.period));
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter((row) => getIntegerCell(row, COLUMNS.period));
   const [firstRow] = sampleRows;
   if (!firstRow || isHeaderRow(firstRow)) return false;
   return sampleRows.filter(hasNumericFields).length * 2 >= sampleRows.length;
 }
 
 export function readUntis(rows: TableRow[], options: ReaderOptions): TimetableReading {
-  const dayNames = rows.map((row) => getCell(row, COLUMNS.day));
+  const dayNames = rows.map((row) => getIntegerCell(row, COLUMNS.day));
   // Untis counts days from 1, so a 0 is an invalid row and not a sign of zero-based numbering.
   const builder = new ReadingBuilder('untis', dayNames.filter(Number), options);
   for (const row of rows) {
-    const label = getCell(row, COLUMNS.period);
-    const weekType = parseWeekType(getCell(row, COLUMNS.week));
+    const label = getIntegerCell(row, COLUMNS.period);
+    const weekType = parseWeekType(getIntegerCell(row, COLUMNS.week));
     if (!/^\d+$/.test(label)) {
       const message = 'This row has no period number, so it was left out.';
       builder.addWarning(row.number, label || describeRow(row), message);
     } else if (!weekType) {
-      builder.addWarning(row.number, getCell(row, COLUMNS.week), UNKNOWN_WEEK_MESSAGE);
+      builder.addWarning(row.number, getIntegerCell(row, COLUMNS.week), UNKNOWN_WEEK_MESSAGE);
     } else {
       builder.addPlacement({
         row: row.number,
         teacherNames: splitList(getCell(row, COLUMNS.teacher), LIST_SEPARATOR),
-        dayName: getCell(row, COLUMNS.day),
+        dayName: getIntegerCell(row, COLUMNS.day),
         weekType,
         period: { label, ...NO_TIMES },
         subject: getCell(row, COLUMNS.subject),

@@ -30,6 +30,6 @@ export function isAlternatingWeek(text: string): boolean {
 /** Parses one bit per week of the cycle. Returns null unless the weeks are all set or alternate. */
 export function parseWeekBits(bits: string): WeekType | null {
   if (/^1*$/.test(bits)) return 'all';
-  if (/[^01]|00|11|^0$/.test(bits)) return null;
-  return bits.startsWith('1') ? 'A' : 'B';
+  if (/^(?:10)+$/.test(bits)) return 'A';
+  return /^(?:01)+$/.test(bits) ? 'B' : null;
 }

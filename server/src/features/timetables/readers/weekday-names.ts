@@ -20,6 +20,8 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const ADDITIONAL_LOCALES = ['fil', 'ckb', 'sr-Latn', 'uz-Cyrl', 'zh-Hant', 'pt-PT', 'es-MX'];
 /** Across all locales, almost any set of single letters would match some weekdays. */
 const SINGLE_LETTER_LOCALES = new Set(['en', 'es', 'fr', 'zh', 'ja', 'he']);
+/** The share of a file's day names that one language must explain before its abbreviations count. */
+const MIN_LANGUAGE_SHARE = 0.65;
 const MAX_LABEL_LENGTH = 60;
 // The first alternative separates the week letter of "MonA".
 const TOKEN_PATTERN = /\p{L}+\p{Ll}(?=[AB](?!\p{L}))|[\p{L}\p{M}'’]+|\p{N}+/gu;
@@ -53,9 +55,10 @@ function listLocaleNames(locale: string): Map<string, NameMatch> {
   });
   listWeekdayNames(locale, 'short').forEach((name, index) => addName(name, index, 'short'));
   fullNames.forEach((name, index) => addName(name, index, 'full'));
-  // School conventions that CLDR lacks: "M T W R F" and "2ª feira".
+  // School conventions that CLDR lacks: "M T W R F", "Weds" and "2ª feira".
   if (locale === 'en') {
     addName('t', 1, 'partial');
+    addName('weds', 2, 'short');
     addName('r', 3, 'partial');
   } else if (locale === 'pt') {
     for (let index = 0; index < 5; index++) addName(`${index + 2}a feira`, index, 'full');
@@ -122,14 +125,14 @@ export function recognizeWeekdays(names: string[]): Map<string, number> {
   }
   const maxWeekdayCount = Math.max(...[...weekdaysByLocale.values()].map(({ size }) => size));
   const distinctNameCount = Math.min(7, new Set([...matchesByName.keys()].map(foldText)).size);
-  const acceptsPartialNames = maxWeekdayCount >= Math.max(2, distinctNameCount * 0.7);
+  const acceptsAbbreviations = maxWeekdayCount >= Math.max(2, distinctNameCount * MIN_LANGUAGE_SHARE);
 
   const weekdays = new Map<string, number>();
   for (const [name, matches] of matchesByName) {
     const fileLanguageMatches = matches.filter(
       ({ locale, kind }) =>
         weekdaysByLocale.get(locale)?.size === maxWeekdayCount &&
-        (kind !== 'partial' || acceptsPartialNames || (locale === 'en' && name.length > 1)),
+        (kind === 'full' || acceptsAbbreviations || (locale === 'en' && name.length > 1)),
     );
     const [first, ...others] =
       [fileLanguageMatches.filter(isConclusive), fileLanguageMatches, matches.filter(isConclusive)].find(

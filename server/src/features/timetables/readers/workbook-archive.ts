@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
-import { promisify } from 'node:util';
 
 import yauzl from 'yauzl';
 
@@ -11,18 +9,17 @@ const MAX_ENTRY_COUNT = 2000;
 
 /** The XML parts of an XLSX archive by path. yauzl fails an entry that exceeds its declared size. */
 export async function readWorkbookParts(buffer: Buffer): Promise<Map<string, string>> {
-  const archive = await promisify<Buffer, yauzl.ZipFile>(yauzl.fromBuffer)(buffer);
+  const archive = await yauzl.fromBufferPromise(buffer);
   if (archive.entryCount > MAX_ENTRY_COUNT) throw createLimitError(MAX_ENTRY_COUNT, 'files packed in it');
   const entries: yauzl.Entry[] = [];
-  archive.on('entry', (entry: yauzl.Entry) => entries.push(entry));
-  await once(archive, 'end');
+  for await (const entry of archive.eachEntry()) entries.push(entry);
   const expandedSize = entries.reduce((total, entry) => total + entry.uncompressedSize, 0);
   if (expandedSize > MAX_EXPANDED_MEGABYTES * 1024 * 1024) {
     throw createLimitError(MAX_EXPANDED_MEGABYTES, 'MB of content when unpacked');
   }
   const parts = new Map<string, string>();
   for (const entry of entries.filter(({ fileName }) => /\.(?:xml|rels)$/.test(fileName))) {
-    parts.set(entry.fileName, await readText(await promisify(archive.openReadStream.bind(archive))(entry)));
+    parts.set(entry.fileName, await readText(await archive.openReadStreamPromise(entry)));
   }
   return parts;
 }

@@ -1,4 +1,6 @@
-import { XMLParser, XMLValidator, type XMLMetaData } from 'fast-xml-parser';
+import { EntityDecoder } from '@nodable/entities';
+import { XMLParser, type XMLMetaData } from 'fast-xml-parser';
+import { SyntaxValidator } from 'fast-xml-validator';
 
 import { createUnreadableError } from './errors';
 import { normalizeText } from './text';
@@ -24,13 +26,8 @@ function parseNodes(xml: string): ParsedNode[] {
       'This XML file declares entities, which are not allowed. Export it again from your timetable program.',
     );
   }
-  const validation = XMLValidator.validate(xml);
-  if (validation !== true) {
-    throw createUnreadableError(
-      `This XML file is damaged or incomplete (line ${validation.err.line}). Export it again.`,
-    );
-  }
   try {
+    SyntaxValidator.validate(xml.trimStart());
     return new XMLParser({
       preserveOrder: true,
       captureMetaData: true,
@@ -39,11 +36,12 @@ function parseNodes(xml: string): ParsedNode[] {
       ignorePiTags: true,
       removeNSPrefix: true,
       parseTagValue: false,
-      htmlEntities: true,
+      entityDecoder: new EntityDecoder(),
       jPath: false,
     }).parse(xml) as ParsedNode[];
   } catch (error) {
-    throw createUnreadableError('This XML file is damaged or too deeply nested. Export it again.', error);
+    const location = error instanceof Error && 'line' in error ? ` (line ${String(error.line)})` : '';
+    throw createUnreadableError(`This XML file is damaged or incomplete${location}. Export it again.`, error);
   }
 }
 
