@@ -36,14 +36,23 @@ function SubmitButton({ form, submitLabel, isDestructive, disabledReason }: Form
   );
 }
 
-/** A form with its own URL. It asks before changes are discarded, unless `onSubmit` is what navigates away. */
-export function FormScreen(props: FormContainerProps): ReactNode {
-  const { form } = props;
+/**
+ * Asks before a navigation discards the form's changes, unless `onSubmit` is what navigates away. Returns a
+ * function that asks the same before another way of leaving the form.
+ */
+export function useDiscardGuard(form: Form): () => Promise<boolean> {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
   usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) => {
     void confirmAction(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
+  return async () => !form.dirty || confirmAction(DISCARD_PROMPT);
+}
+
+/** A form with its own URL. */
+export function FormScreen(props: FormContainerProps): ReactNode {
+  const { form } = props;
+  useDiscardGuard(form);
   return <ModalScreen {...props} errorMessage={form.submitError} footer={<SubmitButton {...props} />} />;
 }
 
