@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../ui/screen';
 import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { AdminHome } from '../shell/admin-home';
 import { EvidenceGrid } from './evidence-grid';
@@ -37,13 +36,7 @@ export function EvidenceQueueScreen(): ReactNode {
   const review = openClassId !== undefined && (
     <EvidenceReview key={openClassId} classId={openClassId} onReviewed={() => openNextClass([openClassId])} />
   );
-  if (review && !isWide) {
-    return (
-      <Screen title="Evidence Review" isScrollable={false}>
-        {review}
-      </Screen>
-    );
-  }
+  if (review && !isWide) return review;
   return (
     <AdminHome tab="evidence">
       <View style={styles.columns}>

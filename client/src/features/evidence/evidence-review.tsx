@@ -1,19 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
-import { ListRow } from '../../ui/panel';
 import { QueryView } from '../../ui/states';
-import { layout, useAppTheme } from '../../ui/theme';
 import { formatClassName } from '../classes/format';
 import { useClassDetailQuery } from '../classes/queries';
-import { EvidenceBadge } from './evidence-badge';
+import { ReviewFrame } from '../plans/review-frame';
 import { formatTeacherAndTime } from './evidence-tile';
 import { EvidenceGallery } from './gallery';
 import { ReviewActions } from './review-actions';
 
-/** Fills its parent. Give it `classId` as its key, since it remembers the submission that the reviewer saw. */
+/** Give it `classId` as its key, since it remembers the submission that the reviewer saw. */
 export function EvidenceReview({
   classId,
   onReviewed,
@@ -21,38 +17,31 @@ export function EvidenceReview({
   classId: string;
   onReviewed: () => void;
 }): ReactNode {
-  const { colors } = useAppTheme();
+  const query = useClassDetailQuery(classId);
+  const { data, isFetching } = query;
   return (
-    <QueryView query={useClassDetailQuery(classId)}>
-      {(classDetail) => (
-        <View style={[layout.fill, { backgroundColor: colors.surface }]}>
-          <ListRow
-            title={formatClassName(classDetail)}
-            description={formatTeacherAndTime(classDetail)}
-            trailing={
-              <View>
-                <EvidenceBadge classSession={classDetail} />
-              </View>
-            }
-            onPress={() => router.push(`/classes/${classId}`)}
+    <ReviewFrame
+      title={data ? formatClassName(data) : 'Evidence Review'}
+      subtitle={data && formatTeacherAndTime(data)}
+      actions={[
+        {
+          icon: 'information-outline',
+          label: 'Open class',
+          onPress: () => router.push(`/classes/${classId}`),
+        },
+      ]}
+      footer={
+        data?.latestEvidenceSubmissionId && (
+          <ReviewActions
+            classDetail={data}
+            latestSubmissionId={data.latestEvidenceSubmissionId}
+            isFetching={isFetching}
+            onReviewed={onReviewed}
           />
-          <Divider />
-          <EvidenceGallery classDetail={classDetail} />
-          {classDetail.latestEvidenceSubmissionId !== null && (
-            <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
-              <ReviewActions
-                classDetail={classDetail}
-                latestSubmissionId={classDetail.latestEvidenceSubmissionId}
-                onReviewed={onReviewed}
-              />
-            </View>
-          )}
-        </View>
-      )}
-    </QueryView>
+        )
+      }
+    >
+      <QueryView query={query}>{(classDetail) => <EvidenceGallery classDetail={classDetail} />}</QueryView>
+    </ReviewFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: 16, paddingVertical: 8, borderTopWidth: 1 },
-});

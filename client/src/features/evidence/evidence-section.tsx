@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline, useMember } from '../../data/session-context';
+import { useMember } from '../../data/session-context';
 import { useNow } from '../../data/use-now';
 import { Button, type ButtonProps } from '../../ui/button';
 import { formatTime } from '../../ui/format';
@@ -24,7 +24,6 @@ import { PhotoGrid } from './thumbnails';
 function useEvidenceActions(classDetail: ClassDetail): ButtonProps[] {
   const { id, startAt, endAt } = classDetail;
   const member = useMember();
-  const isOnline = useIsOnline();
   const now = useNow(endAt);
   const refusal = hasClassPermission(member, classDetail, 'teach')
     ? getEvidenceSubmissionRefusal(classDetail, now)
@@ -36,10 +35,6 @@ function useEvidenceActions(classDetail: ClassDetail): ButtonProps[] {
     return startAt <= now.toISOString()
       ? [disabledUpload, { ...upload, label: 'Take photos' }]
       : [disabledUpload];
-  }
-  // Offline, the photos are queued first and their entry asks for the check later.
-  if (refusal === 'resource_check_required' && isOnline) {
-    return [{ ...upload, onPress: () => router.push(`/classes/${id}/resources?next=evidence`) }];
   }
   if (refusal === null || refusal === 'resource_check_required') return [upload];
   if (member.role === 'admin' && getEvidenceReviewRefusal(classDetail, true) === null) {
@@ -57,6 +52,7 @@ interface EvidenceSectionProps {
 export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionProps): ReactNode {
   const { id, startAt, evidenceStatus, evidencePhotos } = classDetail;
   const actions = useEvidenceActions(classDetail).filter(({ label }) => label !== omittedAction);
+  const submissionIds = [...new Set(evidencePhotos.map((photo) => photo.evidenceSubmissionId))];
   return (
     <StepPanel
       stepNumber={3}
@@ -67,13 +63,14 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
       {!hasEvidence(classDetail) && (
         <SecondaryText>Photos of the board or the activity, sent after the class.</SecondaryText>
       )}
-      {evidencePhotos.length > 0 && (
+      {submissionIds.map((submissionId) => (
         <PhotoGrid
-          photos={evidencePhotos}
+          key={submissionId}
+          photos={evidencePhotos.filter((photo) => photo.evidenceSubmissionId === submissionId)}
           classStartAt={startAt}
           onOpenPhoto={(photoId) => router.push(`/classes/${id}/photos?view=${photoId}`)}
         />
-      )}
+      ))}
       <EvidenceNotes classDetail={classDetail} />
       <ClassUploads classId={id} purpose="evidence" />
       {actions.length > 0 && (

@@ -11,11 +11,11 @@ import type { Selection } from '../../ui/selection';
 import { SecondaryText } from '../../ui/text';
 import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { formatClassName, formatClassTime } from '../classes/format';
+import { formatClassName } from '../classes/format';
 import { PhotoGrid } from './thumbnails';
 
 export function formatTeacherAndTime(classSession: ClassSession): string {
-  return `${classSession.substituteTeacherName ?? classSession.teacherName}\n${formatClassTime(classSession)}`;
+  return `${classSession.substituteTeacherName ?? classSession.teacherName} · ${formatDayAndTime(classSession.startAt)}`;
 }
 
 export function formatEvidenceLabel(classSession: ClassSession): string {
@@ -58,7 +58,6 @@ export function EvidenceTile({ item, isOpen, selection, onOpen, style }: Evidenc
       </View>
       <View style={styles.photos}>
         <PhotoGrid photos={photos} classStartAt={item.startAt} onOpenPhoto={onOpen} />
-        {photos.length === 0 && <SecondaryText variant="bodySmall">The photos were removed.</SecondaryText>}
         {earlierPhotoCount > 0 && (
           <SecondaryText variant="bodySmall">
             + {formatCount(earlierPhotoCount, 'earlier photo')}
@@ -71,6 +70,12 @@ export function EvidenceTile({ item, isOpen, selection, onOpen, style }: Evidenc
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: 4 },
-  title: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 4, borderRadius: 4 },
+  title: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 4,
+    paddingRight: 8,
+    borderRadius: 4,
+  },
   photos: { gap: 8, paddingHorizontal: 16, paddingBottom: 12 },
 });

@@ -15,7 +15,7 @@ import { FileViewer } from '../files/file-viewer';
 import { PlanStatusChip } from '../plans/plan-status';
 import { EvidenceNotes } from './evidence-notes';
 import { RemovePhotoDialog } from './remove-photo-dialog';
-import { formatPhotoTimes, getPhotoFile, PhotoThumbnail } from './thumbnails';
+import { formatCaptureTime, formatUploadTime, getPhotoFile, PhotoThumbnail } from './thumbnails';
 
 interface GalleryTabProps {
   /** A photo's id, `plan` or `notes`. */
@@ -86,7 +86,7 @@ function PhotoView({ classDetail, photoIndex }: { classDetail: ClassDetail; phot
         <View style={layout.fill}>
           {photo.caption !== null && <Text variant="bodyMedium">{photo.caption}</Text>}
           <SecondaryText variant="bodySmall" style={layout.tabularFigures}>
-            {formatPhotoTimes(photo, startAt).join(' · ')}
+            {formatCaptureTime(photo, startAt)} · {formatUploadTime(photo, startAt)}
           </SecondaryText>
         </View>
         {role === 'admin' && (

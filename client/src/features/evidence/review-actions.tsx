@@ -16,6 +16,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/status';
 import { useMembersQuery } from '../schools/queries';
+import { EvidenceBadge } from './evidence-badge';
 import { useReviewEvidenceMutation } from './queries';
 
 interface RequestMoreDialogProps {
@@ -57,18 +58,23 @@ function useReviewRefusal(classDetail: ClassDetail): string | null {
 interface ReviewActionsProps {
   classDetail: ClassDetail;
   latestSubmissionId: string;
+  /** True while `classDetail` may be an outdated copy from the cache. */
+  isFetching: boolean;
   onReviewed: () => void;
 }
 
 export function ReviewActions({
   classDetail,
   latestSubmissionId,
+  isFetching,
   onReviewed,
 }: ReviewActionsProps): ReactNode {
   const { toaster } = useDependencies();
   const mutation = useReviewEvidenceMutation();
   const refusal = useReviewRefusal(classDetail);
-  const [seenSubmissionId, setSeenSubmissionId] = useState(latestSubmissionId);
+  const [pinnedSubmissionId, setPinnedSubmissionId] = useState<string>();
+  if (pinnedSubmissionId === undefined && !isFetching) setPinnedSubmissionId(latestSubmissionId);
+  const seenSubmissionId = pinnedSubmissionId ?? latestSubmissionId;
   const [isRequestingMore, setIsRequestingMore] = useState(false);
 
   async function sendReview(review: EvidenceReview): Promise<void> {
@@ -87,11 +93,14 @@ export function ReviewActions({
 
   function showLatestSubmission(): void {
     router.setParams({ view: undefined });
-    setSeenSubmissionId(latestSubmissionId);
+    setPinnedSubmissionId(latestSubmissionId);
   }
 
   function renderControls(): ReactNode {
-    if (refusal !== null) return <Notice tone="neutral" message={refusal} />;
+    if (refusal !== null)
+      return (
+        <Notice tone="neutral" message={refusal} action={<EvidenceBadge classSession={classDetail} />} />
+      );
     if (seenSubmissionId !== latestSubmissionId) {
       const action = <Button mode="text" label="Show them" onPress={showLatestSubmission} />;
       return <Notice tone="info" message="New photos have arrived." action={action} />;

@@ -9,7 +9,7 @@ import { Text } from 'react-native-paper';
 import { createDateFormatter, formatDate, formatTime } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { SecondaryText } from '../../ui/text';
-import { layout, useAppTheme } from '../../ui/theme';
+import { useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useFilesQuery } from '../files/queries';
 
@@ -22,11 +22,12 @@ function formatPhotoTime(timestamp: string, classStartAt: string): string {
   return `${formatPhotoDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
-export function formatPhotoTimes({ takenAt, uploadedAt }: EvidencePhoto, classStartAt: string): string[] {
-  return [
-    takenAt === null ? 'No capture time' : `Taken ${formatPhotoTime(takenAt, classStartAt)}`,
-    `Sent ${formatPhotoTime(uploadedAt, classStartAt)}`,
-  ];
+export function formatCaptureTime({ takenAt }: EvidencePhoto, classStartAt: string): string {
+  return takenAt === null ? 'No capture time' : `Taken ${formatPhotoTime(takenAt, classStartAt)}`;
+}
+
+export function formatUploadTime({ uploadedAt }: EvidencePhoto, classStartAt: string): string {
+  return `Sent ${formatPhotoTime(uploadedAt, classStartAt)}`;
 }
 
 export function getPhotoFile({ fileId, fileName, mimeType, sizeBytes }: EvidencePhoto): StoredFile {
@@ -60,32 +61,38 @@ interface PhotoGridProps {
   onOpenPhoto: (photoId: string) => void;
 }
 
+/** The photos of one submission. */
 export function PhotoGrid({ photos, classStartAt, onOpenPhoto }: PhotoGridProps): ReactNode {
+  const [firstPhoto] = photos;
+  if (firstPhoto === undefined)
+    return <SecondaryText variant="bodySmall">The photos were removed.</SecondaryText>;
   return (
-    <View style={styles.grid}>
-      {photos.map((photo, index) => {
-        const times = formatPhotoTimes(photo, classStartAt);
-        return (
+    <View style={styles.submission}>
+      <SecondaryText variant="bodySmall" style={styles.text}>
+        {formatUploadTime(firstPhoto, classStartAt)}
+      </SecondaryText>
+      <View style={styles.grid}>
+        {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
-            aria-label={[`Photo ${index + 1}`, photo.caption, ...times].filter(Boolean).join(', ')}
+            aria-label={[`Photo ${index + 1}`, photo.caption, formatCaptureTime(photo, classStartAt)]
+              .filter(Boolean)
+              .join(', ')}
             onPress={() => onOpenPhoto(photo.id)}
             style={styles.cell}
           >
             {photo.thumbnailUrl ? <Thumbnail url={photo.thumbnailUrl} /> : <PhotoThumbnail photo={photo} />}
-            <View>
-              {photo.caption !== null && (
-                <Text variant="labelMedium" numberOfLines={1} style={styles.text}>
-                  {photo.caption}
-                </Text>
-              )}
-              <SecondaryText variant="bodySmall" style={[layout.tabularFigures, styles.text]}>
-                {times.join('\n')}
-              </SecondaryText>
-            </View>
+            <SecondaryText variant="bodySmall" style={styles.text}>
+              {formatCaptureTime(photo, classStartAt)}
+            </SecondaryText>
+            {photo.caption !== null && (
+              <Text variant="bodySmall" numberOfLines={2} style={styles.text}>
+                {photo.caption}
+              </Text>
+            )}
           </Touchable>
-        );
-      })}
+        ))}
+      </View>
     </View>
   );
 }
@@ -100,7 +107,8 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     overflow: 'hidden',
   },
+  submission: { gap: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  cell: { width: '33.33%', maxWidth: 168, gap: 4, padding: 4, borderRadius: 4 },
+  cell: { width: '33.33%', maxWidth: 168, gap: 2, padding: 4, borderRadius: 4 },
   text: { letterSpacing: 0 },
 });

@@ -117,7 +117,7 @@ export function RequestActions({ requests, transitions, isPrimary }: RequestActi
   const actions = ACTIONS.filter(({ state }) =>
     requests.some((request) => canTransitionRequest(request.state, state)),
   );
-  const mainMode = isPrimary ? 'contained' : 'contained-tonal';
+  const mainMode = isPrimary ? 'contained' : 'outlined';
   async function runAction(state: RequestState): Promise<void> {
     setPendingState(state);
     await transitions.startTransition(requests, state);
@@ -140,5 +140,11 @@ export function RequestActions({ requests, transitions, isPrimary }: RequestActi
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+  },
 });

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   fields: { gap: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   quantityField: { flexGrow: 1, flexBasis: 80 },
-  timeField: { flexGrow: 1, flexBasis: 120 },
-  wideField: { flexGrow: 4, flexBasis: 160 },
+  timeField: { flexGrow: 1, flexBasis: 128 },
+  wideField: { flexGrow: 4, flexBasis: 152 },
 });

@@ -53,7 +53,7 @@ function WithdrawButton({ request }: { request: ResourceRequest }): ReactNode {
     const isConfirmed = await confirmAction({
       title: 'Withdraw this request?',
       message: `Your request for ${formatRequestedItem(request)} will be deleted.`,
-      confirmLabel: 'Withdraw',
+      confirmLabel: 'Withdraw request',
       isDestructive: true,
     });
     if (isConfirmed) mutation.mutate({ params: { id: request.id } });

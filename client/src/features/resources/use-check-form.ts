@@ -76,5 +76,8 @@ export function useCheckForm(classes: ClassDetail[], onConfirmed: () => unknown)
   const storedChecksJson = JSON.stringify(storedChecks);
   useEffect(() => applyStoredChecks(), [storedChecksJson]);
 
-  return form;
+  // In a long list, the field with the error can be off screen.
+  const validationError =
+    form.submitCount > 0 && !form.isValid ? 'Some items above are not complete.' : undefined;
+  return { ...form, submitError: form.submitError ?? validationError };
 }
