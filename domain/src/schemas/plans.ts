@@ -102,6 +102,7 @@ const waitingClassSchema = z.object({
   id: idSchema,
   planVersionId: idSchema,
   version: z.int(),
+  previousDocumentId: idSchema.nullable(),
   subject: z.string(),
   group: z.string(),
   startAt: timestampSchema,

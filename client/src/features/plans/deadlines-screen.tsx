@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentData } from '../../data/use-current-data';
 import { type Option, RadioGroup } from '../../ui/choices';
 import { FormScreen } from '../../ui/form/containers';
 import { DateTimeField } from '../../ui/form/date-time-field';
@@ -20,7 +21,7 @@ import { Notice } from '../../ui/status';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { useSchoolQuery } from '../schools/queries';
-import { getCurrentData, useDeadlineSettingsMutation, useDeadlineSettingsQuery } from './queries';
+import { useDeadlineSettingsMutation, useDeadlineSettingsQuery } from './queries';
 
 const KIND_OPTIONS: Option<PlanDeadline['kind']>[] = [
   { value: 'class_start', label: 'When the class starts' },
@@ -145,7 +146,7 @@ function DeadlinesForm({ settings }: { settings: DeadlineSettings }): ReactNode 
 
 export function DeadlinesScreen(): ReactNode {
   const query = useDeadlineSettingsQuery();
-  const settings = getCurrentData(query);
+  const settings = useCurrentData(query);
   if (settings) return <DeadlinesForm settings={settings} />;
   return (
     <ModalScreen title="Deadlines">

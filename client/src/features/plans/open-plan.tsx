@@ -3,12 +3,13 @@ import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useCurrentData } from '../../data/use-current-data';
 import { Button } from '../../ui/button';
 import { EmptyState, QueryView } from '../../ui/states';
 import { formatClassName, formatClassTime } from '../classes/format';
 import { useClassDetailQuery } from '../classes/queries';
 import { PlanReview } from './plan-review';
-import { getCurrentData, useClassWaitingPlanQuery } from './queries';
+import { useClassWaitingPlanQuery } from './queries';
 import { ReviewFrame } from './review-frame';
 import { getAdjacentPlans, getPlanKey, includesClass } from './waiting-plans';
 
@@ -21,8 +22,9 @@ const NOT_WAITING_REASONS = {
 
 function NotWaitingState({ classId }: { classId: string }): ReactNode {
   const query = useClassDetailQuery(classId);
+  const data = useCurrentData(query);
   return (
-    <QueryView query={{ ...query, data: getCurrentData(query) }}>
+    <QueryView query={{ ...query, data }}>
       {(classDetail) => (
         <EmptyState
           icon="file-check-outline"
@@ -57,9 +59,10 @@ interface OpenPlanProps {
 /** Keeps the plan of `classId` as it was when it opened; only the reviewer replaces it. Key it by `classId`. */
 export function OpenPlan({ classId, plans, onOpenPlan }: OpenPlanProps): ReactNode {
   const query = useClassWaitingPlanQuery(classId);
-  const currentPage = getCurrentData(query);
+  const currentPage = useCurrentData(query);
   const currentPlan = currentPage ? currentPage.items[0] : plans.find((item) => includesClass(item, classId));
   const [plan, setPlan] = useState(currentPlan);
+  const [refusedQueryText, setRefusedQueryText] = useState('');
   if (plan === undefined && currentPlan !== undefined) setPlan(currentPlan);
 
   if (plan === undefined) {
@@ -88,6 +91,8 @@ export function OpenPlan({ classId, plans, onOpenPlan }: OpenPlanProps): ReactNo
       plan={plan}
       {...adjacentPlans}
       changeMessage={currentPage && getChangeMessage(plan, currentPlan)}
+      initialQueryText={refusedQueryText}
+      onQueryRefused={setRefusedQueryText}
       onRefresh={refreshPlan}
       onOpenPlan={onOpenPlan}
     />

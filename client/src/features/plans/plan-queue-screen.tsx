@@ -4,6 +4,7 @@ import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { useCurrentData } from '../../data/use-current-data';
 import { navigateBack } from '../../ui/navigation';
 import { PagedList } from '../../ui/paged-list';
 import { SplitView } from '../../ui/split-view';
@@ -13,7 +14,7 @@ import { QueueFilterBar, useQueueFilter } from '../classes/queue-filter';
 import { AdminHome } from '../shell/admin-home';
 import { OpenPlan } from './open-plan';
 import { WaitingPlanRow } from './plan-summary';
-import { getCurrentData, useWaitingPlansQuery } from './queries';
+import { useWaitingPlansQuery } from './queries';
 import { includesClass } from './waiting-plans';
 
 /** The next page loads when the open plan is among this many at the end of the loaded ones. */
@@ -26,7 +27,8 @@ export function PlanQueueScreen(): ReactNode {
   const isWide = useIsWide();
   const { filter, isLoaded, isActive: isFiltered } = useQueueFilter();
   const query = useWaitingPlansQuery(filter, isLoaded);
-  const plans = (isLoaded && getCurrentData(query)) || [];
+  const loadedPlans = useCurrentData(query);
+  const plans = isLoaded && loadedPlans ? loadedPlans : [];
 
   const defaultClassId = isWide && !classId ? plans[0]?.classes[0].id : undefined;
   useEffect(() => {

@@ -28,6 +28,9 @@ interface PlanReviewProps {
   nextPlan?: WaitingPlan;
   /** Says how the plan has changed on the server since it was opened. */
   changeMessage: string | undefined;
+  initialQueryText: string;
+  /** Receives the text of a query that got a 409, so that it can be offered again after `onRefresh`. */
+  onQueryRefused: (text: string) => void;
   /** Replaces `plan` with its current state. */
   onRefresh: () => Promise<void>;
   /** Opens another plan, or closes Plan Review when it is undefined. */
@@ -39,6 +42,8 @@ export function PlanReview({
   previousPlan,
   nextPlan,
   changeMessage,
+  initialQueryText,
+  onQueryRefused,
   onRefresh,
   onOpenPlan,
 }: PlanReviewProps): ReactNode {
@@ -69,21 +74,26 @@ export function PlanReview({
   }, [phase]);
 
   async function decidePlan(decision: PlanDecision): Promise<void> {
-    await mutation.sendDecision(decision);
-    toaster.showSuccess(
-      `${decision.decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`,
-    );
+    try {
+      await mutation.sendDecision(decision);
+      toaster.showSuccess(
+        `${decision.decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`,
+      );
+      setPhase('decided');
+    } catch (error) {
+      if (!(error instanceof DomainError && error.status === 409)) throw error;
+      setConflictMessage(error.message);
+      if (decision.text !== null) onQueryRefused(decision.text);
+    }
     setIsQuerying(false);
-    setPhase('decided');
   }
 
   const isBusy = phase !== 'open' || mutation.isPending;
   function approvePlan(): void {
     if (isBusy || !isOnline) return;
-    decidePlan({ decision: 'approve', text: null }).catch((error: unknown) => {
-      if (error instanceof DomainError && error.status === 409) setConflictMessage(error.message);
-      else toaster.showError(getUserMessage(error));
-    });
+    decidePlan({ decision: 'approve', text: null }).catch((error: unknown) =>
+      toaster.showError(getUserMessage(error)),
+    );
   }
 
   function togglePreviousVersion(): void {
@@ -158,7 +168,14 @@ export function PlanReview({
           <FileViewer files={plan.files} />
         )}
       </ReviewFrame>
-      {isQuerying && <QueryDialog plan={plan} onSubmit={decidePlan} onDismiss={() => setIsQuerying(false)} />}
+      {isQuerying && (
+        <QueryDialog
+          plan={plan}
+          initialText={initialQueryText}
+          onSubmit={decidePlan}
+          onDismiss={() => setIsQuerying(false)}
+        />
+      )}
     </>
   );
 }

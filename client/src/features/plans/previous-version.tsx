@@ -22,10 +22,13 @@ export function PreviousVersion({ initialClass, revisedClasses }: PreviousVersio
   const { colors } = useAppTheme();
   const [classId, setClassId] = useState(initialClass.id);
   const waitingClass = revisedClasses.find(({ id }) => id === classId) ?? initialClass;
-  const classOptions = revisedClasses.map(({ id, group, startAt }) => ({
-    value: id,
-    label: `${formatDayAndTime(startAt)} · ${group}`,
-  }));
+  const documentIds = revisedClasses.map(({ previousDocumentId }) => previousDocumentId);
+  const classOptions = revisedClasses
+    .filter(({ previousDocumentId }, index) => documentIds.indexOf(previousDocumentId) === index)
+    .map(({ id, group, startAt }) => ({
+      value: id,
+      label: `${formatDayAndTime(startAt)} · ${group}`,
+    }));
 
   return (
     <QueryView query={useClassDetailQuery(classId)}>

@@ -75,12 +75,3 @@ export function useDeadlineSettingsMutation(): ApiMutation<'updateDeadlineSettin
     successMessage: 'Deadlines saved',
   });
 }
-
-/** Returns the query's data, except cached data that its first refetch is about to replace. */
-export function getCurrentData<Data>({
-  data,
-  isFetching,
-  isFetchedAfterMount,
-}: Pick<UseQueryResult<Data>, 'data' | 'isFetching' | 'isFetchedAfterMount'>): Data | undefined {
-  return isFetching && !isFetchedAfterMount ? undefined : data;
-}

@@ -15,15 +15,16 @@ import { type PlanDecision, useRecentQueriesQuery } from './queries';
 
 interface QueryDialogProps {
   plan: WaitingPlan;
+  initialText: string;
   onSubmit: (decision: PlanDecision) => Promise<void>;
   onDismiss: () => void;
 }
 
-export function QueryDialog({ plan, onSubmit, onDismiss }: QueryDialogProps): ReactNode {
+export function QueryDialog({ plan, initialText, onSubmit, onDismiss }: QueryDialogProps): ReactNode {
   const recentTexts = useRecentQueriesQuery().data?.texts ?? [];
   const planVersionIds = plan.classes.map(({ planVersionId }) => planVersionId);
   const form = useForm({
-    initialValues: { text: '' },
+    initialValues: { text: initialText },
     schema: reviewPlansBodySchema,
     createBody: ({ text }) => ({ planVersionIds, decision: 'query', text }),
     onSubmit,

@@ -73,26 +73,21 @@ export async function listWaitingPlans(
     .select(['plan.documentId', 'plan.teacherId', 'teacherName', 'files'])
     .select(['classSessions.id', 'planVersions.id as planVersionId', 'version', 'subject', 'group'])
     .select(['startAt', 'endAt', 'planDueAt', 'firstPlanUploadedAt', 'cancelled'])
+    .select(
+      sql<string | null>`(
+        select document_id from plan_versions previous
+        where previous.class_id = class_sessions.id and previous.version = latest_plan_version - 1
+      )`.as('previousDocumentId'),
+    )
     .orderBy(sql`first_start_at, plan.document_id, plan.teacher_id, start_at, class_sessions.id`)
     .execute();
 
   const plans: WaitingPlan[] = [];
   for (const row of rows) {
-    const {
-      documentId,
-      teacherId,
-      teacherName,
-      files,
-      id,
-      planVersionId,
-      version,
-      subject,
-      group,
-      startAt,
-      endAt,
-    } = row;
-    const isLate = getPlanTimeliness(row, context.now) === 'late';
-    const waitingClass = { id, planVersionId, version, subject, group, startAt, endAt, isLate };
+    const { documentId, teacherId, teacherName, files, ...classRow } = row;
+    const { planDueAt, firstPlanUploadedAt, cancelled, ...classFields } = classRow;
+    const timeliness = getPlanTimeliness({ planDueAt, firstPlanUploadedAt, cancelled }, context.now);
+    const waitingClass = { ...classFields, isLate: timeliness === 'late' };
     const plan = plans.at(-1);
     if (plan?.documentId !== documentId || plan.teacherId !== teacherId) {
       plans.push({ documentId, teacherId, teacherName, files, classes: [waitingClass] });
