@@ -1,12 +1,14 @@
 import Papa from 'papaparse';
 
-import { createUnreadableError } from './errors';
+import { createLimitError, createUnreadableError } from './errors';
 import { appendRow, SAMPLE_ROW_COUNT, type TableRow } from './table';
 import { normalizeText } from './text';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_LINE_PATTERN = /^"?sep=([^"\n])"?[,;\t ]*$/im;
 const SAMPLE_LENGTH = 100_000;
+/** Excel can export every empty row of a sheet. */
+const MAX_LINE_COUNT = 1_048_576;
 
 /** The number of delimiters in rows of equal width. Papa Parse's own guess is misled by title rows. */
 function scoreDelimiter(text: string, delimiter: string): number {
@@ -34,6 +36,7 @@ export function parseDelimitedText(source: string): TableRow[] {
     newline: '\n',
     step: ({ data: cells, errors }) => {
       rowNumber++;
+      if (rowNumber > MAX_LINE_COUNT) throw createLimitError(MAX_LINE_COUNT, 'lines');
       // A stray quotation mark makes the parser read the following rows as one cell.
       if (errors.length > 0) {
         throw createUnreadableError(

@@ -2,7 +2,7 @@ import { EntityDecoder } from '@nodable/entities';
 import { XMLParser, type XMLMetaData } from 'fast-xml-parser';
 import { SyntaxValidator } from 'fast-xml-validator';
 
-import { createUnreadableError } from './errors';
+import { createLimitError, createUnreadableError } from './errors';
 import { normalizeText } from './text';
 
 export interface XmlElement {
@@ -16,6 +16,8 @@ export interface XmlElement {
 /** A node of fast-xml-parser's `preserveOrder` output, whose first key is its tag name. */
 type ParsedNode = Record<string | symbol, unknown>;
 
+/** Bounds the parser's memory; a .fet file of 20 MB has about 600,000. */
+const MAX_ELEMENT_COUNT = 1_000_000;
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 const METADATA_KEY = XMLParser.getMetaDataSymbol() as symbol;
@@ -25,6 +27,9 @@ function parseNodes(xml: string): ParsedNode[] {
     throw createUnreadableError(
       'This XML file declares entities, which are not allowed. Export it again from your timetable program.',
     );
+  }
+  if (xml.split(/<[^/]/, MAX_ELEMENT_COUNT + 2).length - 1 > MAX_ELEMENT_COUNT) {
+    throw createLimitError(MAX_ELEMENT_COUNT, 'XML elements');
   }
   try {
     SyntaxValidator.validate(xml.trimStart());
