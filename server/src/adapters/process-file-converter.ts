@@ -6,7 +6,12 @@ const MAX_MEMORY_BYTES = 2 ** 30;
 
 /** Validation has its own pool: a user waits for it, so it never queues behind a long PDF's preview. */
 export function createProcessFileConverter(): FileConverter & { close(): Promise<void> } {
-  const options = { workerPath: getWorkerPath('file-converter'), maxMemoryBytes: MAX_MEMORY_BYTES };
+  // The processes parse untrusted files, so they do not inherit the secrets in the environment.
+  const options = {
+    environment: {},
+    workerPath: getWorkerPath('file-converter'),
+    maxMemoryBytes: MAX_MEMORY_BYTES,
+  };
   const validationPool = createProcessPool<FileConverter>({
     ...options,
     maxProcessCount: 2,

@@ -1,7 +1,7 @@
+import { type ChildProcess, fork } from 'node:child_process';
 import { Worker } from 'node:worker_threads';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
-import workerpool, { type Pool } from 'workerpool';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 const MAX_QUEUED_TASK_COUNT = 200;
@@ -26,6 +26,8 @@ export interface ProcessPoolOptions {
   /** The limit on each process's resident memory. */
   maxMemoryBytes: number;
   idleTimeoutMs?: number;
+  /** Replaces the server's environment variables. */
+  environment?: NodeJS.ProcessEnv;
 }
 
 export interface ProcessPool<Tasks extends TaskTable<Tasks>> {
@@ -37,62 +39,112 @@ export interface ProcessPool<Tasks extends TaskTable<Tasks>> {
   close(): Promise<void>;
 }
 
-function restoreError(error: Error): DomainError {
-  if (error.name === 'DomainError') return new DomainError((error as DomainError).code, error);
-  return new DomainError('service_unavailable', {
-    message: 'The server could not process this file. Try again shortly.',
-    cause: error,
-  });
+interface TaskRequest {
+  name: string;
+  input: unknown;
 }
 
-/** Runs tasks in child processes, which start on demand and end when the pool is idle. */
+/** Structured clone drops the fields of an Error subclass, so a `DomainError` is sent as a plain object. */
+type TaskResponse =
+  | { result: unknown }
+  | { refusal: Pick<DomainError, 'code' | 'message' | 'status' | 'details'> }
+  | { error: Error };
+
+/** Resolves with the response of `child`, or with an error once it has ended without one. */
+async function requestTask(
+  child: ChildProcess,
+  request: TaskRequest,
+  timeoutMs: number,
+): Promise<TaskResponse> {
+  const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
+  const response = await new Promise<TaskResponse>((resolve) => {
+    child.on('message', resolve);
+    child.on('close', (exitCode, signal) => {
+      const reason = child.killed
+        ? `the timeout of ${timeoutMs} ms or a shutdown`
+        : (signal ?? `exit code ${exitCode}`);
+      resolve({ error: new Error(`The process of task ${request.name} ended by ${reason}`) });
+    });
+    child.send(request);
+  });
+  clearTimeout(timer);
+  child.removeAllListeners('message').removeAllListeners('close');
+  return response;
+}
+
+/** Runs tasks in child processes, each of which starts on demand and ends when it is idle. */
 export function createProcessPool<Tasks extends TaskTable<Tasks>>(
   options: ProcessPoolOptions,
 ): ProcessPool<Tasks> {
-  let pool: Pool | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
+  const { workerPath, maxMemoryBytes, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = options;
+  const shutdown = new AbortController();
+  const idleTimersByProcess = new Map<ChildProcess, NodeJS.Timeout>();
+  const queuedTasks: (() => void)[] = [];
   let taskCount = 0;
 
-  async function close(): Promise<void> {
-    clearTimeout(idleTimer);
-    const closingPool = pool;
-    pool = undefined;
-    await closingPool?.terminate(true);
+  function acquireProcess(): ChildProcess {
+    shutdown.signal.throwIfAborted();
+    for (const [child, idleTimer] of idleTimersByProcess) {
+      clearTimeout(idleTimer);
+      idleTimersByProcess.delete(child);
+      if (child.connected && !child.killed) return child;
+    }
+    const child = fork(workerPath, [String(maxMemoryBytes)], {
+      env: options.environment,
+      serialization: 'advanced',
+      signal: shutdown.signal,
+      killSignal: 'SIGKILL',
+    });
+    // A close event follows each error, and fails the task.
+    return child.on('error', () => undefined);
+  }
+
+  async function runQueuedTask(request: TaskRequest): Promise<TaskResponse> {
+    if (queuedTasks.length >= MAX_QUEUED_TASK_COUNT)
+      throw new Error(`The queue has ${queuedTasks.length} tasks`);
+    taskCount += 1;
+    try {
+      if (taskCount > options.maxProcessCount)
+        await new Promise<void>((resolve) => queuedTasks.push(resolve));
+      const child = acquireProcess();
+      const response = await requestTask(child, request, options.timeoutMs);
+      idleTimersByProcess.set(child, setTimeout(() => child.kill('SIGKILL'), idleTimeoutMs).unref());
+      return response;
+    } finally {
+      taskCount -= 1;
+      queuedTasks.shift()?.();
+    }
   }
 
   return {
     async runTask(name, input) {
-      clearTimeout(idleTimer);
-      pool ??= workerpool.pool(options.workerPath, {
-        workerType: 'process',
-        maxWorkers: options.maxProcessCount,
-        maxQueueSize: MAX_QUEUED_TASK_COUNT,
-        forkArgs: [String(options.maxMemoryBytes)],
-        // The processes parse untrusted files, so they do not inherit the secrets in the environment.
-        forkOpts: { execArgv: process.execArgv, serialization: 'advanced', env: { PATH: process.env.PATH } },
+      const response = await runQueuedTask({ name, input }).catch((error: Error) => ({ error }));
+      if ('result' in response) return response.result as never;
+      if ('refusal' in response) throw new DomainError(response.refusal.code, response.refusal);
+      throw new DomainError('service_unavailable', {
+        message: 'The server could not process this file. Try again shortly.',
+        cause: response.error,
       });
-      taskCount += 1;
-      try {
-        return (await pool.exec(name, [input]).timeout(options.timeoutMs)) as never;
-      } catch (error) {
-        throw restoreError(error as Error);
-      } finally {
-        taskCount -= 1;
-        if (taskCount === 0) {
-          idleTimer = setTimeout(
-            () => void close(),
-            options.idleTimeoutMs ?? DEFAULT_IDLE_TIMEOUT_MS,
-          ).unref();
-        }
-      }
     },
-    close,
+    close: () => Promise.resolve(shutdown.abort()),
   };
+}
+
+async function answerTask(runTask: (input: never) => unknown, input: unknown): Promise<TaskResponse> {
+  try {
+    return { result: await runTask(input as never) };
+  } catch (error) {
+    if (!(error instanceof DomainError)) return { error: error as Error };
+    const { code, message, status, details } = error;
+    return { refusal: { code, message, status, details } };
+  }
 }
 
 /** Makes the current process a worker of a `ProcessPool`. */
 export function serveTasks<Tasks extends TaskTable<Tasks>>(tasks: Tasks): void {
   const workerData = { maxMemoryBytes: Number(process.argv[2]), parentPid: process.ppid };
   new Worker(WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData }).unref();
-  workerpool.worker(tasks);
+  process.on('message', ({ name, input }: TaskRequest) => {
+    void answerTask(tasks[name as keyof Tasks], input).then((response) => process.send?.(response));
+  });
 }

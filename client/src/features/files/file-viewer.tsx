@@ -16,6 +16,8 @@ import { useFilesQuery } from './queries';
 interface FileViewerProps {
   /** One PDF, one DOCX, or images in page order. */
   files: readonly StoredFile[];
+  /** Names a single image, in place of its page number. */
+  label?: string;
 }
 
 function listPages(file: StoredFile, access: FileAccess | undefined): ViewerPage[] {
@@ -39,7 +41,7 @@ function FileSummary({ file, icon, title }: { file: StoredFile; icon: IconName; 
 }
 
 /** Shows a document inline and fills its parent, which must have a height. */
-export function FileViewer({ files }: FileViewerProps): ReactNode {
+export function FileViewer({ files, label }: FileViewerProps): ReactNode {
   const { colors } = useAppTheme();
   const query = useFilesQuery(files);
   const isDocxInline = useFeatureFlag('docx_inline_preview');
@@ -56,7 +58,7 @@ export function FileViewer({ files }: FileViewerProps): ReactNode {
       return <FileSummary file={file} icon="file-alert-outline" title="Preview unavailable" />;
     if (isDocx) return <DocxViewer key={file.id} file={file} />;
     const pages = files.flatMap((pageFile, index) => listPages(pageFile, accesses[index]));
-    return <PageViewer key={file.id} pages={pages} renewUrls={query.refetch} />;
+    return <PageViewer key={file.id} pages={pages} label={label} renewUrls={query.refetch} />;
   }
 
   return (

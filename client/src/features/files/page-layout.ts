@@ -40,14 +40,18 @@ export function layOutPages(
   const columnWidth = Math.min(viewport.width, MAX_FITTED_WIDTH) * zoom;
   const contentWidth = Math.max(columnWidth, viewport.width);
   const width = Math.max(columnWidth - 2 * gap, 0);
-  let bottom = gap;
-  const frames = aspectRatios.map((aspectRatio) => {
-    const height = quarterTurns % 2 === 0 ? width / aspectRatio : width * aspectRatio;
-    const frame = { left: (contentWidth - width) / 2, top: bottom, width, height };
-    bottom += height + gap;
+  const heights = aspectRatios.map((aspectRatio) =>
+    quarterTurns % 2 === 0 ? width / aspectRatio : width * aspectRatio,
+  );
+  const columnHeight = heights.reduce((sum, height) => sum + height + gap, gap);
+  const contentHeight = Math.max(columnHeight, viewport.height);
+  let top = (contentHeight - columnHeight) / 2 + gap;
+  const frames = heights.map((height) => {
+    const frame = { left: (contentWidth - width) / 2, top, width, height };
+    top += height + gap;
     return frame;
   });
-  return { frames, contentSize: { width: contentWidth, height: bottom } };
+  return { frames, contentSize: { width: contentWidth, height: contentHeight } };
 }
 
 /** The reference line moves from the viewport's top to its bottom, so that the first and last page both count. */

@@ -25,10 +25,11 @@ export interface ViewerPage {
 
 interface PageViewerProps {
   pages: ViewerPage[];
+  label?: string;
   renewUrls: () => Promise<unknown>;
 }
 
-export function PageViewer({ pages, renewUrls }: PageViewerProps): ReactNode {
+export function PageViewer({ pages, label, renewUrls }: PageViewerProps): ReactNode {
   // The window stands in for the viewport until it is measured, so that the first pages load at once.
   const initialView: ViewState = {
     viewport: useWindowDimensions(),
@@ -53,7 +54,7 @@ export function PageViewer({ pages, renewUrls }: PageViewerProps): ReactNode {
     <>
       {currentPage && (
         <ViewerToolbar
-          label={`Page ${currentIndex + 1} of ${pages.length}`}
+          label={label ?? `Page ${currentIndex + 1} of ${pages.length}`}
           file={currentPage.file}
           zoom={view.zoom}
           onZoom={(zoom) => updateView(() => ({ zoom }))}
@@ -76,7 +77,7 @@ export function PageViewer({ pages, renewUrls }: PageViewerProps): ReactNode {
               key={index}
               {...frame}
               url={url}
-              label={`Page ${index + 1}`}
+              label={label ?? `Page ${index + 1}`}
               quarterTurns={view.quarterTurns}
               renewUrls={renewUrls}
             />

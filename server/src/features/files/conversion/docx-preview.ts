@@ -21,6 +21,9 @@ const MAX_IMAGE_PIXEL_COUNT = 52e6;
 const IMAGE_SIDE_PIXELS = 1200;
 const RASTER_TYPE_PATTERN = /^image\/(png|jpe?g|gif|tiff|webp)$/;
 
+// mammoth fails on a styled table in a document that has no styles part.
+const EMPTY_STYLES_PART: [string, Buffer] = ['word/styles.xml', Buffer.from('<styles/>')];
+
 const BLOCK_TAGS = ['p', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'ul', 'ol'];
 const TABLE_TAGS = ['table', 'thead', 'tbody', 'tr', 'th', 'td'];
 
@@ -68,7 +71,7 @@ function readElementText({ type, value = '', children = [] }: DocumentElement): 
 
 function packAnnotatedParts(parts: DocxParts): Promise<Buffer> {
   const archive = new ZipFile();
-  for (const [name, content] of parts) {
+  for (const [name, content] of new Map([EMPTY_STYLES_PART, ...parts])) {
     const isBodyPart = BODY_PART_PATTERN.test(name);
     if (isBodyPart && content.length > MAX_BODY_PART_BYTES) throw new DomainError('payload_too_large');
     if (name.endsWith('/')) continue;
