@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { submitPlanFixture, reviewPlanFixture } from '../support/plan-fixture';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import { useTestServer } from '../support/use-test-server';
-import { listClasses, setSubstitute } from './schedule-support';
+import { listClasses, setSubstitute } from '../support/schedule-fixture';
 
 const server = await useTestServer();
 

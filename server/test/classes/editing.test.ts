@@ -10,7 +10,7 @@ import {
   listScheduleNotifications,
   setSubstitute,
   updateClass,
-} from './schedule-support';
+} from '../support/schedule-fixture';
 
 const server = await useTestServer();
 

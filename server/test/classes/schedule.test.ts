@@ -7,7 +7,7 @@ import { createPlanPdf, submitPlanFixture } from '../support/plan-fixture';
 import { createClassFixture, createMemberFixture, createSchoolFixture } from '../support/school-fixture';
 import { MINUTE_MS } from '../support/test-time';
 import { useTestServer } from '../support/use-test-server';
-import { getClass, listClasses, listScheduleNotifications } from './schedule-support';
+import { getClass, listClasses, listScheduleNotifications } from '../support/schedule-fixture';
 
 const server = await useTestServer();
 

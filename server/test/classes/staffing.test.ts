@@ -5,7 +5,7 @@ import { submitPlanFixture } from '../support/plan-fixture';
 import { createClassFixture, createMemberFixture, createSchoolFixture } from '../support/school-fixture';
 import { TEST_START_TIME } from '../support/test-time';
 import { useTestServer } from '../support/use-test-server';
-import { getClass, listClasses, listScheduleNotifications, setSubstitute } from './schedule-support';
+import { getClass, listClasses, listScheduleNotifications, setSubstitute } from '../support/schedule-fixture';
 
 const server = await useTestServer();
 

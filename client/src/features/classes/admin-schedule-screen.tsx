@@ -8,9 +8,9 @@ import { FilterButton } from '../../ui/choices';
 import { Dialog } from '../../ui/dialog';
 import { formatDateValue } from '../../ui/form/date-time-value';
 import type { IconName } from '../../ui/icon';
+import { LinkBanner } from '../../ui/link-banner';
 import { ListRow, RowPanel } from '../../ui/panel';
 import { EmptyState } from '../../ui/states';
-import { Notice } from '../../ui/status';
 import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { JoinCodePanel } from '../schools/join-code-panel';
 import { useStaffQuery } from '../schools/queries';
@@ -51,24 +51,15 @@ const MORE_ACTIONS: {
 
 function VacancyNotice(): ReactNode {
   const classCount = useVacanciesQuery().data?.reduce((sum, vacancy) => sum + vacancy.classCount, 0);
-  const { colors } = useAppTheme();
   if (!classCount) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: colors.surface }]}>
-      <Notice
-        tone="warning"
-        icon="account-alert-outline"
-        message={`Needs a teacher: ${formatClassCount(classCount)}`}
-        action={
-          <Button
-            mode="text"
-            label="Reassign"
-            onPress={() => router.push('/school/unassigned')}
-            style={styles.noticeAction}
-          />
-        }
-      />
-    </View>
+    <LinkBanner
+      tone="warning"
+      icon="account-alert-outline"
+      label="Needs a teacher"
+      description={formatClassCount(classCount)}
+      href="/school/unassigned"
+    />
   );
 }
 
@@ -174,8 +165,6 @@ export function AdminScheduleScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 16, paddingTop: 8 },
-  noticeAction: { marginVertical: -8 },
   mainAction: { flexGrow: 1 },
   emptySchedule: { alignSelf: 'center', width: '100%', maxWidth: 560, padding: 16 },
   footer: { paddingHorizontal: 16, paddingVertical: 8, borderTopWidth: 1 },

@@ -44,7 +44,9 @@ export function TeacherHomeScreen(): ReactNode {
         <Calendar
           state={state}
           teacherId={staffId}
-          header={!hasSidePanel && <ToDoList now={state.now} collapsedRowCount={4} />}
+          header={
+            !hasSidePanel && <ToDoList now={state.now} collapsedRowCount={state.view === 'month' ? 0 : 4} />
+          }
           emptyState={
             <EmptyState
               icon="calendar-blank-outline"

@@ -66,12 +66,7 @@ export function Calendar(props: CalendarProps): ReactNode {
   const classes = query.data ?? [];
   const days = getCalendarDays(period.days, classes, now);
 
-  const top = (
-    <>
-      {header}
-      <CalendarToolbar state={state} controls={controls} />
-    </>
-  );
+  const toolbar = <CalendarToolbar state={state} controls={controls} />;
   const monthGrid = view === 'month' && <MonthGrid state={state} teacherId={teacherId} />;
   const emptyState = <QueryView query={query}>{() => <EmptyPeriod {...props} range={range} />}</QueryView>;
 
@@ -102,14 +97,16 @@ export function Calendar(props: CalendarProps): ReactNode {
   if (isWide) {
     return (
       <View style={layout.fill}>
-        {top}
+        <ScrollView style={styles.wideHeader}>{header}</ScrollView>
+        {toolbar}
         {renderWideView()}
       </View>
     );
   }
   const listHeader = (
     <>
-      {top}
+      {header}
+      {toolbar}
       {monthGrid}
     </>
   );
@@ -118,6 +115,7 @@ export function Calendar(props: CalendarProps): ReactNode {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
+  wideHeader: { flexGrow: 0, flexShrink: 0, maxHeight: '36%' },
   month: { flex: 1, flexDirection: 'row' },
   selectedDay: { width: '32%', minWidth: 280, borderLeftWidth: 1 },
 });

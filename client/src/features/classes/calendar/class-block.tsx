@@ -7,7 +7,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatTime } from '../../../ui/format';
-import { type StatusAppearance, StatusChip } from '../../../ui/status';
+import type { StatusAppearance } from '../../../ui/status';
 import { SecondaryText } from '../../../ui/text';
 import { layout, useAppTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -85,7 +85,7 @@ export function ClassBlock({ style, ...props }: ClassBlockProps): ReactNode {
           </SecondaryText>
         </View>
         <View style={styles.chips}>
-          {cancelled ? <StatusChip {...plan} /> : <PlanStatusChip classSession={classSession} />}
+          {cancelled ? <StatusMark {...plan} /> : <PlanStatusChip classSession={classSession} />}
           <ClassUploadChip classId={id} />
         </View>
         {!cancelled && (

@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingVertical: 8, borderBottomWidth: 1 },
   weekday: { flex: 1, textAlign: 'center' },
   week: { flexDirection: 'row', borderBottomWidth: 1 },
-  wideWeek: { flexGrow: 1, flexBasis: 112, minHeight: 'auto' },
+  wideWeek: { flexGrow: 1, minHeight: 92 },
   wideCell: { borderLeftWidth: 1 },
   day: { flexGrow: 1, alignItems: 'center', minHeight: 52, paddingVertical: 4, outlineOffset: -3 },
   wideDay: { alignItems: 'flex-start', gap: 4, paddingHorizontal: 4 },

@@ -85,5 +85,5 @@ export function AdminActions({ classDetail }: { classDetail: ClassDetail }): Rea
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '48%' },
 });

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { RadioGroup, SegmentedControl } from '../../../ui/choices';
 import { FormScreen } from '../../../ui/form/containers';
 import { FieldFrame } from '../../../ui/form/field-frame';
-import { getFieldError, useForm } from '../../../ui/form/use-form';
+import { useForm } from '../../../ui/form/use-form';
 import { formatDay, formatTimeRange } from '../../../ui/format';
 import { navigateBack } from '../../../ui/navigation';
 import { ListRow, Panel, RowPanel } from '../../../ui/panel';
@@ -57,10 +57,10 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
   const form = useForm({
     initialValues: { substituteTeacherId: substituteTeacherId ?? '' },
     schema: substitutionBodySchema,
-    createBody(values) {
-      const choice = options.find(({ value }) => value === values.substituteTeacherId)?.value;
-      return { classIds, substituteTeacherId: choice === NO_SUBSTITUTE ? null : choice };
-    },
+    createBody: ({ substituteTeacherId: choice }) => ({
+      classIds,
+      substituteTeacherId: choice === NO_SUBSTITUTE ? null : choice,
+    }),
     onSubmit: (body) => mutateAsync({ body }).then(navigateBack),
   });
 
@@ -70,6 +70,9 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
       subtitle={`For ${teacherName}, ${formatDay(startAt)}`}
       form={form}
       submitLabel="Save"
+      disabledReason={
+        options.some(({ value }) => value === form.values.substituteTeacherId) ? null : 'Choose a teacher'
+      }
     >
       {dayClasses.length > 1 && (
         <SegmentedControl
@@ -88,37 +91,30 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
           />
         ))}
       </RowPanel>
-      <FieldFrame
-        label="Teachers who are free"
-        hint="They see the plan and send the evidence."
-        error={getFieldError(form, 'substituteTeacherId')}
-        footer={
-          <QueryView query={freeStaffQuery}>
-            {() =>
-              options.length === 0 ? (
-                <Notice
-                  tone="warning"
-                  message={
-                    classes.length > 1
-                      ? 'Nobody is free for all of these. Arrange cover one class at a time.'
-                      : 'Nobody else is free at this time.'
-                  }
+      <FieldFrame label="Teachers who are free" hint="They see the plan and send the evidence.">
+        <QueryView query={freeStaffQuery}>
+          {() =>
+            options.length === 0 ? (
+              <Notice
+                tone="warning"
+                message={
+                  classes.length > 1
+                    ? 'Nobody is free for all of these. Arrange cover one class at a time.'
+                    : 'Nobody else is free at this time.'
+                }
+              />
+            ) : (
+              <Panel>
+                <RadioGroup
+                  label="Teachers who are free"
+                  options={options}
+                  value={form.values.substituteTeacherId}
+                  onChange={(value) => void form.setFieldValue('substituteTeacherId', value)}
                 />
-              ) : (
-                <Panel>
-                  <RadioGroup
-                    label="Teachers who are free"
-                    options={options}
-                    value={form.values.substituteTeacherId}
-                    onChange={(value) => void form.setFieldValue('substituteTeacherId', value)}
-                  />
-                </Panel>
-              )
-            }
-          </QueryView>
-        }
-      >
-        {null}
+              </Panel>
+            )
+          }
+        </QueryView>
       </FieldFrame>
     </FormScreen>
   );
