@@ -126,11 +126,13 @@ const importOutcomeSchema = z.object({
   lessons: z.array(previewLessonSchema),
   /** The ISO weekdays that have lessons, from the first day of the school's week. */
   isoWeekdays: z.array(isoWeekdaySchema),
-  /** These two lists are limited in length; the counts are complete. */
+  /** These three lists are limited in length; the counts are complete. */
   conflicts: z.array(importConflictSchema),
   problems: z.array(importProblemSchema),
+  shortenings: z.array(importProblemSchema),
   conflictCount: z.int(),
   problemCount: z.int(),
+  shorteningCount: z.int(),
   excludedSlotCount: z.int(),
 });
 

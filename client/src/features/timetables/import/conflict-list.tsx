@@ -73,8 +73,8 @@ export function ConflictList({ conflicts, answers, onChange }: ConflictListProps
       {conflicts.filter(({ dates }) => dates.length === 0).length > 1 && (
         <Panel>
           <SwitchRow
-            label="Combine lessons at the same time"
-            description="For all in the file that you have not chosen below"
+            label="Combine them all"
+            description="Except where you choose below"
             isChecked={answers.combinesConflicts ?? false}
             onChange={(combinesConflicts) => onChange({ combinesConflicts })}
           />

@@ -9,7 +9,13 @@ import { SecondaryText } from '../../../ui/text';
 import { layout } from '../../../ui/theme';
 import { formatClassCount } from '../../classes/format';
 
-export function CountSummary({ counts }: { counts: ImportCounts }): ReactNode {
+export function CountSummary({
+  counts,
+  excludedSlotCount = 0,
+}: {
+  counts: ImportCounts;
+  excludedSlotCount?: number;
+}): ReactNode {
   const {
     createdCount,
     changedCount,
@@ -26,6 +32,7 @@ export function CountSummary({ counts }: { counts: ImportCounts }): ReactNode {
     holidayCount > 0 &&
       `${formatCount(holidayCount, 'more class is', 'more classes are')} cancelled for holidays.`,
     newTeacherCount > 0 && `${formatCount(newTeacherCount, 'new teacher')} without an account.`,
+    excludedSlotCount > 0 && `${formatCount(excludedSlotCount, 'period')} left out, as you chose.`,
   ].filter(Boolean);
   return (
     <Panel style={[layout.padded, layout.tightStack]}>

@@ -8,6 +8,7 @@ import {
 import { MAX_TIMETABLE_BYTES } from '@lesson-tracker/domain/schemas/timetable-slots';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { getUserMessage } from '../../../data/errors';
 import { useSession } from '../../../data/session-context';
@@ -18,6 +19,7 @@ import { useForm } from '../../../ui/form/use-form';
 import { Icon } from '../../../ui/icon';
 import { ListRow, RowPanel } from '../../../ui/panel';
 import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
 import { useCreateImportMutation } from '../queries';
 import { IMPORT_TITLE, StepButtons, StepIntroduction } from './step-screen';
 
@@ -116,11 +118,13 @@ export function FileScreen({ onFileRead }: { onFileRead: () => Promise<void> }):
         heading="Start with the file you already have"
         hint="It fills every teacher's calendar for the term. You see a preview before anything changes."
       />
-      <RowPanel>
-        {SOURCES.map((source) => (
-          <ListRow key={source.title} {...source} />
-        ))}
-      </RowPanel>
+      <Section title="Files that work">
+        <View>
+          {SOURCES.map((source) => (
+            <ListRow key={source.title} {...source} />
+          ))}
+        </View>
+      </Section>
       <RowPanel>
         <ListRow
           title="Download the template"

@@ -128,7 +128,7 @@ export function PeriodsStep(step: StepProps): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
-  firstStart: { flexGrow: 1, flexBasis: 200 },
+  firstStart: { flexGrow: 1, flexBasis: 160 },
   field: { flexGrow: 1, flexBasis: 136 },
   fixedTime: { paddingVertical: 12 },
 });

@@ -2,6 +2,7 @@ import type {
   ImportAnswers,
   ImportOutcome,
   ImportPreview,
+  ImportProblem,
   ImportStep,
   TimetableImport,
 } from '@lesson-tracker/domain/schemas/timetable-imports';
@@ -40,6 +41,34 @@ function TruncationNote({ listedCount, totalCount }: { listedCount: number; tota
   );
 }
 
+function ProblemSection({
+  noun,
+  problems,
+  totalCount,
+}: {
+  noun: string;
+  problems: ImportProblem[];
+  totalCount: number;
+}): ReactNode {
+  if (totalCount === 0) return null;
+  return (
+    <Section title={formatCount(totalCount, noun)}>
+      <ExpandableList
+        items={problems}
+        initialCount={3}
+        renderItem={({ row, value, message }, index) => (
+          <ListRow
+            key={index}
+            title={[row !== null && `Row ${row}`, value].filter(Boolean).join(': ')}
+            description={message}
+          />
+        )}
+      />
+      <TruncationNote listedCount={problems.length} totalCount={totalCount} />
+    </Section>
+  );
+}
+
 export function PreviewScreen({
   timetableImport,
   preview,
@@ -49,7 +78,7 @@ export function PreviewScreen({
   onConfirm,
 }: PreviewScreenProps): ReactNode {
   const { id, fileName, errorMessage } = timetableImport;
-  const { counts, conflicts, conflictCount, problems, problemCount } = outcome;
+  const { counts, conflicts, conflictCount, excludedSlotCount } = outcome;
   // The scope sends quick successive choices one after another.
   const resolution = useMutation({ mutationFn: useSaveAnswersMutation(id), scope: { id } });
   const confirmation = useMutation({ mutationFn: onConfirm });
@@ -80,30 +109,14 @@ export function PreviewScreen({
         hint={`${STEPS.term.summarizeAnswer(preview)}. Nothing changes until you press Import.`}
       />
       {!hasChanges && <Notice tone="info" message="This timetable changes nothing in the schedule." />}
-      <CountSummary counts={counts} />
+      <CountSummary counts={counts} excludedSlotCount={excludedSlotCount} />
       {conflictCount > 0 && (
         <Section title={formatCount(conflictCount, 'conflict')}>
           <ConflictList conflicts={conflicts} answers={answers} onChange={resolution.mutate} />
           <TruncationNote listedCount={conflicts.length} totalCount={conflictCount} />
         </Section>
       )}
-      {problemCount > 0 && (
-        <Section title={formatCount(problemCount, 'problem')}>
-          <ExpandableList
-            items={problems}
-            initialCount={3}
-            renderItem={({ row, value, message }, index) => (
-              <ListRow
-                key={index}
-                icon="alert-outline"
-                title={[row !== null && `Row ${row}`, value].filter(Boolean).join(': ')}
-                description={message}
-              />
-            )}
-          />
-          <TruncationNote listedCount={problems.length} totalCount={problemCount} />
-        </Section>
-      )}
+      <ProblemSection noun="problem" problems={outcome.problems} totalCount={outcome.problemCount} />
       {outcome.lessons.length > 0 && (
         <Section title="Each teacher's week">
           <WeekGrid lessons={outcome.lessons} isoWeekdays={outcome.isoWeekdays} />
@@ -121,6 +134,7 @@ export function PreviewScreen({
           ))}
         </RowPanel>
       </Section>
+      <ProblemSection noun="long name" problems={outcome.shortenings} totalCount={outcome.shorteningCount} />
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
+import { parseClockTime } from '@lesson-tracker/domain/rules/clock-times';
 import type { ImportOutcome, PreviewLesson } from '@lesson-tracker/domain/schemas/timetable-imports';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { IconButton } from '../../../ui/button';
 import { FilterButton, SegmentedControl } from '../../../ui/choices';
-import { RowPanel } from '../../../ui/panel';
+import { Panel, RowPanel } from '../../../ui/panel';
 import { SecondaryText } from '../../../ui/text';
 import { layout, useAppTheme, useIsWide } from '../../../ui/theme';
-import { formatClockRange, formatClockTime, formatWeekday } from '../format';
+import { formatClockRange, formatWeekday } from '../format';
 import { WEEK_TYPE_OPTIONS } from '../term-fields';
+
+const MINUTE_HEIGHT = 1.6;
 
 type WeekProps = Pick<ImportOutcome, 'lessons' | 'isoWeekdays'>;
 
@@ -31,35 +34,40 @@ function LessonCell({ lesson }: { lesson: PreviewLesson }): ReactNode {
 }
 
 function DayColumns({ lessons, isoWeekdays }: WeekProps): ReactNode {
-  const startTimes = [...new Set(lessons.map(({ startTime }) => startTime))].sort();
+  const borderColor = useAppTheme().colors.outlineVariant;
+  const minuteHeight = MINUTE_HEIGHT * useWindowDimensions().fontScale;
+  const firstStartTime = lessons[0]?.startTime ?? '';
+  const getHeight = (startTime: string, endTime: string): number =>
+    (parseClockTime(endTime) - parseClockTime(startTime)) * minuteHeight;
   return (
-    <RowPanel>
-      <View style={styles.gridRow}>
-        <View style={styles.time} />
-        {isoWeekdays.map((isoWeekday) => (
-          <Text key={isoWeekday} variant="titleSmall" style={[layout.fill, styles.weekday]}>
+    <Panel style={styles.columns}>
+      {isoWeekdays.map((isoWeekday, dayIndex) => (
+        <View
+          key={isoWeekday}
+          style={[layout.fill, styles.column, { borderColor }, dayIndex > 0 && styles.laterColumn]}
+        >
+          <Text variant="titleSmall" style={styles.weekday}>
             {formatWeekday(isoWeekday)}
           </Text>
-        ))}
-      </View>
-      {startTimes.map((startTime) => (
-        <View key={startTime} style={styles.gridRow}>
-          <SecondaryText variant="bodySmall" style={[styles.time, layout.tabularFigures]}>
-            {formatClockTime(startTime)}
-          </SecondaryText>
-          {isoWeekdays.map((isoWeekday) => {
-            const lesson = lessons.find(
-              (other) => other.isoWeekday === isoWeekday && other.startTime === startTime,
-            );
-            return (
-              <View key={isoWeekday} style={layout.fill}>
-                {lesson && <LessonCell lesson={lesson} />}
+          {lessons
+            .filter((lesson) => lesson.isoWeekday === isoWeekday)
+            .map((lesson, index, dayLessons) => (
+              <View
+                key={lesson.startTime}
+                style={[
+                  styles.columnLesson,
+                  {
+                    marginTop: getHeight(dayLessons[index - 1]?.endTime ?? firstStartTime, lesson.startTime),
+                    minHeight: getHeight(lesson.startTime, lesson.endTime),
+                  },
+                ]}
+              >
+                <LessonCell lesson={lesson} />
               </View>
-            );
-          })}
+            ))}
         </View>
       ))}
-    </RowPanel>
+    </Panel>
   );
 }
 
@@ -104,12 +112,6 @@ export function WeekGrid({ lessons, isoWeekdays }: WeekProps): ReactNode {
     <>
       <View style={[layout.wrappingRow, styles.controls]}>
         <View style={[layout.row, styles.teacherControls]}>
-          <FilterButton
-            label="Teacher"
-            options={names.map((name) => ({ value: name, label: name }))}
-            value={teacherName}
-            onChange={(name) => setTeacherIndex(names.indexOf(name))}
-          />
           <IconButton
             icon="chevron-left"
             label="Previous teacher"
@@ -119,6 +121,12 @@ export function WeekGrid({ lessons, isoWeekdays }: WeekProps): ReactNode {
             icon="chevron-right"
             label="Next teacher"
             onPress={() => setTeacherIndex(teacherIndex + 1)}
+          />
+          <FilterButton
+            label="Teacher"
+            options={names.map((name) => ({ value: name, label: name }))}
+            value={teacherName}
+            onChange={(name) => setTeacherIndex(names.indexOf(name))}
           />
         </View>
         {lessons.some((lesson) => lesson.weekType !== 'all') && (
@@ -139,9 +147,11 @@ const styles = StyleSheet.create({
   controls: { justifyContent: 'space-between' },
   teacherControls: { flexShrink: 1 },
   lesson: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 4, borderRadius: 4 },
-  gridRow: { flexDirection: 'row', gap: 4, padding: 4 },
-  time: { width: 72, padding: 4 },
-  weekday: { paddingHorizontal: 8, paddingVertical: 4 },
+  columns: { flexDirection: 'row' },
+  column: { padding: 4 },
+  laterColumn: { borderLeftWidth: 1 },
+  columnLesson: { paddingBottom: 2 },
+  weekday: { padding: 8 },
   day: { flexDirection: 'row', flexWrap: 'wrap', padding: 6 },
   dayHeader: { width: '100%', paddingHorizontal: 10, paddingVertical: 4 },
   dayLesson: { width: '50%', padding: 2 },

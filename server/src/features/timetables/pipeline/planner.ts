@@ -82,7 +82,7 @@ async function evaluateImport(
       isNew: assignment === 'new',
     }));
   const timeZone = await getSchoolTimeZone(database, schoolId);
-  const { weekLessons, conflicts, problems } = createWeeklyLessons({
+  const { weekLessons, conflicts, problems, shortenings } = createWeeklyLessons({
     slots: includedSlots,
     periodLabels: periods.map(({ label }) => label),
     answers,
@@ -100,8 +100,10 @@ async function evaluateImport(
     isoWeekdays: schoolDays,
     conflicts: allConflicts.slice(0, MAX_LISTED_ITEM_COUNT),
     problems: allProblems.slice(0, MAX_LISTED_ITEM_COUNT),
+    shortenings: shortenings.slice(0, MAX_LISTED_ITEM_COUNT),
     conflictCount: allConflicts.length,
     problemCount: allProblems.length,
+    shorteningCount: shortenings.length,
     excludedSlotCount: slots.length - includedSlots.length,
   };
   return {

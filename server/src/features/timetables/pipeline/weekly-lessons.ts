@@ -1,12 +1,5 @@
 import { parseClockTime } from '@lesson-tracker/domain/rules/clock-times';
-import {
-  MAX_CLASS_HOURS,
-  MAX_GROUP_LENGTH,
-  MAX_REQUIRED_RESOURCE_COUNT,
-  MAX_ROOM_LENGTH,
-  MAX_SUBJECT_LENGTH,
-} from '@lesson-tracker/domain/schemas/classes';
-import { resourceNameSchema } from '@lesson-tracker/domain/schemas/resources';
+import { MAX_CLASS_HOURS } from '@lesson-tracker/domain/schemas/classes';
 import type {
   ConflictResolution,
   ImportAnswers,
@@ -23,7 +16,8 @@ import {
   type Lesson,
   type WeekLessons,
 } from './lesson';
-import { joinNames, shortenJoinedNames, shortenText } from './names';
+import { fitLesson, listShortenings } from './limits';
+import { joinNames } from './names';
 import { getAnswer } from './questions';
 
 /** A longer gap, such as lunch, separates two classes. */
@@ -53,7 +47,7 @@ interface PeriodLesson extends Lesson {
 
 function createPeriodLessons(
   { slots, periodLabels, answers, staffIdsByName, timeZone }: WeeklyLessonInput,
-  reportProblem: (problem: ImportProblem) => void,
+  problems: ImportProblem[],
 ): PeriodLesson[] {
   const periodIndexes = new Map(periodLabels.map((label, index) => [label, index]));
   return slots.flatMap((slot) => {
@@ -70,7 +64,7 @@ function createPeriodLessons(
     }
     if (!isValidDuration(startTime, endTime)) {
       const message = `Left out: a lesson must end after it starts, within ${MAX_CLASS_HOURS} hours.`;
-      reportProblem({ row, value: `${startTime}–${endTime}`, message });
+      problems.push({ row, value: `${startTime}–${endTime}`, message });
       return [];
     }
     return {
@@ -97,6 +91,7 @@ function extendLesson(first: PeriodLesson, second: PeriodLesson): PeriodLesson {
     ...first,
     endTime: second.endTime > first.endTime ? second.endTime : first.endTime,
     periodIndex: second.periodIndex,
+    room: joinNames(first.room, second.room) || null,
     requiredResources: [...new Set([...first.requiredResources, ...second.requiredResources])],
   };
 }
@@ -115,7 +110,7 @@ function mergePeriods(dayLessons: PeriodLesson[]): PeriodLesson[] {
   const mergedLessons: PeriodLesson[] = [];
   const lastIndexes = new Map<string, number>();
   for (const lesson of dayLessons) {
-    const key = [lesson.subject, lesson.group, lesson.room].join('\0');
+    const key = [lesson.subject, lesson.group].join('\0');
     const index = lastIndexes.get(key) ?? -1;
     const previous = mergedLessons[index];
     if (previous && isNextPeriod(previous, lesson)) mergedLessons[index] = extendLesson(previous, lesson);
@@ -159,39 +154,10 @@ function resolveConflicts(
         ...extendLesson(first, second),
         subject: joinNames(first.subject, second.subject),
         group: joinNames(first.group, second.group),
-        room: joinNames(first.room, second.room) || null,
       });
     }
   }
   return keptLessons;
-}
-
-/** Shortens a lesson's text to the limits of a class. */
-function fitLesson(lesson: Lesson, reportProblem?: (problem: ImportProblem) => void): Lesson {
-  const { row } = lesson;
-  const fittedLesson = {
-    ...lesson,
-    subject: shortenText(lesson.subject, MAX_SUBJECT_LENGTH),
-    group: shortenJoinedNames(lesson.group, MAX_GROUP_LENGTH),
-    room: lesson.room && shortenJoinedNames(lesson.room, MAX_ROOM_LENGTH),
-    requiredResources: lesson.requiredResources
-      .filter((name) => resourceNameSchema.safeParse(name).success)
-      .slice(0, MAX_REQUIRED_RESOURCE_COUNT),
-  };
-  for (const field of ['subject', 'group', 'room'] as const) {
-    const value = lesson[field];
-    if (value !== null && value !== fittedLesson[field]) {
-      reportProblem?.({ row, value, message: `The ${field} is shortened to “${fittedLesson[field]}”.` });
-    }
-  }
-  const omittedResources = lesson.requiredResources.filter(
-    (name) => !fittedLesson.requiredResources.includes(name),
-  );
-  if (omittedResources.length > 0) {
-    const message = `These resources are left out: a class can have ${MAX_REQUIRED_RESOURCE_COUNT}, each with a short name.`;
-    reportProblem?.({ row, value: omittedResources.join(', '), message });
-  }
-  return fittedLesson;
 }
 
 /** Turns slots into the lessons of week A and of week B, in each of which no teacher has an overlap. */
@@ -199,24 +165,27 @@ export function createWeeklyLessons(input: WeeklyLessonInput): {
   weekLessons: WeekLessons;
   conflicts: ImportConflict[];
   problems: ImportProblem[];
+  shortenings: ImportProblem[];
 } {
   const conflicts = new Map<string, ImportConflict>();
-  const problems = new Map<string, ImportProblem>();
-  const reportProblem = (problem: ImportProblem): void => void problems.set(JSON.stringify(problem), problem);
-  const periodLessons = createPeriodLessons(input, reportProblem).sort(
+  const problems: ImportProblem[] = [];
+  const periodLessons = createPeriodLessons(input, problems).sort(
     (first, second) =>
       first.isoWeekday - second.isoWeekday ||
       parseClockTime(first.startTime) - parseClockTime(second.startTime),
   );
-  const createWeek = (otherWeekType: WeekType): Lesson[] =>
-    [
-      ...groupRows(
-        periodLessons.filter(({ weekType }) => weekType !== otherWeekType),
-        'teacherDayKey',
-      ).values(),
-    ]
-      .flatMap((dayLessons) => resolveConflicts(mergePeriods(dayLessons), input.answers, conflicts))
-      .map((lesson) => fitLesson(lesson, reportProblem));
-  const weekLessons = { A: createWeek('B'), B: createWeek('A') };
-  return { weekLessons, conflicts: [...conflicts.values()], problems: [...problems.values()] };
+  function createWeek(ownWeekType: WeekType): Lesson[] {
+    const lessons = periodLessons.filter(({ weekType }) => weekType === 'all' || weekType === ownWeekType);
+    return [...groupRows(lessons, 'teacherDayKey').values()].flatMap((dayLessons) =>
+      resolveConflicts(mergePeriods(dayLessons), input.answers, conflicts),
+    );
+  }
+  const weekA = createWeek('A');
+  const weekB = createWeek('B');
+  return {
+    weekLessons: { A: weekA.map(fitLesson), B: weekB.map(fitLesson) },
+    conflicts: [...conflicts.values()],
+    problems,
+    shortenings: listShortenings([...weekA, ...weekB]),
+  };
 }
