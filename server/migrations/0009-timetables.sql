@@ -37,7 +37,7 @@ create table timetable_slots (
   foreign key (school_id, term_id) references terms (school_id, id) on delete cascade,
   foreign key (school_id, teacher_id) references staff_profiles (school_id, id)
 );
-create index on timetable_slots (school_id, term_id);
+create index on timetable_slots (term_id);
 
 alter table class_sessions
   add timetable_slot_id uuid,

@@ -40,6 +40,18 @@ function matchClassesOnDates(range: DateRange, timeZone: string): Expression<Sql
   return sql<SqlBool>`start_at >= ${from} and start_at < ${to}`;
 }
 
+/** Returns the function that tells whether a class that starts at `startAt` falls in a holiday. */
+export async function loadHolidayRule(
+  database: Database,
+  schoolId: string,
+): Promise<(startAt: string) => boolean> {
+  const timeZone = await getSchoolTimeZone(database, schoolId);
+  const ranges = (await listHolidays(database, schoolId)).map((holiday) =>
+    convertDateRange(holiday, timeZone),
+  );
+  return (startAt) => ranges.some(([from, to]) => from <= startAt && startAt < to);
+}
+
 export async function countHolidayClasses(
   { database, actor }: MemberContext,
   range: DateRange,
@@ -89,17 +101,17 @@ export async function deleteHoliday(context: MemberContext, holidayId: string): 
     .returning(HOLIDAY_COLUMNS)
     .executeTakeFirstOrThrow(() => new DomainError('forbidden'));
   const timeZone = await getSchoolTimeZone(database, schoolId);
-  const remainingRanges = (await listHolidays(database, schoolId)).map(
-    (holiday) => `[${convertDateRange(holiday, timeZone).join()})`,
-  );
+  const isInHoliday = await loadHolidayRule(database, schoolId);
   // The time zone may have changed since the holiday was added.
   const paddedRange = { startDate: addDays(startDate, -1), endDate: addDays(endDate, 1) };
   const lockedClasses = await lockMatchingClasses(
     context,
-    sql`${matchClassesOnDates(paddedRange, timeZone)} and cancellation_cause = 'holiday'
-      and not start_at <@ any(${remainingRanges}::tstzrange[])`,
+    sql`${matchClassesOnDates(paddedRange, timeZone)} and cancellation_cause = 'holiday'`,
   );
-  const { restoredClasses, overlaps } = await restoreClasses(context, lockedClasses);
+  const { restoredClasses, overlaps } = await restoreClasses(
+    context,
+    lockedClasses.filter(({ startAt }) => !isInHoliday(startAt)),
+  );
   // No holiday causes these cancellations any longer, so the removal of another must not restore them.
   await database
     .updateTable('classSessions')

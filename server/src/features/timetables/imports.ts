@@ -125,7 +125,7 @@ async function updateImport(
   const row = await context.database
     .updateTable('timetableImports')
     .set({ ...DRAFT_STATE, ...fields, revision: revision + 1, updatedAt: context.now.toISOString() })
-    .where(({ and }) => and({ id, revision }))
+    .where((builder) => builder.and({ id, revision }))
     .where(matchIdleImport(context))
     .returning('revision')
     .executeTakeFirstOrThrow(() => new DomainError('conflict'));

@@ -34,7 +34,7 @@ async function updateRun(
   await database
     .updateTable('timetableImports')
     .set(fields)
-    .where(({ and }) => and({ id, revision, state: 'running' }))
+    .where((builder) => builder.and({ id, revision, state: 'running' }))
     .execute();
 }
 
@@ -67,7 +67,7 @@ async function applyImport(context: MemberContext, run: ImportRun): Promise<void
   const draft = await database
     .selectFrom('timetableImports')
     .select(['readingJson', 'answers'])
-    .where(({ and }) => and({ id: run.id, revision: run.revision, state: 'running' }))
+    .where((builder) => builder.and({ id: run.id, revision: run.revision, state: 'running' }))
     .executeTakeFirst();
   if (draft === undefined) return;
   await sql`

@@ -69,7 +69,10 @@ function listOccurrences(input: ChangeInput): Occurrence[] {
   const { schoolDays, term, stored } = input;
   const lessons = assignSlotIds(input);
   const courseKeys = new Set([...lessons.A, ...lessons.B].map(getCourseKey));
-  const classesByDate = [...groupRows(stored.importedClasses, 'timetableDate')];
+  const storedDays = [...groupRows(stored.importedClasses, 'timetableDate')].map(([date, classes]) => ({
+    weekStart: getWeekStart(date, schoolDays),
+    classes,
+  }));
   let occurrenceCount = 0;
   return listTermWeeks(term, schoolDays).flatMap(({ weekStart, weekType, datesByIsoWeekday }) => {
     const occurrences = lessons[weekType].flatMap((lesson) => {
@@ -82,9 +85,7 @@ function listOccurrences(input: ChangeInput): Occurrence[] {
         message: `One import can have up to ${MAX_CLASS_COUNT.toLocaleString('en')} classes. Choose a shorter term.`,
       });
     }
-    const weekClasses = classesByDate.flatMap(([date, classes]) =>
-      getWeekStart(date, schoolDays) === weekStart ? classes : [],
-    );
+    const weekClasses = storedDays.flatMap((day) => (day.weekStart === weekStart ? day.classes : []));
     matchWeekClasses(occurrences, weekClasses, courseKeys);
     return occurrences;
   });

@@ -1,3 +1,4 @@
+import { removeRepeatedResources } from '@lesson-tracker/domain/rules/classes';
 import {
   MAX_GROUP_LENGTH,
   MAX_REQUIRED_RESOURCE_COUNT,
@@ -17,7 +18,7 @@ export function fitLesson(lesson: Lesson): Lesson {
     subject: shortenText(lesson.subject, MAX_SUBJECT_LENGTH),
     group: shortenJoinedNames(lesson.group, MAX_GROUP_LENGTH),
     room: lesson.room && shortenJoinedNames(lesson.room, MAX_ROOM_LENGTH),
-    requiredResources: lesson.requiredResources
+    requiredResources: removeRepeatedResources(lesson.requiredResources)
       .filter((name) => resourceNameSchema.safeParse(name).success)
       .slice(0, MAX_REQUIRED_RESOURCE_COUNT),
   };

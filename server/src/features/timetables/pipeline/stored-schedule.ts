@@ -19,13 +19,16 @@ export interface StoredSchedule {
   getPlanDueAt: (startAt: string) => string;
 }
 
-/** A condition on `classSessions`: the classes that an import into `term` may change. It is never null. */
+/**
+ * A condition on `classSessions`: the classes that an import into the term may change. `is true` keeps the
+ * subquery a hash lookup: as a join it is quadratic until PostgreSQL has analyzed the rows of the last import.
+ */
 export function matchImportedClasses(
   schoolId: string,
   { termId, fromDate }: ImportTerm,
 ): RawBuilder<boolean> {
-  return sql<boolean>`(timetable_slot_id is not null and timetable_date >= ${fromDate} and timetable_slot_id in (
-    select id from timetable_slots where school_id = ${schoolId} and term_id = ${termId}))`;
+  return sql<boolean>`(school_id = ${schoolId} and (timetable_date >= ${fromDate} and timetable_slot_id in (
+    select id from timetable_slots where term_id = ${termId})) is true)`;
 }
 
 export async function loadStoredSchedule(
@@ -68,7 +71,7 @@ export async function loadStoredSchedule(
     .where('cancelled', '=', false)
     .where('startAt', '>=', addDays(dates[0] ?? term.fromDate, -2))
     .where('startAt', '<', addDays(dates.at(-1) ?? term.endDate, 2))
-    .where(({ not }) => not(matchImportedClasses(schoolId, term)))
+    .where((builder) => builder.not(matchImportedClasses(schoolId, term)))
     .execute();
   const deletedClasses = await slotQuery
     .innerJoin('deletedTimetableClasses', 'timetableSlotId', 'id')
