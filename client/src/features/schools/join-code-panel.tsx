@@ -49,6 +49,7 @@ function RegenerateButton({ joinCode }: { joinCode: string }): ReactNode {
       mode="text"
       icon="refresh"
       label="Regenerate code"
+      style={styles.action}
       isPending={isPending}
       onPress={regenerateCode}
     />
@@ -93,6 +94,7 @@ function Invitation({ schoolName, joinCode, canRegenerate }: InvitationProps): R
             mode="contained-tonal"
             icon="share-variant-outline"
             label="Share link"
+            style={styles.action}
             onPress={shareLink}
           />
         ) : (
@@ -100,10 +102,11 @@ function Invitation({ schoolName, joinCode, canRegenerate }: InvitationProps): R
             mode="contained-tonal"
             icon="link-variant"
             label="Copy link"
+            style={styles.action}
             onPress={() => copyText(joinUrl, 'Link copied')}
           />
         )}
-        <Button icon="qrcode" label="QR code" onPress={() => setIsQrCodeOpen(true)} />
+        <Button icon="qrcode" label="QR code" style={styles.action} onPress={() => setIsQrCodeOpen(true)} />
         {canRegenerate && <RegenerateButton joinCode={joinCode} />}
       </View>
       {isQrCodeOpen && (
@@ -141,5 +144,6 @@ export function JoinCodePanel({ canRegenerate }: Pick<InvitationProps, 'canRegen
 
 const styles = StyleSheet.create({
   code: { fontWeight: '600', letterSpacing: 3, fontVariant: ['tabular-nums'] },
+  action: { flexGrow: 1 },
   qrCode: { alignItems: 'center', gap: 8 },
 });

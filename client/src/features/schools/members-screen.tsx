@@ -31,14 +31,14 @@ const ROLE_SECTIONS = [
   { role: 'teacher', title: 'Teachers' },
 ] as const;
 
-function MemberIdentity({ member: { userId, displayName, email } }: { member: Member }): ReactNode {
+function MemberIdentity({ member: { userId, displayName, email, role } }: { member: Member }): ReactNode {
   const isSelf = useAccount().userId === userId;
   return (
     <>
       <Avatar name={displayName} />
       <View style={styles.names}>
         <Text variant="bodyLarge">{isSelf ? `${displayName} (you)` : displayName}</Text>
-        <SecondaryText>{email}</SecondaryText>
+        <SecondaryText numberOfLines={role === 'admin_pending' ? undefined : 1}>{email}</SecondaryText>
       </View>
     </>
   );

@@ -56,13 +56,13 @@ export function SchoolScreen(): ReactNode {
             <ListRow
               icon="table-arrow-left"
               title="Import timetable"
-              description="Create a term's classes from a file"
+              description="A term's classes from a file"
               onPress={() => router.push('/school/timetable')}
             />
             <ListRow
               icon="calendar-range-outline"
               title="Terms and holidays"
-              description="The days on which classes take place"
+              description="When the school is open"
               onPress={() => router.push('/school/terms')}
             />
           </RowPanel>
