@@ -11,6 +11,8 @@ export const roleSchema = z.enum(['teacher', 'admin', 'admin_pending']);
 export type Role = z.infer<typeof roleSchema>;
 
 function isTimeZoneName(name: string): boolean {
+  // Intl accepts ambiguous abbreviations such as IST, which Temporal refuses.
+  if (/^(?!UTC|GMT)[A-Z]{3}$/i.test(name)) return false;
   try {
     // Intl also accepts offsets such as +01:00, whose sign PostgreSQL inverts.
     return /^[A-Za-z]/.test(new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);

@@ -5,7 +5,12 @@ import { expect, test } from 'vitest';
 import { createContext } from '../../src/context';
 import { limitGuesses } from '../../src/rate-limits';
 import { openEventSocket } from '../support/event-socket';
-import { createMemberFixture, createSchoolFixture, createUserFixture } from '../support/school-fixture';
+import {
+  createClassFixture,
+  createMemberFixture,
+  createSchoolFixture,
+  createUserFixture,
+} from '../support/school-fixture';
 import { MINUTE_MS } from '../support/test-time';
 import { useTestServer } from '../support/use-test-server';
 
@@ -32,6 +37,7 @@ test.each([
   [{ name: '🏫' }, 'School name needs at least 2 characters.'],
   [{ name: 'A'.repeat(81) }, 'School name can have up to 80 characters.'],
   [{ timeZone: 'Mars/Olympus' }, 'Time zone must be a name such as Africa/Lagos.'],
+  [{ timeZone: 'IST' }, 'Time zone must be a name such as Africa/Lagos.'],
   [{ timeZone: '+01:00' }, 'Time zone must be a name such as Africa/Lagos.'],
   [{ displayName: ' ' }, 'Name is required.'],
 ])('refuses a school with %j', async (fields, message) => {
@@ -145,4 +151,16 @@ test("a change of the school's name and time zone reaches its teachers", async (
   await connection.waitForEvent({ type: 'account_changed' });
   expect(await teacher.api.getSchool()).toMatchObject(body);
   expect((await admin.api.listTimeZones()).items).toEqual(expect.arrayContaining(['Africa/Lagos', 'UTC']));
+});
+
+test('a change of time zone moves a weekly plan deadline and not the class', async () => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const planDeadline = { kind: 'weekly', isoWeekday: 5, firstIsoWeekday: 1, time: '16:00' };
+  await admin.api.updateDeadlineSettings({ body: { planDeadline, reminderHour: 7 } });
+  const { id, startAt } = await createClassFixture(admin, teacher, { startAt: '2027-01-19T09:00:00.000Z' });
+  await admin.api.updateSchool({ body: { name: 'Hillside School', timeZone: 'Africa/Nairobi' } });
+  expect(await admin.api.getClass({ params: { id } })).toMatchObject({
+    startAt,
+    planDueAt: '2027-01-15T13:00:00.000Z',
+  });
 });

@@ -18,6 +18,7 @@ import { EmptyState, QueryView } from '../../ui/states';
 import { SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ProfileMatches } from '../timetables/profile-matches';
 import { JoinCodePanel } from './join-code-panel';
 import { MemberDialog } from './member-dialog';
 import { useMembersQuery, useRejectAdminRequestMutation, useSetMemberRoleMutation } from './queries';
@@ -152,6 +153,7 @@ export function MembersScreen(): ReactNode {
             </RowPanel>
           </Section>
         )}
+        <ProfileMatches />
         <QueryView query={query}>
           {(members) => (
             <MemberList
