@@ -1,1 +1,4 @@
-export type ReportTables = Record<never, never>;
+export interface ReportTables {
+  classSessions: { makeUpForClassId: string | null };
+  memberReminders: { userId: string; remindedAt: string };
+}

@@ -1,0 +1,116 @@
+import {
+  type CountName,
+  countNameSchema,
+  type Figures,
+  type ReportWeek,
+  type TeacherFigures,
+  type WeekFigures,
+} from '@lesson-tracker/domain/schemas/reports';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { getCountDefinitions, PROVISION_DURATIONS, REVIEW_DURATIONS } from './definitions';
+import { listReportWeeks, matchScope, type ReportScope, STAFF_ID_BY_DUTY } from './scope';
+
+export interface Report {
+  totals: Figures;
+  /** Everyone who teaches or substitutes in a class of the scope, by name. */
+  teachers: TeacherFigures[];
+  weeks: WeekFigures[];
+  /** `weekIndex` is an index of `weeks`. */
+  getTeacherWeekFigures: (teacherId: string, weekIndex: number) => Figures;
+}
+
+/** A null `teacherId` or `weekIndex` marks the total over all teachers or weeks. */
+interface FiguresRow {
+  teacherId: string | null;
+  displayName: string;
+  weekIndex: number | null;
+  figures: Figures;
+}
+
+const COUNT_NAMES = countNameSchema.options;
+
+/** `countName` counts the classes that have one of `durations`. */
+const MEANS = [
+  { name: 'meanReviewSeconds', countName: 'reviewedPlanCount', durations: REVIEW_DURATIONS },
+  { name: 'meanProvisionSeconds', countName: 'provisionedClassCount', durations: PROVISION_DURATIONS },
+] as const;
+
+const EMPTY_FIGURES: Figures = {
+  ...(Object.fromEntries(COUNT_NAMES.map((name) => [name, 0])) as Record<CountName, number>),
+  meanReviewSeconds: null,
+  meanProvisionSeconds: null,
+};
+
+const nameCollator = new Intl.Collator('en');
+
+/** Reads each class once, into sums per teacher, substitute and week, and adds those up by duty. */
+function selectFigures(scope: ReportScope, weeks: ReportWeek[], now: Date): RawBuilder<FiguresRow> {
+  const definitions = getCountDefinitions(now);
+  const sumByDuty = (column: string, countName: CountName): RawBuilder<number | null> =>
+    sql`sum(${sql.ref(column)}) filter (where duty = ${sql.lit(definitions[countName].duty)})`;
+  const partialSums = [
+    ...COUNT_NAMES.map((name) => {
+      // The joined durations already tell whether the class has any, which saves a lookup per class.
+      const mean = MEANS.find(({ countName }) => countName === name);
+      const condition = mean ? sql`${sql.ref(`${mean.name}.count`)} > 0` : definitions[name].condition;
+      return sql`count(*) filter (where ${condition})::integer as ${sql.ref(name)}`;
+    }),
+    ...MEANS.map(
+      ({ name }) => sql`
+        sum(${sql.ref(`${name}.sum`)}) as ${sql.ref(`${name}Sum`)},
+        sum(${sql.ref(`${name}.count`)}) as ${sql.ref(`${name}Count`)}`,
+    ),
+  ];
+  const durationJoins = MEANS.map(
+    ({ name, durations }) => sql`
+      cross join lateral (select sum(duration), count(*)::integer from (${durations}) as durations) as ${sql.ref(name)}`,
+  );
+  const figureEntries = [
+    ...COUNT_NAMES.map((name) => sql`${sql.lit(name)}, coalesce(${sumByDuty(name, name)}, 0)`),
+    ...MEANS.map(
+      ({ name, countName }) => sql`${sql.lit(name)},
+        round(extract(epoch from ${sumByDuty(`${name}Sum`, countName)}) / ${sumByDuty(`${name}Count`, countName)})`,
+    ),
+  ];
+  return sql`
+    select staff_id as teacher_id, week_index, json_build_object(${sql.join(figureEntries)}) as figures,
+      (select display_name from staff_profiles where id = staff_id) as display_name
+    from (
+      select ${STAFF_ID_BY_DUTY.plan} as plan_staff_id, ${STAFF_ID_BY_DUTY.teach} as teach_staff_id,
+        width_bucket(start_at, ${weeks.map(({ to }) => to)}::timestamptz[]) as week_index, ${sql.join(partialSums)}
+      from class_sessions ${sql.join(durationJoins, sql``)}
+      where ${matchScope(scope)}
+      group by 1, 2, 3
+    ) as partial_sums
+    cross join lateral (values ('plan', plan_staff_id), ('teach', teach_staff_id)) as duties(duty, staff_id)
+    where ${scope.teacherId === undefined ? sql`true` : sql`staff_id = ${scope.teacherId}`}
+    group by cube (staff_id, week_index)`;
+}
+
+/** Returns the figures of `scope` in total, per teacher and per week. An empty `weeks` skips the last. */
+export async function loadReport(
+  { database, now }: Context,
+  scope: ReportScope,
+  weeks: ReportWeek[] = listReportWeeks(scope),
+): Promise<Report> {
+  const { rows } = await selectFigures(scope, weeks, now).execute(database);
+  const figuresByKey = new Map(rows.map((row) => [`${row.teacherId}/${row.weekIndex}`, row.figures]));
+  const getFigures = (teacherId: string | null, weekIndex: number | null): Figures =>
+    figuresByKey.get(`${teacherId}/${weekIndex}`) ?? EMPTY_FIGURES;
+  return {
+    totals: getFigures(null, null),
+    teachers: rows
+      .flatMap(({ teacherId, displayName, weekIndex, figures }) =>
+        teacherId !== null && weekIndex === null ? { teacherId, displayName, ...figures } : [],
+      )
+      .sort(
+        (first, second) =>
+          nameCollator.compare(first.displayName, second.displayName) ||
+          nameCollator.compare(first.teacherId, second.teacherId),
+      ),
+    weeks: weeks.map((week, weekIndex) => ({ ...week, ...getFigures(null, weekIndex) })),
+    getTeacherWeekFigures: getFigures,
+  };
+}
