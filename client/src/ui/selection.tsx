@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: 8,
+    paddingLeft: 4,
+    paddingRight: 12,
     borderTopWidth: 1,
   },
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },

@@ -49,7 +49,7 @@ export const evidenceRecordsSchema = z.object({
 
 export type EvidenceRecords = z.infer<typeof evidenceRecordsSchema>;
 
-export const captionSchema = createOptionalTextSchema('Caption', MAX_CAPTION_LENGTH);
+const captionSchema = createOptionalTextSchema('Caption', MAX_CAPTION_LENGTH);
 
 export const submitEvidenceBodySchema = z.object({
   photos: z

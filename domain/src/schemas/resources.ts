@@ -9,9 +9,9 @@ import {
   timestampSchema,
 } from './common';
 
-export const MAX_RESOURCE_NAME_LENGTH = 80;
-export const MAX_REQUEST_NOTE_LENGTH = 300;
-export const MAX_DECLINE_REASON_LENGTH = 300;
+const MAX_RESOURCE_NAME_LENGTH = 80;
+const MAX_REQUEST_NOTE_LENGTH = 300;
+const MAX_DECLINE_REASON_LENGTH = 300;
 export const MAX_CHECK_ITEM_COUNT = 50;
 const MAX_REQUEST_QUANTITY = 999;
 const MAX_BULK_CHECK_COUNT = 100;

@@ -21,10 +21,13 @@ function Note({ icon, tone, title, createdAt, text }: NoteProps): ReactNode {
     <View style={[styles.note, { backgroundColor }]}>
       <Icon name={icon} size={20} color={color} />
       <View style={layout.fill}>
-        <Text variant="bodySmall" style={{ color }}>
-          {title} · {formatDayAndTime(createdAt)}
+        <Text variant="labelLarge" style={{ color }}>
+          {title}
         </Text>
         <Text variant="bodyMedium">{text}</Text>
+        <Text variant="bodySmall" style={{ color }}>
+          {formatDayAndTime(createdAt)}
+        </Text>
       </View>
     </View>
   );

@@ -15,7 +15,7 @@ import { Button, type ButtonProps } from '../../ui/button';
 import { formatTime } from '../../ui/format';
 import { StepPanel } from '../../ui/step-panel';
 import { SecondaryText } from '../../ui/text';
-import { layout } from '../../ui/theme';
+import { layout, useIsWide } from '../../ui/theme';
 import { ClassUploads } from '../uploads/class-uploads';
 import { EvidenceBadge } from './evidence-badge';
 import { EvidenceNotes } from './evidence-notes';
@@ -51,6 +51,7 @@ interface EvidenceSectionProps {
 
 export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionProps): ReactNode {
   const { id, startAt, evidenceStatus, evidencePhotos } = classDetail;
+  const isWide = useIsWide();
   const actions = useEvidenceActions(classDetail).filter(({ label }) => label !== omittedAction);
   const submissionIds = [...new Set(evidencePhotos.map((photo) => photo.evidenceSubmissionId))];
   return (
@@ -76,7 +77,7 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
       {actions.length > 0 && (
         <View style={[layout.wrappingRow, styles.actions]}>
           {actions.map((action) => (
-            <Button key={action.label} {...action} />
+            <Button key={action.label} {...action} style={!isWide && styles.narrowButton} />
           ))}
         </View>
       )}
@@ -84,4 +85,4 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
   );
 }
 
-const styles = StyleSheet.create({ actions: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ actions: { alignItems: 'flex-start' }, narrowButton: { flexGrow: 1 } });

@@ -81,7 +81,10 @@ function PhotoView({ classDetail, photoIndex }: { classDetail: ClassDetail; phot
   if (photo === undefined) return <EmptyState icon="image-off-outline" title="This class has no photos." />;
   return (
     <>
-      <FileViewer files={[getPhotoFile(photo)]} />
+      <FileViewer
+        files={[getPhotoFile(photo)]}
+        label={`Photo ${photoIndex + 1} of ${evidencePhotos.length}`}
+      />
       <View style={[layout.row, styles.details]}>
         <View style={layout.fill}>
           {photo.caption !== null && <Text variant="bodyMedium">{photo.caption}</Text>}

@@ -13,7 +13,7 @@ import { useConfirm } from '../../ui/prompt';
 import type { StatusAppearance } from '../../ui/status';
 import { StepPanel } from '../../ui/step-panel';
 import { SecondaryText } from '../../ui/text';
-import { layout, useAppTheme } from '../../ui/theme';
+import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { createCheckValues, type ItemValues } from './check-values';
 import { RequestActions, useRequestTransitions } from './request-actions';
 import { formatRequestedItem, RequestSummary } from './request-summary';
@@ -79,6 +79,7 @@ export function ResourceSection({ classDetail, omittedAction }: ResourceSectionP
   const { id, resourceCheck, resourceConfirmation, resourceRequests } = classDetail;
   const { staffId, role } = useMember();
   const canConfirm = useResourceRefusal(classDetail) === null;
+  const isWide = useIsWide();
   const transitions = useRequestTransitions();
   const { items } = createCheckValues(classDetail);
   return (
@@ -116,7 +117,12 @@ export function ResourceSection({ classDetail, omittedAction }: ResourceSectionP
       {canConfirm && (
         <View style={layout.wrappingRow}>
           {TEACHER_ACTIONS.filter(({ label }) => label !== omittedAction).map(({ label, path }) => (
-            <OnlineButton key={label} label={label} onPress={() => router.push(`/classes/${id}/${path}`)} />
+            <OnlineButton
+              key={label}
+              label={label}
+              onPress={() => router.push(`/classes/${id}/${path}`)}
+              style={!isWide && styles.narrowButton}
+            />
           ))}
         </View>
       )}
@@ -133,5 +139,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 4,
   },
+  narrowButton: { flexGrow: 1 },
   requestSummary: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });
