@@ -29,3 +29,24 @@ export function getPercentage([doneCount, dueCount]: Rate): number | null {
 export function countOverdueWork(figures: Figures): number {
   return sumCounts(figures, OVERDUE_COUNT_NAMES);
 }
+
+/** The name of each figure on screens and in exports, in their order. */
+export const FIGURE_LABELS: Record<keyof Figures, string> = {
+  classCount: 'Classes',
+  onTimePlanCount: 'Plans on time',
+  latePlanCount: 'Plans late',
+  missingPlanCount: 'Plans missing',
+  approvedPlanCount: 'Plans approved',
+  reviewedPlanCount: 'Plans reviewed',
+  meanReviewSeconds: 'Time to review',
+  doneCheckCount: 'Checks done',
+  missingCheckCount: 'Checks missing',
+  provisionedClassCount: 'Classes provisioned',
+  meanProvisionSeconds: 'Time to provision',
+  evidencedLessonCount: 'Lessons evidenced',
+  missingEvidenceCount: 'Evidence missing',
+  taughtLessonCount: 'Lessons taught',
+  missedLessonCount: 'Lessons missed',
+  recoveredLessonCount: 'Lessons recovered',
+  missingMakeUpCount: 'Need a make-up',
+};

@@ -1,0 +1,1 @@
+export { MakeUpScreen as default } from '../../../../../../features/reports/missed-lessons/make-up-screen';
