@@ -126,6 +126,23 @@ test('reviews by keyboard, keeps the open plan over a reload and needs no refetc
   expect(await listPlanStatuses(admin)).toEqual(['Approved', 'Query', 'Query']);
 });
 
+test('keeps the row of the open plan in view and continues past the first page', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createQueueFixture(server, 31);
+  const page = await openApp(admin, '/', DESKTOP);
+
+  for (let planNumber = 1; planNumber < 30; planNumber++) {
+    await expectOpenPlan(page, `G${planNumber}`);
+    await page.keyboard.press('j');
+  }
+  await expect(getButton(page, /^Mathematics · G31 /)).toBeInViewport();
+  await page.keyboard.press('j');
+
+  await expectOpenPlan(page, 'G31');
+});
+
 test('ignores a second press that arrives as the next plan opens', async ({ server, openApp }) => {
   const { admin } = await createQueueFixture(server, 2);
   const page = await openApp(admin, '/', DESKTOP);

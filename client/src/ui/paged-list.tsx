@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -10,6 +10,7 @@ import { layout } from './theme';
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<Item[]>;
   emptyState: ReactElement;
+  ref?: Ref<FlatList<Item>>;
 }
 
 function RowSeparator(): ReactNode {

@@ -2,6 +2,7 @@ import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { useCurrentData } from '../../data/use-current-data';
@@ -60,8 +61,14 @@ export function PlanQueueScreen(): ReactNode {
     else navigation.setParams(params);
   }
 
+  const listRef = useRef<FlatList<WaitingPlan>>(null);
+  function advanceToPlan(plan: WaitingPlan | undefined): void {
+    if (plan) listRef.current?.scrollToItem({ item: plan, viewPosition: 0.5 });
+    openPlan(plan);
+  }
+
   const review = classId ? (
-    <OpenPlan key={classId} classId={classId} plans={plans} onOpenPlan={openPlan} />
+    <OpenPlan key={classId} classId={classId} plans={plans} onOpenPlan={advanceToPlan} />
   ) : null;
   if (review && !isWide) return review;
 
@@ -71,6 +78,10 @@ export function PlanQueueScreen(): ReactNode {
       <Divider />
       <PagedList
         query={query}
+        ref={listRef}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
         extraData={classId}
         keyExtractor={({ classes }) => classes[0].planVersionId}
         renderItem={({ item }) => (

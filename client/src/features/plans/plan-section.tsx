@@ -86,7 +86,7 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
   const latestQuery = feedbackMessages.findLast(({ kind }) => kind === 'query');
   const summary = [
     planVersions.length === 0 && 'No plan yet.',
-    canReply && 'Upload a new version to have it reviewed again.',
+    canReply && 'Upload a new version for approval.',
     !cancelled && !canReply && `Due ${formatDayAndTime(planDueAt)}.`,
   ].filter(Boolean);
 
@@ -100,7 +100,7 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
       {isFeedbackFirst && <Feedback {...classDetail} startsAtLatestReview />}
       {summary.length > 0 && <SecondaryText>{summary.join(' ')}</SecondaryText>}
       <ClassUploads classId={classId} purpose="plan" />
-      <VersionHistory {...classDetail} />
+      {!isFeedbackFirst && <VersionHistory {...classDetail} />}
       {!isFeedbackFirst && <Feedback {...classDetail} />}
       {(canReply || hasUploadAction || hasReviewAction) && (
         <View style={[layout.wrappingRow, styles.actions]}>
@@ -116,6 +116,7 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
           )}
         </View>
       )}
+      {isFeedbackFirst && <VersionHistory {...classDetail} />}
       {isReplying && latestQuery && (
         <ReplyDialog classId={classId} queryText={latestQuery.text} onDismiss={() => setIsReplying(false)} />
       )}
