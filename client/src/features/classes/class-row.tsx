@@ -29,6 +29,8 @@ interface ClassRowProps {
   classSession: ClassSession;
   /** For a list that is not grouped by day. */
   showsDate?: boolean;
+  /** Replaces the status chips. */
+  chips?: ReactNode;
 }
 
 function ClassChips({ classSession }: ClassRowProps): ReactNode {
@@ -47,7 +49,7 @@ function ClassChips({ classSession }: ClassRowProps): ReactNode {
 }
 
 /** A class with its statuses, which opens Class Detail. */
-export function ClassRow({ classSession, showsDate }: ClassRowProps): ReactNode {
+export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): ReactNode {
   const { id, startAt, endAt, room, cancelled } = classSession;
   const { colors } = useAppTheme();
   const textStyle = cancelled && CANCELLED_TEXT_STYLE;
@@ -76,7 +78,7 @@ export function ClassRow({ classSession, showsDate }: ClassRowProps): ReactNode 
             {details !== '' && <SecondaryText>{details}</SecondaryText>}
           </View>
           <View style={styles.chips}>
-            <ClassChips classSession={classSession} />
+            {chips ?? <ClassChips classSession={classSession} />}
             <ClassUploadChip classId={id} />
           </View>
         </View>

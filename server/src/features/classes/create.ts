@@ -9,12 +9,16 @@ import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
 import { loadPlanDueAtRule } from '../plans/deadline';
 import { getSchoolTimeZone } from '../schools/time-zone';
+import { loadHolidayRule } from '../timetables/holidays';
 import { announceStaffingChange } from './announce';
 import { acquireScheduleLock, findOverlaps, requireNoOverlap } from './overlap';
 import { fetchClasses, selectVisibleClasses } from './queries';
 import { requireAssignableStaff } from './staff';
 
-/** Creates the whole series or nothing. Each class has the first one's time of day in the school's zone. */
+/**
+ * Creates the whole series or nothing. Each class has the first one's time of day in the school's zone, and is
+ * created cancelled if it falls in a holiday. A single class is never cancelled.
+ */
 export async function createClasses(
   context: MemberContext,
   { repeatWeekCount, ...fields }: z.output<typeof createClassBodySchema>,
@@ -24,6 +28,7 @@ export async function createClasses(
   await acquireScheduleLock(context, schoolId);
   await requireAssignableStaff(context, fields.teacherId);
   const getPlanDueAt = await loadPlanDueAtRule(database, schoolId);
+  const isInHoliday = await loadHolidayRule(database, schoolId);
   const firstStart = Temporal.Instant.from(fields.startAt).toZonedDateTimeISO(
     await getSchoolTimeZone(database, schoolId),
   );
@@ -40,13 +45,15 @@ export async function createClasses(
       substituteTeacherId: null,
       requiredResources: removeRepeatedResources(fields.requiredResources),
       seriesId,
+      cancellationCause: seriesId !== null && isInHoliday(startAt) ? ('holiday' as const) : null,
       startAt,
       endAt,
       planDueAt: getPlanDueAt(startAt),
       updatedAt: now.toISOString(),
     };
   });
-  await requireNoOverlap(context, await findOverlaps(context, rows));
+  const activeRows = rows.filter(({ cancellationCause }) => cancellationCause === null);
+  await requireNoOverlap(context, await findOverlaps(context, activeRows));
   await database.insertInto('classSessions').values(rows).execute();
   const classes = await fetchClasses(
     context,

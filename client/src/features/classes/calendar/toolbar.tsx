@@ -72,7 +72,7 @@ export function CalendarToolbar({ state, controls }: CalendarToolbarProps): Reac
         <View style={styles.viewToggle}>
           <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </View>
-        {controls}
+        {isWide ? controls : controls && <View style={styles.narrowControls}>{controls}</View>}
       </View>
     </View>
   );
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   navigation: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   title: { flexGrow: 1, flexShrink: 1 },
   wideTitle: { paddingLeft: 8, paddingRight: 24 },
+  narrowControls: { flexGrow: 1, flexBasis: 92, minWidth: 0 },
   viewToggle: { flexGrow: 1, maxWidth: '100%' },
 });

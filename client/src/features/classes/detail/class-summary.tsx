@@ -10,12 +10,13 @@ import { Panel } from '../../../ui/panel';
 import { Notice } from '../../../ui/status';
 import { Heading } from '../../../ui/text';
 import { layout } from '../../../ui/theme';
+import { MissedLessonSection } from '../../reports/missed-lessons/missed-lesson-section';
 import { CANCELLED_TEXT_STYLE } from '../class-row';
 import { formatClassName, formatClassStaff, formatClassTime } from '../format';
 import { AdminActions } from './admin-actions';
 
 export function ClassSummary({ classDetail }: { classDetail: ClassDetail }): ReactNode {
-  const { room, cancelled, notTaughtReason } = classDetail;
+  const { room, cancelled } = classDetail;
   const { staffId, role } = useMember();
   const details: { icon: IconName; text: string | null }[] = [
     { icon: 'clock-outline', text: formatClassTime(classDetail) },
@@ -41,7 +42,7 @@ export function ClassSummary({ classDetail }: { classDetail: ClassDetail }): Rea
         )}
       </View>
       {cancelled && <Notice tone="neutral" icon="cancel" message={ERRORS.class_cancelled.message} />}
-      {notTaughtReason !== null && <Notice tone="warning" message={`Not taught: ${notTaughtReason}`} />}
+      <MissedLessonSection classSession={classDetail} />
       {role === 'admin' && <AdminActions classDetail={classDetail} />}
     </Panel>
   );
