@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { PHOTO_BYTES } from '../../../server/test/support/evidence-fixture';
 import { Store } from '../../src/data/store';
 import { createLocalCoordinator } from '../../src/data/upload-queue/local-coordinator';
 import { findDraft } from '../../src/data/upload-queue/upload-entry';
 import { UploadQueue } from '../../src/data/upload-queue/upload-queue';
 import { UploadWorker } from '../../src/data/upload-queue/upload-worker';
 import { createFakeUploadStorage, createPutFile } from './fake-upload-storage';
-import { createPhoto } from './upload-files';
 
 function createFakeClock() {
   const timers = new Set();
@@ -24,7 +24,7 @@ function createFakeClock() {
 }
 
 export function createPhotoFile(fileName) {
-  return { fileName, mimeType: 'image/png', content: new Blob([createPhoto()]) };
+  return { fileName, mimeType: 'image/png', content: new Blob([PHOTO_BYTES]) };
 }
 
 /**

@@ -2,11 +2,15 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import { expect, test } from 'vitest';
 
 import { createClassFixture, createSchoolFixture } from '../../../server/test/support/school-fixture';
+import {
+  createTaughtClassFixture,
+  getClassDetail,
+  getPlanFileNames,
+} from '../../../server/test/support/submission-fixture';
 import { DAY_MS, HOUR_MS, TEST_START_TIME } from '../../../server/test/support/test-time';
 import { NetworkError } from '../../src/data/errors';
 import { createPhotoFile, createQueueHarness } from '../support/queue-harness';
 import { startQueueServer } from '../support/queue-server';
-import { createTaughtClassFixture, getClassDetail, getPlanFileNames } from '../support/upload-fixture';
 
 const SEED = 20270111;
 const DEVICE_COUNT = 4;

@@ -4,14 +4,14 @@ import { join } from 'node:path';
 
 import { beforeEach, expect, test, vi } from 'vitest';
 
+import { PHOTO_BYTES } from '../../../server/test/support/evidence-fixture';
 import { createClassFixture, createSchoolFixture } from '../../../server/test/support/school-fixture';
+import { getPlanFileNames } from '../../../server/test/support/submission-fixture';
 import { openUploadStorage } from '../../src/adapters/upload-storage';
 import storedQueue from '../fixtures/upload-queue-v1.json';
 import { File, Paths } from '../support/fake-file-system';
 import { createQueueHarness } from '../support/queue-harness';
 import { startQueueServer } from '../support/queue-server';
-import { createPhoto } from '../support/upload-files';
-import { getPlanFileNames } from '../support/upload-fixture';
 
 vi.mock('expo-file-system', () => import('../support/fake-file-system'));
 vi.mock('expo-crypto', () => import('node:crypto'));
@@ -30,7 +30,7 @@ beforeEach(async () => {
   return () => rmSync(containerDirectory, { recursive: true });
 });
 
-function createCachedFile(fileName, bytes = createPhoto()) {
+function createCachedFile(fileName, bytes = PHOTO_BYTES) {
   const content = new File(Paths.cache, fileName);
   content.write(bytes);
   return { fileName, mimeType: 'image/png', content };

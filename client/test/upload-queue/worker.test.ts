@@ -7,10 +7,14 @@ import {
   createSchoolFixture,
   TEST_PASSWORD,
 } from '../../../server/test/support/school-fixture';
+import {
+  createTaughtClassFixture,
+  getClassDetail,
+  getPlanFileNames,
+} from '../../../server/test/support/submission-fixture';
 import { NetworkError } from '../../src/data/errors';
 import { createPhotoFile, createQueueHarness } from '../support/queue-harness';
 import { startQueueServer } from '../support/queue-server';
-import { createTaughtClassFixture, getClassDetail, getPlanFileNames } from '../support/upload-fixture';
 
 const server = await startQueueServer();
 const ONE_WEEK_LATER = '2027-01-18T07:00:00.000Z';

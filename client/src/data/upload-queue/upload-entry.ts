@@ -36,7 +36,7 @@ const uploadEntrySchema = z.object({
   /** Orders the entries without relying on the device's clock. */
   sequenceNumber: z.number(),
   purpose: z.enum(UPLOAD_PURPOSES),
-  /** A draft has one class. */
+  /** A draft belongs to the first. Evidence has only one. */
   classes: z.tuple([entryClassSchema], entryClassSchema),
   files: z.array(entryFileSchema),
   /** An earlier plan that is submitted instead of `files`. */
@@ -89,7 +89,7 @@ export function findDraft(
   purpose: UploadPurpose,
 ): UploadEntry | undefined {
   return entries.find(
-    (entry) => entry.stage === 'draft' && entry.purpose === purpose && hasClass(entry, classId),
+    (entry) => entry.stage === 'draft' && entry.purpose === purpose && entry.classes[0].id === classId,
   );
 }
 

@@ -131,7 +131,7 @@ export class UploadQueue {
         ? {}
         : {
             submissionId: this.createUuid(),
-            classes: [classSession],
+            classes: classSession.id === entry.classes[0].id ? entry.classes : [classSession],
             files: entry.files.map((file) => ({ ...file, uploadId: this.createUuid() })),
             stage: 'draft',
             refusal: null,

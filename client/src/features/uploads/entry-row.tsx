@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { formatFileSize } from '../../ui/format';
 import { SecondaryText } from '../../ui/text';
 import { layout, useAppTheme } from '../../ui/theme';
-import { formatClassCount, formatClassName, formatClassTime } from '../classes/format';
+import { formatClassCount, formatClassName, formatClassTime, joinDetails } from '../classes/format';
 import { DiscardButton, EntryActions } from './entry-actions';
 import { EntryStatusChip, useEntryProgress } from './entry-status';
 import { formatEntryContent, IMAGE_NOUNS } from './format';
@@ -86,7 +86,7 @@ export function EntryRow({ entry, showsClass }: { entry: UploadEntry; showsClass
               : content}
           </Text>
           {showsClass && <SecondaryText>{formatClassTime(classes[0])}</SecondaryText>}
-          <SecondaryText style={styles.details}>{details.filter(Boolean).join(' · ')}</SecondaryText>
+          <SecondaryText style={styles.details}>{joinDetails(...details)}</SecondaryText>
           <EntryStatusChip entry={entry} />
         </View>
         {isQueued(entry) && <DiscardButton entryId={entry.id} content={content} isCompact />}

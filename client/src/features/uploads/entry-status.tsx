@@ -20,7 +20,8 @@ function getAppearance(entry: UploadEntry, progress: number | undefined): Status
   if (entry.refusal) return { label: 'Upload failed', icon: 'alert-circle-outline', tone: 'danger' };
   if (progress === undefined)
     return { label: 'Waiting to upload', icon: 'cloud-clock-outline', tone: 'neutral' };
-  return { label: `Uploading ${Math.floor(progress * 100)}%`, icon: 'cloud-upload-outline', tone: 'info' };
+  const label = progress < 1 ? `Uploading ${Math.floor(progress * 100)}%` : 'Finishing upload';
+  return { label, icon: 'cloud-upload-outline', tone: 'info' };
 }
 
 export function EntryStatusChip({ entry }: { entry: UploadEntry }): ReactNode {

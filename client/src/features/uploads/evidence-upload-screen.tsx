@@ -33,7 +33,9 @@ function EvidenceForm({ classDetail }: { classDetail: ClassDetail }): ReactNode 
   const endTime = formatTime(classDetail.endAt);
   const [captionsByFileId, setCaptionsByFileId] = useState<Partial<Record<string, string>>>({});
   const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const request = classDetail.feedbackMessages.findLast(({ kind }) => kind === 'evidence_note');
+  const request =
+    classDetail.evidenceStatus === 'MoreRequested' &&
+    classDetail.feedbackMessages.findLast(({ kind }) => kind === 'evidence_note');
 
   function changeCaption(entryId: string, fileId: string, caption: string): void {
     const captions = { ...captionsByFileId, [fileId]: caption };
@@ -87,6 +89,7 @@ function EvidenceForm({ classDetail }: { classDetail: ClassDetail }): ReactNode 
               <TextInput
                 label={`Caption ${index + 1} (optional)`}
                 value={captionsByFileId[file.id] ?? file.caption}
+                multiline
                 maxLength={MAX_CAPTION_LENGTH}
                 onChangeText={(caption) => changeCaption(entry.id, file.id, caption)}
                 style={layout.fill}
@@ -108,7 +111,7 @@ function EvidenceForm({ classDetail }: { classDetail: ClassDetail }): ReactNode 
           <ListRow
             icon="image-multiple-outline"
             title="Gallery"
-            description="Choose photos that you already took"
+            description="Photos you already took"
             onPress={draft.pickPhotos}
           />
         </RowPanel>

@@ -69,7 +69,7 @@ export function OtherClasses({
   const otherSubjectClasses = candidates.filter(({ subject }) => subject !== classSession.subject);
   return (
     <View>
-      <Heading>Use for more classes in this week</Heading>
+      <Heading>Use it for more classes that week</Heading>
       <ClassGroup
         title={formatClassName(classSession)}
         candidates={sameSubjectClasses.filter(({ group }) => group === classSession.group)}

@@ -42,7 +42,14 @@ export function StoredImage({ entryId, file, resizeMode = 'cover', style }: Stor
   const { colors } = useAppTheme();
   const uri = useImageUri(entryId, file && isImageMimeType(file.mimeType) ? file.id : undefined);
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
+        style,
+      ]}
+    >
       <Icon name={file ? (DOCUMENT_ICONS[file.mimeType] ?? 'image-outline') : 'history'} size={28} />
       {uri !== undefined && (
         <Image source={{ uri }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />
@@ -52,5 +59,11 @@ export function StoredImage({ entryId, file, resizeMode = 'cover', style }: Stor
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: 4, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 4,
+    overflow: 'hidden',
+  },
 });

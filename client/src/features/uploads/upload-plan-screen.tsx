@@ -36,7 +36,7 @@ function PlanSources({ draft, onReuse }: { draft: Draft; onReuse: (documentId: s
         <ListRow
           icon="file-document-outline"
           title="Choose file"
-          description="PDF, DOCX or image, up to 20 MB"
+          description="PDF or DOCX, up to 20 MB"
           onPress={draft.pickDocuments}
         />
         <ListRow
@@ -112,7 +112,8 @@ function PlanForm({ classDetail }: { classDetail: ClassDetail }): ReactNode {
   const [documentId, setDocumentId] = useState(useLocalSearchParams<{ documentId?: string }>().documentId);
   const documentFiles = usePlanDocumentsQuery().data?.find(({ id }) => id === documentId)?.files;
   const documentTitle = documentFiles ? formatFiles(documentFiles, 'plan') : 'The plan that you chose';
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [editedSelection, setEditedSelection] = useState<string[]>();
+  const selectedIds = editedSelection ?? draft.entry?.classes.map(({ id }) => id) ?? [];
   const candidates = (useOwnWeekQuery(classDetail.startAt).data ?? []).filter(
     (candidate) =>
       candidate.id !== classDetail.id && getDraftRefusal(member, candidate, 'plan', now) === null,
@@ -193,7 +194,7 @@ function PlanForm({ classDetail }: { classDetail: ClassDetail }): ReactNode {
           classSession={classDetail}
           candidates={candidates}
           selectedIds={selectedIds}
-          onChange={setSelectedIds}
+          onChange={setEditedSelection}
         />
       )}
     </UploadForm>

@@ -29,10 +29,11 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
   useEffect(() => queue.watchStorage(), [queue]);
 
   useEffect(() => {
-    const worker = createWorker({ dependencies, session, userId }, queue, ({ purpose, classes, refusal }) => {
+    const worker = createWorker({ dependencies, session, userId }, queue, (entry) => {
       void invalidateTopic(queryClient, 'classes');
-      if (refusal) toaster.showError(`Not sent for ${formatClassName(classes[0])}. ${refusal.message}`);
-      else toaster.showSuccess(purpose === 'plan' ? 'Plan submitted' : 'Evidence sent');
+      if (needsResourceCheck(entry)) toaster.showError('Confirm resources to send your evidence');
+      else if (entry.refusal) toaster.showError('Upload failed. It is kept in Uploads.');
+      else toaster.showSuccess(entry.purpose === 'plan' ? 'Plan submitted' : 'Evidence sent');
     });
     const stopWorker = worker.start();
     const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && worker.resumeUploads());

@@ -1,26 +1,24 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useStore } from '../../data/store';
 import { isQueued, type UploadEntry } from '../../data/upload-queue/upload-entry';
 import type { QueueContents } from '../../data/upload-queue/upload-queue';
 import { ListRow, RowPanel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { EmptyState, LoadingState } from '../../ui/states';
-import { Heading } from '../../ui/text';
-import { layout } from '../../ui/theme';
 import { useDestinations } from '../shell/destinations';
 import { DiscardButton } from './entry-actions';
 import { EntryRow } from './entry-row';
 import { useUploadQueue } from './queue-context';
 
-function Section({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
-  if (rows.length === 0) return null;
+function RowSection({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
   return (
-    <View style={layout.tightStack}>
-      <Heading>{title}</Heading>
-      <RowPanel>{rows}</RowPanel>
-    </View>
+    rows.length > 0 && (
+      <Section title={title}>
+        <RowPanel>{rows}</RowPanel>
+      </Section>
+    )
   );
 }
 
@@ -46,12 +44,12 @@ function UploadSections({ entries, unreadableIds }: QueueContents): ReactNode {
   ));
   return (
     <>
-      <Section
+      <RowSection
         title="Needs attention"
         rows={[...renderRows(({ refusal }) => refusal !== null), ...unreadableRows]}
       />
-      <Section title="Sending" rows={renderRows(isQueued)} />
-      <Section title="Drafts" rows={renderRows(({ stage }) => stage === 'draft')} />
+      <RowSection title="Sending" rows={renderRows(isQueued)} />
+      <RowSection title="Drafts" rows={renderRows(({ stage }) => stage === 'draft')} />
     </>
   );
 }

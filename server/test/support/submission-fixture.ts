@@ -1,4 +1,6 @@
-import { createClassFixture } from '../../../server/test/support/school-fixture';
+import { confirmResourcesFixture } from './evidence-fixture';
+import { createPlanPdf } from './plan-fixture';
+import { createClassFixture } from './school-fixture';
 
 /** Creates a class whose evidence is due at TEST_START_TIME. */
 export async function createTaughtClassFixture(admin, teacher, fields = {}) {
@@ -7,7 +9,7 @@ export async function createTaughtClassFixture(admin, teacher, fields = {}) {
     requiredResources: [],
     ...fields,
   });
-  await teacher.sendRequest('PUT', `/api/classes/${classSession.id}/resource-check`, { items: [] });
+  await confirmResourcesFixture(teacher, classSession);
   return classSession;
 }
 
@@ -19,4 +21,9 @@ export function getClassDetail(user, { id }) {
 export async function getPlanFileNames(user, classSession) {
   const { planVersions } = await getClassDetail(user, classSession);
   return planVersions.map(({ files }) => files.map(({ fileName }) => fileName));
+}
+
+/** Creates a valid PDF that is up to 1 KB smaller than `sizeBytes`. */
+export function createPdfOfSize(sizeBytes) {
+  return createPlanPdf(`Lesson plan) Tj ${' '.repeat(sizeBytes - 1024)} (`);
 }
