@@ -7,8 +7,9 @@ const MAX_MEMORY_BYTES = 2 ** 30;
 /** Validation has its own pool: a user waits for it, so it never queues behind a long PDF's preview. */
 export function createProcessFileConverter(): FileConverter & { close(): Promise<void> } {
   // The processes parse untrusted files, so they do not inherit the secrets in the environment.
+  // Fewer glibc arenas limit the fragmentation that sharp's threads cause.
   const options = {
-    environment: {},
+    environment: { MALLOC_ARENA_MAX: '2' },
     workerPath: getWorkerPath('file-converter'),
     maxMemoryBytes: MAX_MEMORY_BYTES,
   };

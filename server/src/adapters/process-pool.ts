@@ -5,6 +5,7 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 const MAX_QUEUED_TASK_COUNT = 200;
+const MAX_RETAINED_MEMORY_RATIO = 0.4;
 
 // V8's heap limit does not count buffers, WebAssembly or native libraries, and a busy task blocks the main
 // thread's timers. This thread ends the process when it exceeds its limit or outlives the server.
@@ -50,15 +51,24 @@ type TaskResponse =
   | { refusal: Pick<DomainError, 'code' | 'message' | 'status' | 'details'> }
   | { error: Error };
 
+interface TaskMessage {
+  response: TaskResponse;
+  memoryBytes: number;
+}
+
 /** Resolves with the response of `child`, or with an error once it has ended without one. */
 async function requestTask(
   child: ChildProcess,
   request: TaskRequest,
-  timeoutMs: number,
+  { timeoutMs, maxMemoryBytes }: ProcessPoolOptions,
 ): Promise<TaskResponse> {
   const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
   const response = await new Promise<TaskResponse>((resolve) => {
-    child.on('message', resolve);
+    child.on('message', (message: TaskMessage) => {
+      // Memory that a task leaves behind would count against the next task's limit.
+      if (message.memoryBytes > maxMemoryBytes * MAX_RETAINED_MEMORY_RATIO) child.kill('SIGKILL');
+      resolve(message.response);
+    });
     child.on('close', (exitCode, signal) => {
       const reason = child.killed
         ? `the timeout of ${timeoutMs} ms or a shutdown`
@@ -107,7 +117,7 @@ export function createProcessPool<Tasks extends TaskTable<Tasks>>(
       if (taskCount > options.maxProcessCount)
         await new Promise<void>((resolve) => queuedTasks.push(resolve));
       const child = acquireProcess();
-      const response = await requestTask(child, request, options.timeoutMs);
+      const response = await requestTask(child, request, options);
       idleTimersByProcess.set(child, setTimeout(() => child.kill('SIGKILL'), idleTimeoutMs).unref());
       return response;
     } finally {
@@ -145,6 +155,8 @@ export function serveTasks<Tasks extends TaskTable<Tasks>>(tasks: Tasks): void {
   const workerData = { maxMemoryBytes: Number(process.argv[2]), parentPid: process.ppid };
   new Worker(WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData }).unref();
   process.on('message', ({ name, input }: TaskRequest) => {
-    void answerTask(tasks[name as keyof Tasks], input).then((response) => process.send?.(response));
+    void answerTask(tasks[name as keyof Tasks], input).then((response) =>
+      process.send?.({ response, memoryBytes: process.memoryUsage.rss() } satisfies TaskMessage),
+    );
   });
 }

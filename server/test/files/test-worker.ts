@@ -2,6 +2,7 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 
 import { serveTasks } from '../../src/adapters/process-pool';
 
+const retainedBuffers = [];
 const blockThread = () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
 
 serveTasks({
@@ -12,5 +13,6 @@ serveTasks({
   },
   killProcess: () => process.kill(process.pid, 'SIGKILL'),
   blockThread,
+  retainMemory: (sizeBytes) => retainedBuffers.push(Buffer.alloc(sizeBytes, 1)),
   holdMemory: (sizeBytes) => [Buffer.alloc(sizeBytes, 1), blockThread()].length,
 });

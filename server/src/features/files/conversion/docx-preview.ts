@@ -6,13 +6,13 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import type { DocxPreview } from '@lesson-tracker/domain/schemas/files';
 import mammoth from 'mammoth';
 import sanitizeHtml from 'sanitize-html';
-import sharp from 'sharp';
 import { ZipFile } from 'yazl';
 
 import type { PreviewResult } from '../../../dependencies';
 import { DOCX_PREVIEW_NAME } from '../storage-paths';
 import { type DocxParts, readDocxParts } from './docx-archive';
 import { annotateMarkup, BODY_PART_PATTERN, findOmittedContent, STYLE_MAP } from './docx-markup';
+import { sharp } from './sharp';
 import { normalizeTextContent } from './text-content';
 
 const MAX_BODY_PART_BYTES = 10 * 2 ** 20;

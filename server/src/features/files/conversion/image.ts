@@ -2,11 +2,12 @@ import { writeFile } from 'node:fs/promises';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { MAX_IMAGE_SIDE_PIXELS } from '@lesson-tracker/domain/rules/files';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 
 import type { ValidatedFile } from '../../../database/tables/files';
 import type { ValidationRequest } from '../../../dependencies';
 import { readCaptureTime } from './capture-time';
+import { sharp } from './sharp';
 import { writeThumbnail } from './thumbnail';
 
 const MAX_MEGAPIXELS = 120;

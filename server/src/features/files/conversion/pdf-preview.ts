@@ -2,11 +2,12 @@ import { join } from 'node:path';
 
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { DomainError } from '@lesson-tracker/domain/errors';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 
 import type { PreviewResult } from '../../../dependencies';
 import { getPageName } from '../storage-paths';
 import { getMemoryView, openPdf } from './pdf-document';
+import { sharp } from './sharp';
 import { normalizeTextContent } from './text-content';
 import { writeThumbnail } from './thumbnail';
 
