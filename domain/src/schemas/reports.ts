@@ -20,7 +20,7 @@ const MAX_REMINDER_RECIPIENT_COUNT = 5000;
 /** A timestamp, or a date (YYYY-MM-DD) that stands for the start of that day in the school's time zone. */
 function createBoundarySchema(label: string): z.ZodType<string, string> {
   const error = `${label} must be a valid date and time.`;
-  const dateSchema = z.iso.date({ abort: true }).refine((date) => date >= '1970' && date < '9999', error);
+  const dateSchema = z.iso.date({ error, abort: true }).refine((date) => date >= '1970' && date < '9999', error);
   return z.union([createTimestampSchema(label), dateSchema], { error });
 }
 

@@ -1,6 +1,11 @@
 import { fetchAllPages } from '@lesson-tracker/domain/routes/api-client';
+import { hasEvidence } from '@lesson-tracker/domain/rules/evidence';
+import { getPlanTimeliness } from '@lesson-tracker/domain/rules/plans';
+import { isWorkOpen } from '@lesson-tracker/domain/rules/to-do';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
+import { createGeneratedTermSql, GENERATED_TERM_RANGE } from '../support/generated-term';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import {
   getExpectedClassKeys,
@@ -238,4 +243,29 @@ describe('permissions', () => {
       expect(JSON.stringify(body)).not.toMatch(new RegExp(`${amina.staffId}|Count":[1-9]`));
     }
   });
+});
+
+test('the summary of a generated term matches the domain rules applied to each class', async () => {
+  const school = await createSchoolFixture(server);
+  await sql.raw(createGeneratedTermSql(school.admin, 6)).execute(server.database);
+  const query = { from: '2026-01-01T00:00:00Z', to: '2028-01-01T00:00:00Z' };
+  const allClasses = await fetchAllPages((cursor) =>
+    school.admin.api.listClasses({ query: { ...query, cursor } }),
+  );
+  const { items } = await school.admin.api.getReportSummary({ query: GENERATED_TERM_RANGE });
+  const now = server.clock.getNow();
+  expect(items).toHaveLength(6);
+  for (const row of items) {
+    const countClasses = (predicate) =>
+      allClasses.filter((item) => item.teacherId === row.teacherId && !item.cancelled && predicate(item))
+        .length;
+    expect(row).toMatchObject({
+      classCount: countClasses(() => true),
+      onTimePlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'on_time'),
+      latePlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'late'),
+      missingPlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'missing'),
+      evidencedLessonCount: countClasses(hasEvidence),
+      missingEvidenceCount: countClasses((item) => isWorkOpen('evidence', item, now)),
+    });
+  }
 });
