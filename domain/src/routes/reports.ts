@@ -3,7 +3,6 @@ import { bulkResultSchema, createPageSchema, idParamsSchema } from '../schemas/c
 import { makeUpLinksSchema, notTaughtBodySchema } from '../schemas/missed-lessons';
 import {
   overviewSchema,
-  readinessFilterSchema,
   readinessSchema,
   reminderBodySchema,
   reportClassQuerySchema,
@@ -35,7 +34,6 @@ export const reportRoutes = {
     path: '/api/reports/readiness',
     access: 'member',
     summary: "Count today's and tomorrow's classes that are not ready, by cause",
-    query: readinessFilterSchema,
     response: readinessSchema,
   },
   listReportClasses: {

@@ -20,7 +20,9 @@ const MAX_REMINDER_RECIPIENT_COUNT = 5000;
 /** A timestamp, or a date (YYYY-MM-DD) that stands for the start of that day in the school's time zone. */
 function createBoundarySchema(label: string): z.ZodType<string, string> {
   const error = `${label} must be a valid date and time.`;
-  const dateSchema = z.iso.date({ error, abort: true }).refine((date) => date >= '1970' && date < '9999', error);
+  const dateSchema = z.iso
+    .date({ error, abort: true })
+    .refine((date) => date >= '1970' && date < '9999', error);
   return z.union([createTimestampSchema(label), dateSchema], { error });
 }
 
@@ -96,8 +98,6 @@ export const readinessProblemSchema = z.enum([
   'requestNotProvisioned',
 ]);
 
-export const readinessFilterSchema = reportFilterSchema.omit({ from: true, to: true });
-
 export const reportClassSchema = classSessionSchema.extend({
   readinessProblems: z.array(readinessProblemSchema),
 });
@@ -151,7 +151,6 @@ export type OverviewTeacher = z.infer<typeof overviewTeacherSchema>;
 export type MissingItem = z.infer<typeof missingItemSchema>;
 export type Overview = z.infer<typeof overviewSchema>;
 export type ReadinessProblem = z.infer<typeof readinessProblemSchema>;
-export type ReadinessFilter = z.infer<typeof readinessFilterSchema>;
 export type DayReadiness = z.infer<typeof dayReadinessSchema>;
 export type Readiness = z.infer<typeof readinessSchema>;
 export type ClassSet = z.infer<typeof classSetSchema>;

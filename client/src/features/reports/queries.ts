@@ -49,7 +49,7 @@ export function useOverviewQuery(filter: ReportFilter, isEnabled: boolean): UseQ
 }
 
 export function useReadinessQuery(): UseQueryResult<Readiness> {
-  return useApiQuery('classes', 'getReadiness', { query: {} });
+  return useApiQuery('classes', 'getReadiness', {});
 }
 
 export function useReportClassesQuery(

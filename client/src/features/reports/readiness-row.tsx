@@ -1,7 +1,7 @@
 import type { ReadinessProblem, ReportClass } from '@lesson-tracker/domain/schemas/reports';
 import type { ReactNode } from 'react';
 
-import type { StatusAppearance } from '../../ui/status';
+import { type StatusAppearance, StatusChip } from '../../ui/status';
 import { ClassRow } from '../classes/class-row';
 import { PLAN_STATUS_APPEARANCES } from '../plans/plan-status';
 import { REQUEST_APPEARANCES, UNCONFIRMED_APPEARANCE } from '../resources/resource-badge';
@@ -15,5 +15,13 @@ export const PROBLEM_APPEARANCES: Record<ReadinessProblem, StatusAppearance> = {
 
 /** A class with the reasons why it is not ready. */
 export function ReadinessRow({ classSession }: { classSession: ReportClass }): ReactNode {
-  return <ClassRow showsDate classSession={classSession} />;
+  return (
+    <ClassRow
+      showsDate
+      classSession={classSession}
+      chips={classSession.readinessProblems.map((problem) => (
+        <StatusChip key={problem} {...PROBLEM_APPEARANCES[problem]} />
+      ))}
+    />
+  );
 }

@@ -91,7 +91,7 @@ function selectFigures(scope: ReportScope, weeks: ReportWeek[], now: Date): RawB
 
 /** Returns the figures of `scope` in total, per teacher and per week. An empty `weeks` skips the last. */
 export async function loadReport(
-  { database, now }: Context,
+  { database, now }: Pick<Context, 'database' | 'now'>,
   scope: ReportScope,
   weeks: ReportWeek[] = listReportWeeks(scope),
 ): Promise<Report> {

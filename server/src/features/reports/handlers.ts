@@ -15,7 +15,7 @@ export const reportHandlers: Handlers<typeof reportRoutes> = {
     return { items: teachers, nextCursor: null };
   },
   getOverview: async (context, { query }) => loadOverview(context, await resolveReportScope(context, query)),
-  getReadiness: (context, { query }) => loadReadiness(context, query),
+  getReadiness: loadReadiness,
   listReportClasses: (context, { query }) => listReportClasses(context, query),
   remindTeachers: (context, { body }) => remindTeachers(context, body.teacherIds),
   recordNotTaught: (context, { params, body }) => recordNotTaught(context, params.id, body.reason),

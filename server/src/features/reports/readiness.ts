@@ -1,10 +1,10 @@
-import type { DayReadiness, Readiness, ReadinessFilter } from '@lesson-tracker/domain/schemas/reports';
+import type { DayReadiness, Readiness } from '@lesson-tracker/domain/schemas/reports';
 import { sql } from 'kysely';
 import type { Temporal } from 'temporal-polyfill';
 
 import type { Context, MemberContext } from '../../context';
 import { fetchReportClassPage } from './class-lists';
-import { READINESS_DEFINITIONS } from './definitions';
+import { IS_HELD, READINESS_DEFINITIONS } from './definitions';
 import {
   getDayStart,
   getSchoolDate,
@@ -44,7 +44,7 @@ async function loadDayReadiness(
   const { teacherIds, ...counts } = await database
     .selectFrom('classSessions')
     .select([
-      sql<number>`count(*)`.as('classCount'),
+      sql<number>`count(*) filter (where ${IS_HELD})`.as('classCount'),
       sql<number>`count(*) filter (where ${matchDefinitions(scope, ALL_PROBLEMS)})`.as('notReadyCount'),
       sql<DayReadiness['problemCounts']>`json_build_object(${sql.join(problemCounts)})`.as('problemCounts'),
       sql<string[] | null>`${sql.join(teacherIdLists, sql` || `)}`.as('teacherIds'),
@@ -54,9 +54,9 @@ async function loadDayReadiness(
   return { date: date.toString(), ...counts, teacherIds: [...new Set(teacherIds)] };
 }
 
-export async function loadReadiness(context: MemberContext, filter: ReadinessFilter): Promise<Readiness> {
+export async function loadReadiness(context: MemberContext): Promise<Readiness> {
   const now = context.now.toISOString();
-  const scope = await resolveReportScope(context, { ...filter, from: now, to: now });
+  const scope = await resolveReportScope(context, { from: now, to: now });
   const date = getSchoolDate(now, scope.timeZone);
   const [today, tomorrow, nextPage] = await Promise.all([
     loadDayReadiness(context, scope, date),

@@ -46,7 +46,7 @@ export function BehindSection({
           rowHeading="Teacher"
           rows={rows}
           columns={COLUMNS}
-          minColumnWidth={58}
+          minColumnWidth={52}
           initialRowCount={5}
           action={{
             label: 'Remind',

@@ -23,14 +23,28 @@ export function createTeacherRow<Teacher extends TeacherFigures>(
   return { key: teacherId, label: displayName, figures: teacher, filter: { ...filter, teacherId } };
 }
 
-export function createWeekRow(week: WeekFigures, filter: ReportFilter): FiguresRow {
-  const { startDate } = week;
-  return {
-    key: startDate,
-    label: formatWeekStart(startDate),
+export interface WeekRow extends FiguresRow {
+  /** The index in a teacher's `weekRates`. */
+  weekIndex: number;
+  hasStarted: boolean;
+  /** Until then the week's rates are provisional: work done early counts, and work not yet due does not. */
+  hasEnded: boolean;
+}
+
+export function createWeekRows(weeks: WeekFigures[], filter: ReportFilter, now: Date): WeekRow[] {
+  return weeks.map((week, weekIndex) => ({
+    key: week.startDate,
+    label: formatWeekStart(week.startDate),
     figures: week,
-    filter: { ...filter, ...getWeekRange(filter, startDate) },
-  };
+    filter: { ...filter, ...getWeekRange(filter, week.startDate) },
+    weekIndex,
+    hasStarted: week.from <= now.toISOString(),
+    hasEnded: week.to <= now.toISOString(),
+  }));
+}
+
+export function formatWeekHeading({ label, hasEnded }: WeekRow): string {
+  return hasEnded ? label : `${label}\nso far`;
 }
 
 export function createFigureColumns(

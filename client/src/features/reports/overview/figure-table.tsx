@@ -98,8 +98,8 @@ export function FigureTable<Row extends TableRow>({
   const lastPageIndex = columns.length - pageSize;
   const firstIndex = Math.min(Math.max(requestedIndex, 0), lastPageIndex);
   const visibleColumns = columns.slice(firstIndex, firstIndex + pageSize);
-  // Row labels get at least twice the width of a column where there is room to spare.
-  const preferredWidth = Math.min(width / (pageSize + 2), MAX_COLUMN_WIDTH);
+  // Row labels get the width of three columns where there is room to spare.
+  const preferredWidth = Math.min(width / (pageSize + 3), MAX_COLUMN_WIDTH);
   const columnWidth = Math.min(
     Math.max(preferredWidth, minColumnWidth * fontScale),
     availableWidth / pageSize,

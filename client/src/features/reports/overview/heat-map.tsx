@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 
 import { layout, type Tone, TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
 import { createRateLink, formatRateCounts, getRateLabel } from '../figures';
-import type { FiguresRow } from './figure-rows';
+import { type FiguresRow, formatWeekHeading, type WeekRow } from './figure-rows';
 import { FigureTable, type TableCell } from './figure-table';
 import { OverviewSection } from './layout';
 
@@ -17,11 +17,6 @@ const LEVELS: { minPercentage: number; label: string; tone: Tone }[] = [
   { minPercentage: 70, label: '70–89%', tone: 'warning' },
   { minPercentage: 0, label: 'Under 70%', tone: 'danger' },
 ];
-
-export interface WeekRow extends FiguresRow {
-  /** The index in a teacher's `weekRates`. */
-  weekIndex: number;
-}
 
 interface HeatMapProps {
   teacherRows: FiguresRow<OverviewTeacher>[];
@@ -71,7 +66,7 @@ export function HeatMap({ teacherRows, weekRows, rateName, showsCounts }: HeatMa
         rowHeading="Week of"
         rows={[...teacherRows].sort((first, second) => getSortKey(first) - getSortKey(second))}
         columns={weekRows.map((week) => ({
-          label: week.label,
+          label: formatWeekHeading(week),
           getCell: (teacher) => createCell(teacher, week),
         }))}
         minColumnWidth={showsCounts ? 70 : TOUCH_TARGET_SIZE + 4}

@@ -31,13 +31,13 @@ export const RATE_FIGURES: Record<RateName, { name: FigureName; label: string }[
     { name: 'latePlanCount', label: 'Late' },
     { name: 'missingPlanCount', label: 'Missing' },
     { name: 'approvedPlanCount', label: 'Approved' },
-    { name: 'meanReviewSeconds', label: 'To review' },
+    { name: 'meanReviewSeconds', label: 'Time to review' },
     { name: 'classCount', label: 'Classes' },
   ],
   checks: [
     { name: 'doneCheckCount', label: 'Done' },
     { name: 'missingCheckCount', label: 'Missing' },
-    { name: 'meanProvisionSeconds', label: 'To provision' },
+    { name: 'meanProvisionSeconds', label: 'Time to provision' },
   ],
   evidence: [
     { name: 'evidencedLessonCount', label: 'Evidenced' },
@@ -58,7 +58,9 @@ function RatePanel({ rateName, totals, filter }: RatePanelsProps & { rateName: R
   const rateLink = createRateLink(rate, rateName, filter);
   const figures = RATE_FIGURES[rateName];
   return (
-    <Panel style={[styles.panel, { flexGrow: figures.length, flexBasis: figures.length * figureWidth + 18 }]}>
+    <Panel
+      style={[styles.panel, { flexGrow: figures.length, flexBasis: (figures.length + 0.5) * figureWidth }]}
+    >
       <FigureButton link={rateLink} style={[layout.padded, layout.tightStack]}>
         <View style={layout.row}>
           <View style={layout.fill}>
@@ -81,7 +83,7 @@ function RatePanel({ rateName, totals, filter }: RatePanelsProps & { rateName: R
             ? colors.error
             : colors.primary;
           return (
-            <FigureButton key={name} link={link} style={[styles.figure, { flexBasis: figureWidth }]}>
+            <FigureButton key={name} link={link} style={[styles.figure, { minWidth: figureWidth }]}>
               <Text
                 variant="titleMedium"
                 style={[
@@ -91,7 +93,9 @@ function RatePanel({ rateName, totals, filter }: RatePanelsProps & { rateName: R
               >
                 {link.text}
               </Text>
-              <SecondaryText variant="bodySmall">{label}</SecondaryText>
+              <SecondaryText variant="bodySmall" style={styles.label}>
+                {label}
+              </SecondaryText>
             </FigureButton>
           );
         })}
@@ -113,6 +117,7 @@ export function RatePanels(props: RatePanelsProps): ReactNode {
 const styles = StyleSheet.create({
   panels: { flexDirection: 'row', flexWrap: 'wrap', gap: 16, paddingBottom: 8 },
   panel: { flexShrink: 1 },
+  label: { letterSpacing: 0 },
   percentage: { fontWeight: '600' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8, paddingVertical: 4 },
   figure: { flexGrow: 1, paddingLeft: 8, paddingVertical: 8, borderRadius: 4 },

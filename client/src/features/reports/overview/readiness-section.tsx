@@ -6,11 +6,12 @@ import {
 } from '@lesson-tracker/domain/schemas/reports';
 import type { ReactNode } from 'react';
 
+import { useMember } from '../../../data/session-context';
 import { formatCount } from '../../../ui/format';
 import { RowPanel } from '../../../ui/panel';
 import { Notice } from '../../../ui/status';
 import { SecondaryText } from '../../../ui/text';
-import { layout } from '../../../ui/theme';
+import { layout, useIsWide } from '../../../ui/theme';
 import { formatClassCount } from '../../classes/format';
 import { createCountLink } from '../figures';
 import { createReportRange } from '../ranges';
@@ -52,9 +53,14 @@ export function ReadinessSection({
 }: {
   readiness: Readiness;
 }): ReactNode {
+  const { staffId } = useMember();
+  const isWide = useIsWide();
   const classCount = today.classCount + tomorrow.classCount;
   const notReadyCount = today.notReadyCount + tomorrow.notReadyCount;
-  const teacherIds = [...new Set([...today.teacherIds, ...tomorrow.teacherIds])];
+  const teacherIds = [...new Set([...today.teacherIds, ...tomorrow.teacherIds])].filter(
+    (id) => id !== staffId,
+  );
+  const remindLabel = `Remind ${formatCount(teacherIds.length, 'teacher')}`;
   const description = `${(classCount - notReadyCount).toLocaleString()} of ${formatClassCount(classCount)} ready`;
   return (
     <OverviewSection
@@ -64,8 +70,8 @@ export function ReadinessSection({
       controls={
         <RemindButton
           mode="contained"
-          label="Remind"
-          accessibilityLabel={`Remind ${formatCount(teacherIds.length, 'teacher')} about today and tomorrow`}
+          label={isWide ? remindLabel : `Remind ${teacherIds.length}`}
+          accessibilityLabel={remindLabel}
           teacherIds={teacherIds}
         />
       }

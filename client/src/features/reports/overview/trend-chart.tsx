@@ -9,18 +9,12 @@ import { SecondaryText } from '../../../ui/text';
 import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
 import { createRateLink } from '../figures';
 import { FigureButton } from './figure-button';
-import type { FiguresRow } from './figure-rows';
+import type { WeekRow } from './figure-rows';
 
 const MAX_BAR_HEIGHT = 112;
 
 /** A bar for each week, from 0 to 100%. Where they do not fit, it scrolls and opens at the last. */
-export function TrendChart({
-  weekRows,
-  rateName,
-}: {
-  weekRows: FiguresRow[];
-  rateName: RateName;
-}): ReactNode {
+export function TrendChart({ weekRows, rateName }: { weekRows: WeekRow[]; rateName: RateName }): ReactNode {
   const { colors } = useAppTheme();
   const scrollView = useRef<ScrollView>(null);
   return (
@@ -31,16 +25,26 @@ export function TrendChart({
         onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.chart}
       >
-        {weekRows.map(({ key, label, figures, filter }) => {
+        {weekRows.map(({ key, label, figures, filter, hasEnded }) => {
           const rate = getRate(figures, rateName);
           const link = createRateLink(rate, rateName, filter);
           const height = (MAX_BAR_HEIGHT * (getPercentage(rate) ?? 0)) / 100;
           return (
             <FigureButton key={key} link={link} labelPrefix={`Week of ${label}`} style={styles.week}>
+              {!hasEnded && <SecondaryText variant="bodySmall">So far</SecondaryText>}
               <Text variant="labelMedium" style={layout.tabularFigures}>
                 {link.text}
               </Text>
-              <View style={[styles.bar, { height, backgroundColor: colors.primary }]} />
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    height,
+                    backgroundColor: hasEnded ? colors.primary : colors.primaryContainer,
+                    borderColor: colors.primary,
+                  },
+                ]}
+              />
               <SecondaryText
                 variant="bodySmall"
                 style={[styles.weekLabel, { borderColor: colors.outlineVariant }]}
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 4,
   },
-  bar: { width: 28, marginTop: 4, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+  bar: { width: 28, borderWidth: 1, marginTop: 4, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
   weekLabel: {
     alignSelf: 'stretch',
     paddingTop: 4,

@@ -9,13 +9,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
 
+import { useNow } from '../../../data/use-now';
 import { usePreference } from '../../../data/use-preference';
 import { IconButton } from '../../../ui/button';
 import { type Option, SegmentedControl } from '../../../ui/choices';
 import { Notice } from '../../../ui/status';
 import { layout } from '../../../ui/theme';
 import { createRateLink, getRateLabel } from '../figures';
-import { createFigureColumns, createTeacherRow, createWeekRow, type FiguresRow } from './figure-rows';
+import { createFigureColumns, createTeacherRow, createWeekRows, type FiguresRow } from './figure-rows';
 import { FigureTable, type TableColumn } from './figure-table';
 import { HeatMap } from './heat-map';
 import { OverviewSection } from './layout';
@@ -61,9 +62,12 @@ export function WeeklySections({
   );
   const { rateName, showsTables } = view;
   const teacherRows = teachers.map((teacher) => createTeacherRow(teacher, filter));
-  const weekRows = weeks
-    .map((week, weekIndex) => ({ ...createWeekRow(week, filter), weekIndex }))
-    .filter(({ figures }) => getRate(figures, rateName)[1] > 0);
+  const allWeekRows = createWeekRows(weeks, filter, useNow());
+  // A chart opens at its last week, which should be the current one although some plans arrive weeks early.
+  const showsFutureWeeks = showsTables || !allWeekRows.some(({ hasStarted }) => hasStarted);
+  const weekRows = allWeekRows.filter(
+    ({ figures, hasStarted }) => getRate(figures, rateName)[1] > 0 && (hasStarted || showsFutureWeeks),
+  );
   const tableProps = { columns: createRateColumns(rateName), minColumnWidth: 70 };
   const comparesTeachers = teachers.length > 1;
 
