@@ -121,6 +121,14 @@ describe('holidays', () => {
     expect(await listCancellations(teacher)).toEqual([false, false, false]);
   });
 
+  test('a series that is created later skips the holiday, but a single class does not', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    await admin.api.createHoliday({ body: HALF_TERM });
+    await createClassFixture(admin, teacher, { repeatWeekCount: 3 });
+    await createClassFixture(admin, teacher, { startAt: '2027-01-20T09:00:00Z' });
+    expect(await listCancellations(teacher)).toEqual([false, true, false, false]);
+  });
+
   test("dates are in the school's time zone", async () => {
     const { admin, teacher } = await createSchoolFixture(server, { timeZone: 'Pacific/Auckland' });
     await createClassFixture(admin, teacher, { startAt: '2027-01-17T20:00:00Z' });

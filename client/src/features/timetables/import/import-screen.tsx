@@ -71,11 +71,13 @@ function DraftScreen({ timetableImport, onChooseFile, onStarted }: DraftScreenPr
   const askedSteps = listOpenSteps(preview, completedSteps);
   const stepIndex = askedSteps.indexOf(step);
   const previousStep = preview.outcome ? undefined : askedSteps[stepIndex - 1];
+  // The later steps are unknown until lessons can be read.
+  const stepTotal = preview.activities.length > 0 ? ` of ${askedSteps.length}` : '';
   const { Component } = STEPS[step];
   return (
     <Component
       preview={preview}
-      subtitle={preview.outcome ? fileName : `Step ${stepIndex + 1} of ${askedSteps.length} · ${fileName}`}
+      subtitle={preview.outcome ? fileName : `Step ${stepIndex + 1}${stepTotal} · ${fileName}`}
       onBack={preview.outcome || previousStep ? () => setRevisitedStep(previousStep) : onChooseFile}
       onSubmit={async (answers) => {
         await saveAnswers(answers);
