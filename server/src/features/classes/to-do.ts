@@ -7,7 +7,7 @@ import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { sql } from 'kysely';
 
 import { matchStaffClasses } from '../../access';
-import type { MemberContext } from '../../context';
+import type { Context } from '../../context';
 import { fetchClasses, selectClasses } from './queries';
 import { TEACHING_STAFF_ID } from './staff';
 
@@ -15,8 +15,7 @@ import { TEACHING_STAFF_ID } from './staff';
 const DAY_MS = 86_400_000;
 
 /** Returns a superset of the classes that `getToDoItems` lists, through indexes that skip the history. */
-export function listToDoClasses(context: MemberContext): Promise<ClassSession[]> {
-  const { staffId } = context.actor;
+export function listToDoClasses(context: Context, staffId: string): Promise<ClassSession[]> {
   const addToNow = (offsetMs: number): Date => new Date(context.now.getTime() + offsetMs);
   return fetchClasses(
     context,
