@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './configure-zod';
 
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';

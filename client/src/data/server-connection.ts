@@ -1,3 +1,4 @@
+import { ERRORS } from '@lesson-tracker/domain/errors';
 import {
   type ApiClient,
   type ApiRequest,
@@ -31,6 +32,8 @@ export class ServerConnection {
   readonly api: Api = createApiClient((request, options) => this.sendRequest(request, options));
   /** False while the server cannot be reached, whatever network the device has. */
   readonly isOnline = new Store(true);
+  /** True while the server refuses this build as too old. */
+  readonly isAppOutdated = new Store(false);
   /** The server's time minus the device's. */
   readonly clockOffsetMs = new Store(0);
 
@@ -58,6 +61,7 @@ export class ServerConnection {
     this.isOnline.setValue(isFromServer);
     if (!isFromServer) throw new NetworkError(false);
     if (serverTime !== null) this.correctClock(Number(serverTime) - Date.now());
+    this.isAppOutdated.setValue(response.status === ERRORS.app_outdated.status);
     if (response.status === 401) this.handleUnauthorized(request);
     if (response.status === 304) throw new NotModifiedError();
     options.onEntityTag?.(response.headers.get('etag') ?? undefined);

@@ -12,6 +12,7 @@ import { PromptProvider } from '../../ui/prompt';
 import { layout, useAppTheme } from '../../ui/theme';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { CrashBoundary } from './crash-boundary';
+import { OutdatedAppNotice } from './outdated-app-notice';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
 function SafeFrame({ children }: { children: ReactNode }): ReactNode {
@@ -45,6 +46,7 @@ export function RootLayout(): ReactNode {
       <ThemeProvider>
         <PromptProvider>
           <SafeFrame>
+            <OutdatedAppNotice />
             <CrashBoundary api={session.connection.api}>
               <Slot />
             </CrashBoundary>
