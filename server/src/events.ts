@@ -1,12 +1,21 @@
 import { type LiveEvent, MAX_EVENT_CLASS_COUNT } from '@lesson-tracker/domain/events';
 import { type ClassOwnership, getClassStaffIds } from '@lesson-tracker/domain/rules/permissions';
 
-import type { Context } from './context';
+import type { Context, MemberContext } from './context';
 import type { Audience } from './dependencies';
 
 /** Sends `event` to the sockets of `audience` after the commit. */
 export function publishEvent(context: Context, audience: Audience, event: LiveEvent): void {
   context.runAfterCommit(() => context.services.eventBus.publishMessage({ kind: 'event', audience, event }));
+}
+
+/** Sends an event without ids to every member of the actor's school. */
+export function publishToSchool(
+  context: MemberContext,
+  type: 'account_changed' | 'members_changed' | 'schedule_changed' | 'school_changed',
+): void {
+  const { schoolId } = context.actor;
+  publishEvent(context, { schoolId, roles: ['admin', 'teacher'], staffIds: [] }, { type });
 }
 
 /** Closes the sockets of these users' ended sessions, and sends `account_changed` to the others. */

@@ -13,7 +13,7 @@ import { DateTimeField } from '../../ui/form/date-time-field';
 import { SelectField } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
-import { createDateFormatter, formatTime } from '../../ui/format';
+import { formatTime } from '../../ui/format';
 import { ModalScreen } from '../../ui/modal-screen';
 import { navigateBack } from '../../ui/navigation';
 import { QueryView } from '../../ui/states';
@@ -21,6 +21,7 @@ import { Notice } from '../../ui/status';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { useSchoolQuery } from '../schools/queries';
+import { formatWeekday } from '../timetables/format';
 import { useDeadlineSettingsMutation, useDeadlineSettingsQuery } from './queries';
 
 const KIND_OPTIONS: Option<PlanDeadline['kind']>[] = [
@@ -31,13 +32,6 @@ const KIND_OPTIONS: Option<PlanDeadline['kind']>[] = [
 
 /** The initial values of the fields that the saved kind of deadline does not have. */
 const DEADLINE_DEFAULTS = { hourCount: 24, isoWeekday: 5, time: '16:00', firstIsoWeekday: 1 };
-
-const formatWeekday = createDateFormatter({ weekday: 'long' });
-
-function formatIsoWeekday(isoWeekday: string): string {
-  // 1 January 2024 was a Monday.
-  return formatWeekday(new Date(2024, 0, Number(isoWeekday)));
-}
 
 function DeadlinesForm({ settings }: { settings: DeadlineSettings }): ReactNode {
   const timeZone = useSchoolQuery().data?.timeZone;
@@ -67,13 +61,13 @@ function DeadlinesForm({ settings }: { settings: DeadlineSettings }): ReactNode 
     onSubmit: (body) => mutation.mutateAsync({ body }).then(navigateBack),
   });
   const { kind, isoWeekday, firstIsoWeekday } = form.values.planDeadline;
-  const weekdayOptions = [...'1234567'].map((value) => ({ value, label: formatIsoWeekday(value) }));
+  const weekdayOptions = [...'1234567'].map((value) => ({ value, label: formatWeekday(Number(value)) }));
   const hourOptions = Array.from({ length: 24 }, (_value, hour) => ({
     value: String(hour),
     label: formatTime(new Date(2024, 0, 1, hour)),
   }));
   const weekStartText =
-    isoWeekday === firstIsoWeekday ? 'that day' : `the next ${formatIsoWeekday(firstIsoWeekday)}`;
+    isoWeekday === firstIsoWeekday ? 'that day' : `the next ${formatWeekday(Number(firstIsoWeekday))}`;
 
   return (
     <FormScreen
@@ -125,7 +119,7 @@ function DeadlinesForm({ settings }: { settings: DeadlineSettings }): ReactNode 
           />
           <Notice
             tone="neutral"
-            message={`Each ${formatIsoWeekday(isoWeekday)}, plans are due for the week that starts ${weekStartText}.`}
+            message={`Each ${formatWeekday(Number(isoWeekday))}, plans are due for the week that starts ${weekStartText}.`}
           />
         </>
       )}

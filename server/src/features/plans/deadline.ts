@@ -4,8 +4,7 @@ import { Temporal } from 'temporal-polyfill';
 
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
-import type { Audience } from '../../dependencies';
-import { publishEvent } from '../../events';
+import { publishToSchool } from '../../events';
 
 const HOUR_MS = 3_600_000;
 
@@ -44,10 +43,6 @@ export async function loadPlanDueAtRule(
   };
 }
 
-function getSchoolAudience(schoolId: string): Audience {
-  return { schoolId, roles: ['admin', 'teacher'], staffIds: [] };
-}
-
 /**
  * Applies the school's current deadline and time zone to its future classes. A class keeps its `planDueAt`
  * when the new one would make its plan late or overdue.
@@ -76,7 +71,7 @@ export async function updatePlanDueTimes(context: MemberContext): Promise<void> 
       for no key update of class_sessions)
     update class_sessions set plan_due_at = due_at, updated_at = ${now}
     from changed where class_sessions.id = changed.id`.execute(database);
-  if (updatedRowCount) publishEvent(context, getSchoolAudience(schoolId), { type: 'schedule_changed' });
+  if (updatedRowCount) publishToSchool(context, 'schedule_changed');
 }
 
 export function getDeadlineSettings({ database, actor }: MemberContext): Promise<DeadlineSettings> {
@@ -98,5 +93,5 @@ export async function updateDeadlineSettings(
     .where('id', '=', schoolId)
     .execute();
   await updatePlanDueTimes(context);
-  publishEvent(context, getSchoolAudience(schoolId), { type: 'school_changed' });
+  publishToSchool(context, 'school_changed');
 }

@@ -1,7 +1,7 @@
 import type { School } from '@lesson-tracker/domain/schemas/schools';
 
 import type { MemberContext } from '../../context';
-import { publishEvent } from '../../events';
+import { publishEvent, publishToSchool } from '../../events';
 import { updatePlanDueTimes } from '../plans/deadline';
 import { generateJoinCode } from './join-codes';
 import { lockSchoolAsAdmin } from './school-lock';
@@ -26,7 +26,7 @@ export async function updateSchool(
   await context.database.updateTable('schools').set(details).where('id', '=', schoolId).execute();
   if (details.timeZone !== previousTimeZone) await updatePlanDueTimes(context);
   // Each member's account holds the school's name, and this event makes the app refetch everything.
-  publishEvent(context, { schoolId, roles: ['admin', 'teacher'], staffIds: [] }, { type: 'account_changed' });
+  publishToSchool(context, 'account_changed');
 }
 
 export async function regenerateJoinCode(context: MemberContext): Promise<{ joinCode: string }> {

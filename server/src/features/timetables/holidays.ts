@@ -5,6 +5,7 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
 import { matchAnyId } from '../../database/expressions';
+import { publishToSchool } from '../../events';
 import { announceScheduleChange } from '../classes/announce';
 import { cancelClasses, restoreClasses } from '../classes/cancellation';
 import { lockMatchingClasses } from '../classes/locks';
@@ -12,7 +13,6 @@ import { acquireScheduleLock } from '../classes/overlap';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { createClassOverlap } from './class-overlap';
 import { addDays, convertLocalTime } from './pipeline/calendar';
-import { publishToSchool } from './terms';
 
 const MAX_HOLIDAY_COUNT = 2000;
 const HOLIDAY_COLUMNS = ['id', 'name', 'startDate', 'endDate'] as const;

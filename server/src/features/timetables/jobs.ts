@@ -10,12 +10,13 @@ import {
   type Services,
 } from '../../context';
 import type { Database, Tables } from '../../database/database';
+import { publishToSchool } from '../../events';
 import type { Job } from '../../job';
 import { acquireScheduleLock } from '../classes/overlap';
 import { notifyMembers } from '../notifications/notify';
 import { BATCH_WRITERS } from './batch-writers';
 import { matchImportedClasses } from './pipeline/stored-schedule';
-import { publishToSchool, saveTerm } from './terms';
+import { saveTerm } from './terms';
 
 interface ImportRun {
   id: string;

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
+import { publishToSchool } from '../../events';
 import { acquireScheduleLock } from '../classes/overlap';
 import { matchNames } from './name-matching';
-import { publishToSchool } from './terms';
 
 export interface MatchableProfile {
   id: string;

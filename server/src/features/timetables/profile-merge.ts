@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { type LockedClass, matchStaffClasses } from '../../access';
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
+import { publishToSchool } from '../../events';
 import { cancelClasses } from '../classes/cancellation';
 import { lockMatchingClasses } from '../classes/locks';
 import { notifyAboutClasses } from '../notifications/notify';
@@ -15,7 +16,6 @@ import { lockSchoolAsAdmin } from '../schools/school-lock';
 import { createClassOverlap } from './class-overlap';
 import { ScheduleIndex } from './pipeline/schedule-index';
 import { requireMergeableProfiles } from './profile-matches';
-import { publishToSchool } from './terms';
 
 interface StaffReference {
   tableName: string;

@@ -2,21 +2,13 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import type { Term } from '@lesson-tracker/domain/schemas/terms';
 
 import type { MemberContext } from '../../context';
-import { publishEvent } from '../../events';
+import { publishToSchool } from '../../events';
 import { acquireScheduleLock } from '../classes/overlap';
 
 const MAX_TERM_COUNT = 500;
 const TERM_COLUMNS = ['id', 'name', 'startDate', 'endDate', 'firstWeekType'] as const;
 
 type TermFields = Omit<Term, 'id'>;
-
-export function publishToSchool(
-  context: MemberContext,
-  type: 'school_changed' | 'schedule_changed' | 'members_changed',
-): void {
-  const { schoolId } = context.actor;
-  publishEvent(context, { schoolId, roles: ['admin', 'teacher'], staffIds: [] }, { type });
-}
 
 export function listTerms({ database, actor }: MemberContext): Promise<Term[]> {
   return database
