@@ -20,12 +20,34 @@ const secureOriginSchema = z
   .refine((url) => url.href === `${url.origin}/`, 'expected an origin without a path')
   .transform((url) => url.origin);
 
+const portSchema = z.coerce.number('expected a port number from 1 to 65535').int().min(1).max(65_535);
+
+const subnetSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const subnetListSchema = z
+  .string()
+  .transform((text) => text.split(',').map((subnet) => subnet.trim()))
+  .refine(
+    (subnets) => subnets.every((subnet) => subnetSchema.safeParse(subnet).success && !subnet.endsWith('/0')),
+    'expected comma-separated IP addresses or CIDR subnets other than /0',
+  );
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    DATABASE_POOL_SIZE: z.coerce.number('expected an integer of at least 5').int().min(5).default(10),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number('expected a port number from 1 to 65535').int().min(1).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
     PUBLIC_URL: secureOriginSchema,
+    TLS_CERTIFICATE_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TRUSTED_PROXIES: subnetListSchema.optional(),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
+    MINIMUM_APP_VERSION: z
+      .string()
+      .regex(/^\d+\.\d+\.\d+$/, 'expected a version such as 1.2.0')
+      .optional(),
     SIGNING_SECRET: z.string().min(32, 'expected at least 32 characters'),
     STORAGE_DIRECTORY: z.string().default(''),
     S3_BUCKET: z.string().optional(),
@@ -39,8 +61,14 @@ const environmentSchema = z
     FEATURE_FLAGS_FILE: z.string().default(join(SERVER_DIRECTORY, 'feature-flags.json')),
     EXPO_PUSH_ENABLED: z.stringbool().default(false),
     EXPO_ACCESS_TOKEN: z.string().optional(),
-    VAPID_PUBLIC_KEY: z.string().optional(),
-    VAPID_PRIVATE_KEY: z.string().optional(),
+    VAPID_PUBLIC_KEY: z
+      .string()
+      .regex(/^[\w-]{87}$/, 'expected 65 bytes in base64url')
+      .optional(),
+    VAPID_PRIVATE_KEY: z
+      .string()
+      .regex(/^[\w-]{43}$/, 'expected 32 bytes in base64url')
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(
@@ -58,11 +86,27 @@ const environmentSchema = z
     path: ['S3_SECRET_ACCESS_KEY'],
     error: 'expected together with S3_ACCESS_KEY_ID',
   })
+  .refine((settings) => settings.TLS_KEY_FILE || !settings.TLS_CERTIFICATE_FILE, { path: ['TLS_KEY_FILE'] })
+  .refine((settings) => settings.TLS_CERTIFICATE_FILE || !settings.TLS_KEY_FILE, {
+    path: ['TLS_CERTIFICATE_FILE'],
+  })
+  .refine((settings) => !settings.TLS_CERTIFICATE_FILE || String(settings.PUBLIC_URL).startsWith('https:'), {
+    path: ['PUBLIC_URL'],
+    error: 'expected https together with TLS_CERTIFICATE_FILE',
+  })
   .transform((settings) => ({
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
+    tls:
+      settings.TLS_CERTIFICATE_FILE && settings.TLS_KEY_FILE
+        ? { certificateFile: settings.TLS_CERTIFICATE_FILE, keyFile: settings.TLS_KEY_FILE }
+        : null,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    metrics: settings.METRICS_PORT ? { host: settings.METRICS_HOST, port: settings.METRICS_PORT } : null,
+    minimumAppVersion: settings.MINIMUM_APP_VERSION,
     signingSecret: settings.SIGNING_SECRET,
     storage: settings.S3_BUCKET
       ? {

@@ -10,6 +10,7 @@ import { SocketRegistry } from './socket-registry';
 
 // Clients send no messages.
 const MAX_INCOMING_MESSAGE_BYTES = 1024;
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
 const HEARTBEAT_JSON = JSON.stringify({ type: 'heartbeat' } satisfies LiveEvent);
 
 /** Terminates `socket` when it misses a pong. Scripts cannot observe pings, so it also gets a message. */
@@ -36,8 +37,12 @@ export async function registerEventSocket(
   await server.register(fastifyWebsocket, {
     options: { maxPayload: MAX_INCOMING_MESSAGE_BYTES },
     preClose(done) {
-      for (const socket of server.websocketServer.clients) socket.close(WEBSOCKET_CLOSE_CODES.serviceRestart);
-      server.websocketServer.close(done);
+      const { clients } = server.websocketServer;
+      for (const socket of clients) socket.close(WEBSOCKET_CLOSE_CODES.serviceRestart);
+      // A phone that has lost its connection never completes the handshake.
+      setTimeout(() => clients.forEach((socket) => socket.terminate()), CLOSE_HANDSHAKE_TIMEOUT_MS).unref();
+      server.websocketServer.close();
+      done();
     },
   });
   server.decorateRequest('socketActor', null);
