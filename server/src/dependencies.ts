@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
 import type { ValidatedFile } from './database/tables/files';
+import type { ExportRenderer } from './features/reports/exports/renderer';
 import type { TimetableProcessor } from './features/timetables/processor';
 
 export interface Clock {
@@ -142,4 +143,5 @@ export interface Dependencies {
   fileStorage: FileStorage;
   fileConverter: FileConverter;
   timetableProcessor: TimetableProcessor;
+  exportRenderer: ExportRenderer;
 }

@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { createFileStorage } from './adapters/file-storage';
 import { createGraphileJobQueue } from './adapters/graphile-job-queue';
 import { createPostgresEventBus } from './adapters/postgres-event-bus';
+import { createProcessExportRenderer } from './adapters/process-export-renderer';
 import { createProcessFileConverter } from './adapters/process-file-converter';
 import { createProcessTimetableProcessor } from './adapters/process-timetable-processor';
 import type { Config } from './config';
@@ -37,6 +38,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
   const fileStorage = await createFileStorage(config);
   const fileConverter = createProcessFileConverter();
   const timetableProcessor = createProcessTimetableProcessor(config.databaseUrl);
+  const exportRenderer = createProcessExportRenderer(config);
   const pool = createPool(config.databaseUrl, logger);
   await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
   const database = createDatabase(pool);
@@ -51,6 +53,7 @@ export async function startServer(config: Config, options: StartOptions): Promis
     fileStorage,
     fileConverter,
     timetableProcessor,
+    exportRenderer,
     ...options.dependencies,
   };
   const services: Services = { ...dependencies, config };
@@ -74,7 +77,8 @@ export async function startServer(config: Config, options: StartOptions): Promis
     services,
     async close() {
       await httpServer.close();
-      await jobQueue.close();
+      // The queue waits for its running jobs, so an inspection file's build is interrupted.
+      await Promise.all([jobQueue.close(), exportRenderer.close()]);
       await fileConverter.close();
       await timetableProcessor.close();
       await eventBus.close();

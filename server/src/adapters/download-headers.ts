@@ -6,7 +6,7 @@ import type { ReadGrant } from '../dependencies';
 type DownloadHeaders = Record<'content-type' | 'content-disposition' | 'cache-control', string>;
 
 /** The response headers of a signed read URL, on every storage. */
-export function createDownloadHeaders({ mimeType, fileName }: ReadGrant): DownloadHeaders {
+export function createDownloadHeaders({ mimeType, fileName }: Omit<ReadGrant, 'path'>): DownloadHeaders {
   const isInline = fileName === undefined || mimeType === PDF_MIME_TYPE || isImageMimeType(mimeType);
   const baseName = fileName?.replace(/[/\\\p{Cc}]/gu, '_');
   return {

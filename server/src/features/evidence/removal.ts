@@ -4,6 +4,7 @@ import { requireLockedClass } from '../../access';
 import type { MemberContext } from '../../context';
 import { publishClassChanges } from '../../events';
 import { deleteStoredFile } from '../files/commit';
+import { rebuildInspectionFiles } from '../reports/exports/inspection-files';
 
 /** Deletes the photo, its caption and its bytes. The class's evidence status does not change. */
 export async function removePhoto(context: MemberContext, photoId: string, reason: string): Promise<void> {
@@ -33,5 +34,6 @@ export async function removePhoto(context: MemberContext, photoId: string, reaso
       reason,
     })
     .execute();
+  await rebuildInspectionFiles(context, classSession);
   publishClassChanges(context, [classSession]);
 }
