@@ -106,7 +106,7 @@ export function usePagedQuery<Name extends ListRouteName>(
   topic: QueryTopic,
   name: Name,
   input: InputOf<Name>,
-  options?: { enabled?: boolean },
+  options?: { enabled?: boolean; staleTime?: number },
 ): UseInfiniteQueryResult<ItemOf<Name>[]> {
   const api = useApi();
   return useInfiniteQuery({

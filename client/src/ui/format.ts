@@ -24,6 +24,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes >= 2 ** 30) return `${(sizeBytes / 2 ** 30).toFixed(1)} GB`;
   return sizeBytes < 2 ** 20
     ? `${Math.ceil(sizeBytes / 2 ** 10)} KB`
     : `${(sizeBytes / 2 ** 20).toFixed(1)} MB`;

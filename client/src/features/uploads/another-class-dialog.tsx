@@ -1,3 +1,4 @@
+import type { UploadPurpose } from '@lesson-tracker/domain/rules/files';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { addWeeks } from 'date-fns/addWeeks';
 import { endOfWeek } from 'date-fns/endOfWeek';
@@ -7,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useMember } from '../../data/session-context';
-import { findDraft, type UploadEntry } from '../../data/upload-queue/upload-entry';
+import { findDraft } from '../../data/upload-queue/upload-entry';
 import { useNow } from '../../data/use-now';
 import { Button, IconButton } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
@@ -22,20 +23,23 @@ import { useOwnWeekQuery } from './queries';
 import { useQueueContents } from './queue-context';
 
 interface AnotherClassDialogProps {
-  entry: UploadEntry;
+  purpose: UploadPurpose;
+  /** A time in the week that is shown first. */
+  initialTime: Date | string;
   onSelect: (classSession: ClassSession) => unknown;
   onDismiss: () => void;
 }
 
 export function AnotherClassDialog({
-  entry: { purpose, classes },
+  purpose,
+  initialTime,
   onSelect,
   onDismiss,
 }: AnotherClassDialogProps): ReactNode {
   const member = useMember();
   const now = useNow();
   const { entries } = useQueueContents();
-  const [weekStart, setWeekStart] = useState(() => startOfWeek(classes[0].startAt));
+  const [weekStart, setWeekStart] = useState(() => startOfWeek(initialTime));
   const query = useOwnWeekQuery(weekStart);
   const candidates = query.data?.filter(
     (classSession) =>

@@ -121,7 +121,8 @@ export function EntryActions({ entry }: { entry: UploadEntry }): ReactNode {
       )}
       {isChoosingClass && (
         <AnotherClassDialog
-          entry={entry}
+          purpose={entry.purpose}
+          initialTime={entry.classes[0].startAt}
           onSelect={reopenEntry}
           onDismiss={() => setIsChoosingClass(false)}
         />

@@ -11,6 +11,7 @@ import {
 } from '../../data/upload-queue/upload-entry';
 import { Button } from '../../ui/button';
 import { formatFileSize } from '../../ui/format';
+import { ProgressBar } from '../../ui/progress-bar';
 import { SecondaryText } from '../../ui/text';
 import { layout, useAppTheme } from '../../ui/theme';
 import { formatClassCount, formatClassName, formatClassTime, joinDetails } from '../classes/format';
@@ -20,31 +21,13 @@ import { formatEntryContent, IMAGE_NOUNS } from './format';
 import { useEntryActivity, useQueueChange } from './queue-context';
 import { StoredImage } from './stored-image';
 
-function ProgressBar({ progress }: { progress: number }): ReactNode {
-  const { colors } = useAppTheme();
-  const percent = Math.floor(progress * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Upload progress"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
-    >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-    </View>
-  );
-}
-
 function QueuedDetails({ entry }: { entry: UploadEntry }): ReactNode {
   const progress = useEntryProgress(entry);
   const activity = useEntryActivity(entry.id);
   const changeQueue = useQueueChange();
   if (!useIsOnline())
     return <SecondaryText>Saved on this device. It will be sent when the connection returns.</SecondaryText>;
-  if (progress !== undefined) return <ProgressBar progress={progress} />;
+  if (progress !== undefined) return <ProgressBar label="Upload progress" progress={progress} />;
   if (activity?.type !== 'retrying') return null;
   return (
     <View style={layout.row}>
@@ -103,5 +86,4 @@ const styles = StyleSheet.create({
   thumbnail: { width: 48, height: 48, marginRight: 12 },
   text: { gap: 2 },
   details: { marginBottom: 4 },
-  bar: { height: 4, borderRadius: 2 },
 });
