@@ -10,13 +10,15 @@ const config: ExpoConfig = {
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
-  android: { package: APPLICATION_ID },
+  android: { package: APPLICATION_ID, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
   // Static rendering erases text that is typed before hydration.
   web: { output: 'single', themeColor: FRAME_COLOR },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
     'expo-secure-store',
     'expo-background-task',
+    ['expo-notifications', { color: FRAME_COLOR, defaultChannel: 'default' }],
     [
       'expo-image-picker',
       {

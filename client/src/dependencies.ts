@@ -1,6 +1,8 @@
+import type { PushServices, PushTarget } from '@lesson-tracker/domain/schemas/notifications';
 import { type ComponentType, createContext, useContext } from 'react';
 
 import type { IsolatedHtmlViewProps } from './adapters/isolated-html-document';
+import type { Store } from './data/store';
 import type { PutFile, UploadStorage } from './data/upload-queue/ports';
 import type { DateTimeInputProps } from './ui/form/date-time-value';
 
@@ -89,6 +91,24 @@ export interface BackgroundUploads {
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
+export interface PushState {
+  /** `unsupported` when the device can use none of the server's push services. */
+  permission: 'unsupported' | 'undetermined' | 'denied' | 'granted';
+  /** Set when the permission is granted. */
+  target?: PushTarget;
+}
+
+/** Alerts that the system shows, also while the app is closed. */
+export interface PushReceiver {
+  /** Subscribes the device if it has the permission. It never prompts. */
+  getState(services: PushServices): Promise<PushState>;
+  requestPermission(): Promise<void>;
+  /** The data of a tapped alert, including the one that started the app, until the app resets it to null. */
+  tapData: Store<unknown>;
+  /** Removes the delivered alerts from the system's list. */
+  clearAlerts(): Promise<void>;
+}
+
 /** The device's capabilities. `main.tsx` passes the real ones, and a test passes fakes. */
 export interface Dependencies {
   defaultServerUrl: string;
@@ -101,6 +121,7 @@ export interface Dependencies {
   sharer: Sharer;
   images: Images;
   backgroundUploads: BackgroundUploads;
+  pushReceiver: PushReceiver;
   /** `accountKey` identifies the server and the user. */
   openUploadStorage: (accountKey: string) => UploadStorage;
   putFile: PutFile;

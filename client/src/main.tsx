@@ -17,6 +17,7 @@ import { images } from './adapters/images';
 import { IsolatedHtmlView } from './adapters/isolated-html-view';
 import { keyValueStore } from './adapters/key-value-store';
 import { defaultServerUrl, network } from './adapters/network';
+import { createPushReceiver } from './adapters/push-receiver';
 import { putFile } from './adapters/put-file';
 import { sharer } from './adapters/sharer';
 import { toaster, ToastHost } from './adapters/toaster';
@@ -36,6 +37,7 @@ const dependencies: Dependencies = {
   sharer,
   images,
   backgroundUploads: defineBackgroundUploads(() => uploadInBackground(dependencies)),
+  pushReceiver: createPushReceiver(),
   openUploadStorage,
   putFile,
   openSettings: () => Linking.openSettings(),

@@ -31,11 +31,8 @@ test('acceptance check 7: a queried plan returns to Submitted with version 2', a
   await screen.findByText('Nothing waiting.');
   cleanup();
 
-  const notifications = await server.runSql(
-    `select ref_id from notifications where user_id = '${teacher.userId}' and type = 'query'`,
-  );
-  expect(notifications).toHaveLength(1);
-  const device = await renderApp(server, teacher, `/classes/${notifications[0].refId}?section=feedback`);
+  const device = await renderApp(server, teacher, '/notifications');
+  await pressButton(/^Unread: Query about your plan/);
   await screen.findByText('Add objectives');
   expect(screen.getByText('Query')).toBeOnTheScreen();
 

@@ -104,8 +104,9 @@ export function matchVisibleClasses(actor: MemberActor): Expression<SqlBool> {
     : matchStaffClasses(actor.staffId);
 }
 
-export function isInAudience({ userId, membership }: UserActor, audience: Audience): boolean {
-  if ('userIds' in audience) return audience.userIds.includes(userId);
+export function isInAudience({ userId, sessionId, membership }: UserActor, audience: Audience): boolean {
+  if ('userIds' in audience)
+    return audience.userIds.includes(userId) && !audience.excludedSessionIds?.includes(sessionId);
   if (membership?.schoolId !== audience.schoolId || membership.role === 'admin_pending') return false;
   return audience.roles.includes(membership.role) || audience.staffIds.includes(membership.staffId);
 }

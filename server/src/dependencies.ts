@@ -25,16 +25,34 @@ export interface Mailer {
 }
 
 export interface PushMessage extends PushContent {
-  to: PushTarget;
+  /** `targets` is empty when all of the user's devices rely on the WebSocket. */
+  to: { userId: string; targets: PushTarget[] };
+}
+
+/** A message that Expo has accepted for the token `address`. */
+export interface PushTicket {
+  id: string;
+  address: string;
+}
+
+export interface PushReport {
+  /** Descriptions for the log. */
+  failures: string[];
+  /** The tokens and endpoints that their service no longer accepts. */
+  endedAddresses: string[];
+  /** The tickets that have no receipt yet. */
+  pendingTickets: PushTicket[];
 }
 
 export interface PushSender {
-  sendMessages(messages: PushMessage[]): Promise<void>;
+  sendMessages(messages: PushMessage[]): Promise<PushReport>;
+  checkReceipts(tickets: PushTicket[]): Promise<PushReport>;
 }
 
 /** The recipients of an event: some users, or the members of a school with one of `roles` or `staffIds`. */
 export type Audience =
-  { userIds: string[] } | { schoolId: string; roles: ('teacher' | 'admin')[]; staffIds: string[] };
+  | { userIds: string[]; excludedSessionIds?: string[] }
+  | { schoolId: string; roles: ('teacher' | 'admin')[]; staffIds: string[] };
 
 export type BusMessage =
   | { kind: 'event'; audience: Audience; event: LiveEvent }

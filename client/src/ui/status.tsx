@@ -24,7 +24,7 @@ export function StatusChip({ label, icon, tone }: StatusAppearance): ReactNode {
 }
 
 /** Renders nothing for a count of 0. */
-export function CountBadge({ count }: { count: number | undefined }): ReactNode {
+export function CountBadge({ count }: { count: number | string | undefined }): ReactNode {
   const { colors } = useAppTheme();
   if (!count) return null;
   return (

@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { Text } from 'react-native';
 import WebSocket from 'ws';
 
+import { Store } from '../../src/data/store';
 import { TextInput } from '../../src/ui/form/text-field';
 import { createFakeUploadStorage, createPutFile } from './fake-upload-storage';
 
@@ -61,6 +62,23 @@ function createFilePicker() {
   };
 }
 
+/** The user answers the system prompt with `promptAnswer`. */
+function createPushReceiver() {
+  const receiver = {
+    permission: 'undetermined',
+    promptAnswer: 'granted',
+    target: { service: 'expo', token: `ExponentPushToken[${randomUUID()}]` },
+    tapData: new Store(null),
+    async getState({ isExpoEnabled }) {
+      const permission = isExpoEnabled ? receiver.permission : 'unsupported';
+      return { permission, target: permission === 'granted' ? receiver.target : undefined };
+    },
+    requestPermission: jest.fn(async () => void (receiver.permission = receiver.promptAnswer)),
+    clearAlerts: jest.fn().mockResolvedValue(),
+  };
+  return receiver;
+}
+
 /** Creates the app's dependencies. Rendering again with the same device simulates a restart. */
 export function createFakeDevice(server) {
   const network = createNetwork();
@@ -84,6 +102,7 @@ export function createFakeDevice(server) {
       releaseImageUri: jest.fn(),
     },
     backgroundUploads: { setEnabled: jest.fn().mockResolvedValue() },
+    pushReceiver: createPushReceiver(),
     uploadStorages,
     openUploadStorage(accountKey) {
       if (!uploadStorages.has(accountKey)) uploadStorages.set(accountKey, createFakeUploadStorage());

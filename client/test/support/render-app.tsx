@@ -11,9 +11,11 @@ import { DependenciesContext } from '../../src/dependencies';
 import { createFakeDevice } from './fake-device';
 
 /** Starts the real server for a test file. The result is filled before the first test. */
-export function setUpTestServer() {
+export function setUpTestServer(options = {}) {
   const server = {};
-  beforeAll(async () => void Object.assign(server, await forkTestServer(join(__dirname, '../../..'))));
+  beforeAll(
+    async () => void Object.assign(server, await forkTestServer(join(__dirname, '../../..'), options)),
+  );
   beforeEach(() => server.setTime(TEST_START_TIME));
   afterAll(() => server.close());
   return server;

@@ -2,19 +2,16 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getUserMessage } from '../../data/errors';
-import { useAccount, useIsOnline, useMember, useSession } from '../../data/session-context';
-import { useDependencies } from '../../dependencies';
+import { useAccount } from '../../data/session-context';
 import { Avatar } from '../../ui/avatar';
 import { Button, OnlineButton } from '../../ui/button';
-import { SwitchRow } from '../../ui/choices';
 import { ListRow, Panel, RowPanel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
+import { NotificationSettings } from '../notifications/notification-settings';
 import { LeaveSchoolButton } from '../schools/leave-school-button';
-import { useUpdateProfileMutation } from '../schools/queries';
 import { ROLE_APPEARANCES } from '../schools/roles';
 import { useUnsentUploads } from '../uploads/use-unsent-uploads';
 import { ChangeNameDialog, ChangePasswordDialog, DeleteAccountDialog } from './profile-dialogs';
@@ -64,37 +61,6 @@ function WorkLinks(): ReactNode {
   );
 }
 
-function NotificationSwitch(): ReactNode {
-  const session = useSession();
-  const isOnline = useIsOnline();
-  const { toaster } = useDependencies();
-  const { mutateAsync } = useUpdateProfileMutation();
-  const [unsavedValue, setUnsavedValue] = useState<boolean>();
-  const savedValue = useMember().notify;
-
-  async function saveValue(notify: boolean): Promise<void> {
-    if (unsavedValue !== undefined) return;
-    setUnsavedValue(notify);
-    await mutateAsync({ body: { notify } }).then(
-      () => session.refreshAccount(),
-      (error: unknown) => toaster.showError(getUserMessage(error)),
-    );
-    setUnsavedValue(undefined);
-  }
-
-  return (
-    <SwitchRow
-      label="Notify me"
-      description={
-        isOnline ? 'Alerts on your devices. The Notifications list works either way.' : 'Needs a connection'
-      }
-      isChecked={unsavedValue ?? savedValue}
-      disabled={!isOnline}
-      onChange={(notify) => void saveValue(notify)}
-    />
-  );
-}
-
 export function ProfileScreen(): ReactNode {
   const { member } = useAccount();
   const { signOut, isSigningOut } = useAccountExit();
@@ -106,11 +72,7 @@ export function ProfileScreen(): ReactNode {
     <Screen title="Profile" navigation={hasNavigationBar ? 'none' : 'back'} maxWidth={640}>
       <IdentityPanel />
       <WorkLinks />
-      {member && (
-        <RowPanel>
-          <NotificationSwitch />
-        </RowPanel>
-      )}
+      {member && <NotificationSettings />}
       <RowPanel>
         {member && (
           <ListRow icon="account-edit-outline" title="Change name" onPress={() => setOpenDialog('name')} />

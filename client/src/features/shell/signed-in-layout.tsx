@@ -15,6 +15,7 @@ import { useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
+import { PushAlerts } from '../notifications/push-alerts';
 import { UploadQueueProvider } from '../uploads/upload-queue-provider';
 import { NavigationBar } from './navigation-bar';
 import { RoleGuard } from './role-guard';
@@ -52,6 +53,7 @@ function AppFrame(): ReactNode {
             <ScreenContainer routeName={route.name}>{children}</ScreenContainer>
           )}
         />
+        <PushAlerts />
       </View>
       {!isWide && <BottomTabs />}
     </View>

@@ -1,4 +1,9 @@
-import type { NotificationType } from '@lesson-tracker/domain/schemas/notifications';
+import type {
+  NotificationDetails,
+  NotificationType,
+  PushTarget,
+  WorkKind,
+} from '@lesson-tracker/domain/schemas/notifications';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface NotificationTables {
@@ -8,8 +13,18 @@ export interface NotificationTables {
     userId: string;
     type: NotificationType;
     refId: string;
-    details: JSONColumnType<object>;
+    details: JSONColumnType<NotificationDetails>;
     read: Generated<boolean>;
+    isDigestPending: Generated<boolean>;
     createdAt: string;
   };
+  members: { notifiedKinds: WorkKind[] | null; notifiedSubjects: string[] | null };
+  pushSubscriptions: {
+    sessionId: string;
+    userId: string;
+    address: string;
+    target: JSONColumnType<PushTarget>;
+  };
+  pushTickets: { id: string; address: string; createdAt: string };
+  dailyReminderRuns: { schoolId: string; localDate: string };
 }

@@ -1,0 +1,58 @@
+import { isDigestItem, WORK_KINDS_BY_TYPE } from '@lesson-tracker/domain/rules/notifications';
+import type { NotificationDetails, NotificationType } from '@lesson-tracker/domain/schemas/notifications';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { publishEvent } from '../../events';
+import { type PushRow, selectPushRecipient, sendPushMessages } from './push';
+
+interface NotificationEntry {
+  /** Null addresses each administrator who has chosen the type's kind of work and the entry's subject. */
+  staffId: string | null;
+  refId: string;
+  details: NotificationDetails;
+}
+
+interface NotificationBatch {
+  schoolId: string;
+  type: NotificationType;
+  entries: NotificationEntry[];
+  neededBy?: string;
+}
+
+/**
+ * Writes one notification per recipient: the earliest of their entries, with the sum of their `classCount`.
+ * This is on the path of every write, so one statement also returns all that push needs.
+ */
+export async function insertNotifications(
+  context: Context,
+  { schoolId, type, entries, neededBy }: NotificationBatch,
+): Promise<void> {
+  const { database, actor, now } = context;
+  const { rows } = await sql<PushRow & { isDigestPending: boolean }>`
+    with recipient_entries as (
+      select user_id, role, notify, "refId", details
+      from json_to_recordset(${JSON.stringify(entries)}) as entry("staffId" uuid, "refId" uuid, details jsonb)
+      join members on school_id = ${schoolId} and (staff_id = "staffId" or "staffId" is null and role = 'admin'
+        and (${WORK_KINDS_BY_TYPE[type] ?? null} = any(notified_kinds)) is not false
+        and (details->>'subject' = any(notified_subjects)) is not false)
+      where user_id is distinct from ${actor?.userId ?? null}
+      for key share of members
+    )
+    insert into notifications (user_id, type, ref_id, details, is_digest_pending, created_at)
+    select distinct on (user_id) user_id, ${type}::text, "refId",
+      jsonb_strip_nulls(details || jsonb_build_object(
+        'classCount', sum((details->'classCount')::integer) over (partition by user_id))),
+      ${isDigestItem(type, neededBy, now)} and role = 'admin' and notify, ${now}::timestamptz
+    from recipient_entries
+    order by user_id, details->>'startAt'
+    returning id, user_id, type, ref_id, details, is_digest_pending, ${selectPushRecipient(now)}`.execute(
+    database,
+  );
+  if (rows.length === 0) return;
+  publishEvent(context, { userIds: rows.map((row) => row.userId) }, { type: 'notifications_changed' });
+  sendPushMessages(
+    context,
+    rows.filter((row) => !row.isDigestPending),
+  );
+}
