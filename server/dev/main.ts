@@ -65,7 +65,7 @@ await runEntryPoint(async () => {
   startNodeProcess(
     [require.resolve('expo/bin/cli'), 'start', '--port', String(bundlerPort)],
     CLIENT_DIRECTORY,
-    environment,
+    { EXPO_PUBLIC_SERVER_URL: config.publicUrl, ...environment },
     'ignore',
   );
   if (!isSeeded) {
@@ -85,5 +85,5 @@ await runEntryPoint(async () => {
   await startProxy(config, targets);
   console.log(`\nOpen ${config.publicUrl}\n\nDemo accounts, all with the password ${DEMO_PASSWORD}:`);
   for (const { role, email, displayName } of DEMO_ACCOUNTS)
-    console.log(`  ${role.padEnd(8)} ${email.padEnd(30)} ${displayName}`);
+    console.log(`  ${role.padEnd(14)} ${email.padEnd(30)} ${displayName}`);
 });

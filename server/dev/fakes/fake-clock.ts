@@ -16,6 +16,17 @@ export class FakeClock implements Clock {
     this.fixedTimeMs = this.getNow().getTime() + durationMs;
   }
 
+  /** Fixes the clock at `time` until `action` settles, then restores its previous state. */
+  async runAtTime<Result>(time: Date, action: () => Promise<Result>): Promise<Result> {
+    const previousTimeMs = this.fixedTimeMs;
+    this.setTime(time);
+    try {
+      return await action();
+    } finally {
+      this.fixedTimeMs = previousTimeMs;
+    }
+  }
+
   useSystemTime(): void {
     this.fixedTimeMs = null;
   }
