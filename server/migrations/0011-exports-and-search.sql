@@ -28,10 +28,10 @@ create extension if not exists unaccent;
 create function to_search_terms(content text) returns tsvector language sql stable strict parallel safe
 return strip(to_tsvector('simple', left(
   regexp_replace(
-    replace(
+    translate(
       unaccent(regexp_replace(
         normalize(content, nfkd), '[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u1dc0-\u1dff]+', '', 'g')),
-      'ς', 'σ'),
+      'ςɔƆ', 'σoo'),
     '[[:punct:]]+', ' ', 'g'),
   150000)));
 

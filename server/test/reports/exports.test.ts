@@ -168,7 +168,7 @@ describe('register', () => {
     expect(text).toContain(teacher.displayName);
     expect(text).toContain(`Page ${pageCount} of ${pageCount}`);
     expect(text.match(/Week of 10 January 2027, continued/g)).toHaveLength(pageCount - 1);
-    expect(text.match(/and 14 more/g)).toHaveLength(6);
+    expect(text.match(/and 15 more/g)).toHaveLength(6);
     expect((await readRegister(fixture.admin, fixture.teacher)).text).toContain('No classes on these dates.');
   });
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useMember } from '../../../data/session-context';
 import { Button } from '../../../ui/button';
 import { formatDate } from '../../../ui/format';
 import { type StatusAppearance, StatusChip } from '../../../ui/status';
@@ -50,8 +51,9 @@ interface ResultRowProps {
 }
 
 export function ResultRow({ result, onReuse }: ResultRowProps): ReactNode {
-  const { classId, version, documentId, snippet } = result;
+  const { classId, version, documentId, teacherName, snippet } = result;
   const { colors } = useAppTheme();
+  const { displayName } = useMember();
   const isWide = useIsWide();
   const documentName = formatDocumentName(result.files);
   return (
@@ -67,7 +69,11 @@ export function ResultRow({ result, onReuse }: ResultRowProps): ReactNode {
           <StatusChip {...getAppearance(result)} />
         </View>
         <Text variant="bodyMedium">
-          {joinDetails(formatClassName(result), result.teacherName, formatDate(result.startAt))}
+          {joinDetails(
+            formatClassName(result),
+            teacherName !== displayName && teacherName,
+            formatDate(result.startAt),
+          )}
         </Text>
         {snippet.length > 0 && <Snippet parts={snippet} />}
       </Touchable>

@@ -8,7 +8,7 @@ import type { ExportSource } from './source';
 
 // With these limits the tallest row fits on one page.
 export const MAX_THUMBNAIL_COUNT = 12;
-const MAX_LISTED_ITEM_COUNT = 6;
+const MAX_LISTED_ITEM_COUNT = 5;
 
 const CHECK_LABELS: Partial<Record<ResourceCheckStatus, string>> = {
   AllAvailable: 'All available',

@@ -113,7 +113,7 @@ function drawThumbnails(document: PDFKit.PDFDocument, images: (Buffer | null)[],
   for (const [index, image] of images.entries()) {
     const x = getCellBox(EVIDENCE_COLUMN, top).x + (index % columnCount) * (width + gap);
     const y = top + gap + Math.floor(index / columnCount) * (height + gap);
-    document.rect(x, y, width, height).fill(PDF_COLORS.band);
+    document.rect(x, y, width, height).lineWidth(1).fillAndStroke(PDF_COLORS.band, PDF_COLORS.rule);
     if (image) document.image(image, x, y, { fit: [width, height], align: 'center', valign: 'center' });
     else drawParagraphs(document, [['detail', 'No preview']], { x: x + PADDING, y: y + PADDING, width });
   }
