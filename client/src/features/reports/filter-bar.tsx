@@ -1,7 +1,7 @@
 import type { ReportFilter } from '@lesson-tracker/domain/schemas/reports';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMember } from '../../data/session-context';
 import { FilterButton } from '../../ui/choices';
@@ -42,8 +42,12 @@ export function ReportFilterBar({ filter }: { filter: ReportFilter }): ReactNode
   return (
     <View style={layout.wrappingRow}>
       <RangePicker range={filter} />
-      {role === 'admin' && <TeacherFilter teacherId={filter.teacherId} />}
-      <SubjectFilter subject={filter.subject} />
+      <View style={[layout.row, styles.filters]}>
+        {role === 'admin' && <TeacherFilter teacherId={filter.teacherId} />}
+        <SubjectFilter subject={filter.subject} />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ filters: { maxWidth: '100%' } });

@@ -17,6 +17,8 @@ export interface ClassSetDefinition {
   condition: Condition;
 }
 
+export type CountDefinitions = Record<CountName, ClassSetDefinition>;
+
 const ORDERINGS = [
   { operator: '<', time: new Date(-1) },
   { operator: '=', time: new Date(0) },
@@ -65,12 +67,12 @@ const IS_MISSED: Condition = sql`not_taught_reason is not null`;
 /** The class takes place, or has taken place. */
 export const IS_HELD: Condition = sql`(not cancelled and not_taught_reason is null)`;
 
-/** `condition` applies to the make-up class. */
+/** `condition` applies to the make-up class. The null test lets a hashed subplan use the partial index. */
 function matchMakeUpClass(condition: Condition): Condition {
   return sql`exists (
     select from class_sessions as make_up
     where make_up.make_up_for_class_id = coalesce(class_sessions.make_up_for_class_id, class_sessions.id)
-      and ${condition})`;
+      and make_up.make_up_for_class_id is not null and ${condition})`;
 }
 
 /** `condition` applies to `resourceRequests`. */
@@ -90,7 +92,7 @@ export const PROVISION_DURATIONS = sql`
   where class_id = class_sessions.id and state = 'Provisioned'`;
 
 /** The one definition of each count, for the figures, their class lists and the exports. */
-export function getCountDefinitions(now: Date): Record<CountName, ClassSetDefinition> {
+export function getCountDefinitions(now: Date): CountDefinitions {
   const hasEnded = matchTimeRule(now, 'endAt', (time, endAt) => hasClassEnded({ endAt }, time));
   const isTaught: Condition = sql`${IS_HELD} and ${hasEnded}`;
   return {

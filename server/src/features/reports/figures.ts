@@ -9,7 +9,12 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { getCountDefinitions, PROVISION_DURATIONS, REVIEW_DURATIONS } from './definitions';
+import {
+  type CountDefinitions,
+  getCountDefinitions,
+  PROVISION_DURATIONS,
+  REVIEW_DURATIONS,
+} from './definitions';
 import { listReportWeeks, matchScope, type ReportScope, STAFF_ID_BY_DUTY } from './scope';
 
 export interface Report {
@@ -45,45 +50,59 @@ const EMPTY_FIGURES: Figures = {
 
 const nameCollator = new Intl.Collator('en');
 
-/** Reads each class once, into sums per teacher, substitute and week, and adds those up by duty. */
+/**
+ * Selects sums per teacher, substitute and week. The classes and each kind of duration are summed separately,
+ * which lets PostgreSQL join a long range by hashing instead of by an index lookup per class.
+ */
+function selectPartialSums(
+  scope: ReportScope,
+  weeks: ReportWeek[],
+  definitions: CountDefinitions,
+): RawBuilder<unknown> {
+  const classCounts = COUNT_NAMES.filter((name) => MEANS.every(({ countName }) => countName !== name)).map(
+    (name) => [name, sql`count(*) filter (where ${definitions[name].condition})::integer`] as const,
+  );
+  const parts: { source: RawBuilder<unknown>; sums: Record<string, RawBuilder<unknown>> }[] = [
+    { source: sql`class_sessions`, sums: Object.fromEntries(classCounts) },
+    ...MEANS.map(({ name, countName, durations }) => ({
+      source: sql`class_sessions cross join lateral (${durations}) as durations`,
+      sums: {
+        [countName]: sql`count(distinct id)::integer`,
+        [`${name}Sum`]: sql`extract(epoch from sum(duration))`,
+        [`${name}Count`]: sql`count(*)::integer`,
+      },
+    })),
+  ];
+  const columnNames = parts.flatMap(({ sums }) => Object.keys(sums));
+  return sql.join(
+    parts.map(
+      ({ source, sums }) => sql`
+        select ${STAFF_ID_BY_DUTY.plan} as plan_staff_id, ${STAFF_ID_BY_DUTY.teach} as teach_staff_id,
+          width_bucket(start_at, ${weeks.map(({ to }) => to)}::timestamptz[]) as week_index,
+          ${sql.join(columnNames.map((name) => sql`${sums[name] ?? sql.lit(0)} as ${sql.ref(name)}`))}
+        from ${source}
+        where ${matchScope(scope)}
+        group by 1, 2, 3`,
+    ),
+    sql` union all `,
+  );
+}
+
 function selectFigures(scope: ReportScope, weeks: ReportWeek[], now: Date): RawBuilder<FiguresRow> {
   const definitions = getCountDefinitions(now);
   const sumByDuty = (column: string, countName: CountName): RawBuilder<number | null> =>
     sql`sum(${sql.ref(column)}) filter (where duty = ${sql.lit(definitions[countName].duty)})`;
-  const partialSums = [
-    ...COUNT_NAMES.map((name) => {
-      // The joined durations already tell whether the class has any, which saves a lookup per class.
-      const mean = MEANS.find(({ countName }) => countName === name);
-      const condition = mean ? sql`${sql.ref(`${mean.name}.count`)} > 0` : definitions[name].condition;
-      return sql`count(*) filter (where ${condition})::integer as ${sql.ref(name)}`;
-    }),
-    ...MEANS.map(
-      ({ name }) => sql`
-        sum(${sql.ref(`${name}.sum`)}) as ${sql.ref(`${name}Sum`)},
-        sum(${sql.ref(`${name}.count`)}) as ${sql.ref(`${name}Count`)}`,
-    ),
-  ];
-  const durationJoins = MEANS.map(
-    ({ name, durations }) => sql`
-      cross join lateral (select sum(duration), count(*)::integer from (${durations}) as durations) as ${sql.ref(name)}`,
-  );
   const figureEntries = [
     ...COUNT_NAMES.map((name) => sql`${sql.lit(name)}, coalesce(${sumByDuty(name, name)}, 0)`),
     ...MEANS.map(
       ({ name, countName }) => sql`${sql.lit(name)},
-        round(extract(epoch from ${sumByDuty(`${name}Sum`, countName)}) / ${sumByDuty(`${name}Count`, countName)})`,
+        round(${sumByDuty(`${name}Sum`, countName)} / nullif(${sumByDuty(`${name}Count`, countName)}, 0))`,
     ),
   ];
   return sql`
     select staff_id as teacher_id, week_index, json_build_object(${sql.join(figureEntries)}) as figures,
       (select display_name from staff_profiles where id = staff_id) as display_name
-    from (
-      select ${STAFF_ID_BY_DUTY.plan} as plan_staff_id, ${STAFF_ID_BY_DUTY.teach} as teach_staff_id,
-        width_bucket(start_at, ${weeks.map(({ to }) => to)}::timestamptz[]) as week_index, ${sql.join(partialSums)}
-      from class_sessions ${sql.join(durationJoins, sql``)}
-      where ${matchScope(scope)}
-      group by 1, 2, 3
-    ) as partial_sums
+    from (${selectPartialSums(scope, weeks, definitions)}) as partial_sums
     cross join lateral (values ('plan', plan_staff_id), ('teach', teach_staff_id)) as duties(duty, staff_id)
     where ${scope.teacherId === undefined ? sql`true` : sql`staff_id = ${scope.teacherId}`}
     group by cube (staff_id, week_index)`;

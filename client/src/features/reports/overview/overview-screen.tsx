@@ -70,7 +70,7 @@ export function OverviewScreen(): ReactNode {
     <Screen
       title="Overview"
       navigation="none"
-      maxWidth={1240}
+      maxWidth={1344}
       actions={[
         { icon: 'magnify', label: 'Search plans', onPress: () => router.push('/search') },
         {

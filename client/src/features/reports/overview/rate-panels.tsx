@@ -83,7 +83,7 @@ function RatePanel({ rateName, totals, filter }: RatePanelsProps & { rateName: R
             ? colors.error
             : colors.primary;
           return (
-            <FigureButton key={name} link={link} style={[styles.figure, { minWidth: figureWidth }]}>
+            <FigureButton key={name} link={link} style={[styles.figure, { flexBasis: figureWidth }]}>
               <Text
                 variant="titleMedium"
                 style={[
