@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 
 import { runExpoExport } from './expo-cli.mjs';
 import { writeIconSubset } from './icon-font.mjs';
+import { writeServiceWorker } from './service-worker.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
 
@@ -26,4 +27,5 @@ for (const fontPath of await findFiles(OUTPUT_DIRECTORY, /MaterialCommunityIcons
   await rm(fontPath);
 }
 
+await writeServiceWorker(OUTPUT_DIRECTORY);
 await Promise.all((await findFiles(OUTPUT_DIRECTORY, /\.(js|css|html)$/)).map(writeCompressedCopies));

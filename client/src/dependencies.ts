@@ -14,10 +14,10 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-/** Holds the bearer token. A browser stores none, since its token is an HttpOnly cookie. */
+/** Holds each server's bearer token. A browser stores none, since its token is an HttpOnly cookie. */
 export interface TokenStore {
-  getToken(): Promise<string | null>;
-  setToken(token: string | null): Promise<void>;
+  getToken(serverUrl: string): Promise<string | null>;
+  setToken(serverUrl: string, token: string | null): Promise<void>;
 }
 
 export interface Network {
@@ -112,6 +112,10 @@ export interface PushReceiver {
 /** The device's capabilities. `main.tsx` passes the real ones, and a test passes fakes. */
 export interface Dependencies {
   defaultServerUrl: string;
+  /** False in a browser, whose server is the page's origin. */
+  canChangeServer: boolean;
+  /** Whether a phone build accepts a server without TLS. */
+  allowsHttp: boolean;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
   network: Network;
@@ -127,6 +131,8 @@ export interface Dependencies {
   putFile: PutFile;
   /** Opens the app's page in the phone's settings. */
   openSettings: () => Promise<void>;
+  /** Returns an unsubscribe function. */
+  addUncaughtErrorListener: (listener: (error: unknown) => Promise<void>) => () => void;
   createUuid: () => string;
   PlatformDateTimeInput: ComponentType<DateTimeInputProps>;
   IsolatedHtmlView: ComponentType<IsolatedHtmlViewProps>;

@@ -5,8 +5,9 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
+import Head from 'expo-router/head';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { defineBackgroundUploads } from './adapters/background-uploads';
 import { PlatformDateTimeInput } from './adapters/date-time-input';
@@ -22,12 +23,15 @@ import { putFile } from './adapters/put-file';
 import { sharer } from './adapters/sharer';
 import { toaster, ToastHost } from './adapters/toaster';
 import { tokenStore } from './adapters/token-store';
+import { addUncaughtErrorListener } from './adapters/uncaught-errors';
 import { openUploadStorage } from './adapters/upload-storage';
 import { type Dependencies, DependenciesContext } from './dependencies';
 import { uploadInBackground } from './features/uploads/create-worker';
 
 const dependencies: Dependencies = {
   defaultServerUrl,
+  canChangeServer: Platform.OS !== 'web',
+  allowsHttp: __DEV__,
   keyValueStore,
   tokenStore,
   network,
@@ -41,6 +45,7 @@ const dependencies: Dependencies = {
   openUploadStorage,
   putFile,
   openSettings: () => Linking.openSettings(),
+  addUncaughtErrorListener,
   createUuid: randomUUID,
   PlatformDateTimeInput,
   IsolatedHtmlView,
@@ -49,7 +54,9 @@ const dependencies: Dependencies = {
 function App(): ReactNode {
   return (
     <DependenciesContext value={dependencies}>
-      <ExpoRoot context={ctx} />
+      <Head.Provider>
+        <ExpoRoot context={ctx} />
+      </Head.Provider>
       <ToastHost />
     </DependenciesContext>
   );

@@ -89,7 +89,7 @@ test('sign-in tells an unreachable server from a wrong password, and keeps what 
 
 test('sign-out asks about unsent files and leaves nothing on the device, also after a lost response', async () => {
   const { device, storage } = await renderProfileWithDraft();
-  const api = createHttpClient(server.url, await device.tokenStore.getToken());
+  const api = createHttpClient(server.url, await device.tokenStore.getToken(server.url));
   await pressButton('Sign out');
   await screen.findByText('Discard 1 unsent upload?');
   await pressButton('Cancel');
@@ -98,7 +98,7 @@ test('sign-out asks about unsent files and leaves nothing on the device, also af
 
   dropNextResponse(device, '/auth/signout');
   for (const name of ['Sign out', 'Discard and sign out', 'Retry']) await pressButton(name);
-  await waitFor(async () => expect(await device.tokenStore.getToken()).toBeNull());
+  await waitFor(async () => expect(await device.tokenStore.getToken(server.url)).toBeNull());
   await waitFor(() => expect([...device.keyValueStore.values.keys()]).toEqual([]));
   expect([storage.entries.size, storage.files.size]).toEqual([0, 0]);
   await expect(api.getAccount()).rejects.toMatchObject({ status: 401 });

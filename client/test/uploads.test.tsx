@@ -278,7 +278,7 @@ test('after a session expires, queued files stay hidden and unsent until their o
     'POST',
     '/auth/signout',
     {},
-    { authorization: `Bearer ${await device.tokenStore.getToken()}` },
+    { authorization: `Bearer ${await device.tokenStore.getToken(server.url)}` },
   );
   device.network.setConnected(true);
 

@@ -7,12 +7,18 @@ import {
 
 import type { TokenStore } from '../dependencies';
 
-const TOKEN_KEY = 'session-token';
 // Background uploads read the token while the phone is locked.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** A SecureStore key can contain only letters, digits, `.`, `-` and `_`. */
+function getTokenKey(serverUrl: string): string {
+  return `session-token.${serverUrl.replace(/[:/]/g, '_')}`;
+}
+
 export const tokenStore: TokenStore = {
-  getToken: () => getItemAsync(TOKEN_KEY, OPTIONS),
-  setToken: (token) =>
-    token === null ? deleteItemAsync(TOKEN_KEY, OPTIONS) : setItemAsync(TOKEN_KEY, token, OPTIONS),
+  getToken: (serverUrl) => getItemAsync(getTokenKey(serverUrl), OPTIONS),
+  setToken: (serverUrl, token) =>
+    token === null
+      ? deleteItemAsync(getTokenKey(serverUrl), OPTIONS)
+      : setItemAsync(getTokenKey(serverUrl), token, OPTIONS),
 };

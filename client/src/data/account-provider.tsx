@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useDependencies } from '../dependencies';
 import { createPersistOptions, getAccessKey } from './cache-persistence';
 import { startLiveConnection } from './live-connection';
-import { createCacheInvalidator, LiveEventListenersContext } from './live-events';
+import { type LiveEventListener, LiveEventListenersContext, startCacheInvalidator } from './live-events';
 import { createQueryClient } from './query-cache';
 import { AccountContext, useSession } from './session-context';
 
@@ -19,8 +19,9 @@ function CacheProvider({ account, children }: AccountProviderProps): ReactNode {
   const { network, keyValueStore } = useDependencies();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(session, keyValueStore, account));
-  const [listeners] = useState(() => new Set([createCacheInvalidator(session, queryClient)]));
+  const [listeners] = useState(() => new Set<LiveEventListener>());
 
+  useEffect(() => startCacheInvalidator(session, queryClient, listeners), [session, queryClient, listeners]);
   useEffect(
     () => startLiveConnection(session, network, (event) => listeners.forEach((listener) => listener(event))),
     [session, network, listeners],

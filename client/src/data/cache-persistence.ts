@@ -1,3 +1,4 @@
+import type { RouteName } from '@lesson-tracker/domain/routes/table';
 import type { Account } from '@lesson-tracker/domain/schemas/auth';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
@@ -14,6 +15,8 @@ const CACHE_FORMAT_VERSION = 1;
 const MAX_CACHE_LENGTH = 1_300_000;
 // Signed URLs expire, so `files` and `exports` are not stored.
 const PERSISTED_TOPICS: unknown[] = ['classes', 'members', 'school', 'notifications'] satisfies QueryTopic[];
+// A preview is large enough to displace the schedule, and cannot be confirmed offline.
+const EXCLUDED_ROUTES: unknown[] = ['getTimetablePreview'] satisfies RouteName[];
 
 interface TaggedData {
   data: unknown;
@@ -79,7 +82,10 @@ export function createPersistOptions(
     }),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        PERSISTED_TOPICS.includes(queryKey[0]) && state.data !== undefined && !isAccessError(state.error),
+        PERSISTED_TOPICS.includes(queryKey[0]) &&
+        !EXCLUDED_ROUTES.includes(queryKey[1]) &&
+        state.data !== undefined &&
+        !isAccessError(state.error),
       serializeData: (data: unknown): TaggedData => ({ data, entityTag: getEntityTag(data) }),
     },
     hydrateOptions: {

@@ -4,6 +4,6 @@ import { useApiQuery } from './queries';
 
 /** A flag is off until it has been fetched, and while fetching fails. */
 export function useFeatureFlag(name: FeatureFlagName): boolean {
-  const { data, isError } = useApiQuery('school', 'getFeatureFlags', {});
-  return !isError && data?.[name] === true;
+  const { data, isError, isPaused } = useApiQuery('school', 'getFeatureFlags', {});
+  return !isError && !isPaused && data?.[name] === true;
 }

@@ -29,10 +29,24 @@ export function useLiveEventListener(listener: LiveEventListener): void {
   }, [listeners, listener]);
 }
 
-/** Creates the listener that refetches what an event changed. A burst of events causes few refetches. */
-export function createCacheInvalidator(session: Session, queryClient: QueryClient): LiveEventListener {
+/** Refetches what each event changed; a burst of events causes few refetches. Returns the function that stops it. */
+export function startCacheInvalidator(
+  session: Session,
+  queryClient: QueryClient,
+  listeners: Set<LiveEventListener>,
+): () => void {
   const staleTopics = new Set<QueryTopic>();
   const refetchingTopics = new Set<QueryTopic>();
+  const timers = new Set<ReturnType<typeof setTimeout>>();
+
+  /** Never resolves after the invalidator has stopped. */
+  function waitForDelay(delayMs: number): Promise<unknown> {
+    return new Promise((resolve) => {
+      if (!listeners.has(handleEvent)) return;
+      const timer = setTimeout(() => resolve(timers.delete(timer)), delayMs);
+      timers.add(timer);
+    });
+  }
 
   async function refetchTopic(topic: QueryTopic): Promise<void> {
     staleTopics.add(topic);
@@ -44,7 +58,7 @@ export function createCacheInvalidator(session: Session, queryClient: QueryClien
       if (topic === 'classes' && member?.role === 'admin' && !member.hasClasses)
         void session.refreshAccount();
       await invalidateTopic(queryClient, topic);
-      await new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS));
+      await waitForDelay(MIN_REFETCH_INTERVAL_MS);
     }
     refetchingTopics.delete(topic);
   }
@@ -54,10 +68,16 @@ export function createCacheInvalidator(session: Session, queryClient: QueryClien
     void invalidateTopic(queryClient);
   }
 
-  return ({ type }) => {
+  function handleEvent({ type }: LiveEvent): void {
     const topic = TOPICS_BY_EVENT_TYPE[type];
     if (topic) void refetchTopic(topic);
     else if (type === 'subscribed' || type === 'account_changed') refetchAll();
-    else if (type === 'resync') setTimeout(refetchAll, Math.random() * MAX_RESYNC_DELAY_MS);
+    else if (type === 'resync') void waitForDelay(Math.random() * MAX_RESYNC_DELAY_MS).then(refetchAll);
+  }
+
+  listeners.add(handleEvent);
+  return () => {
+    listeners.delete(handleEvent);
+    for (const timer of timers) clearTimeout(timer);
   };
 }

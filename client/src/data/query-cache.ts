@@ -1,7 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { mergeTaggedData } from './entity-tags';
-import { isTransientError } from './errors';
+import { isAccessError, isTransientError } from './errors';
 
 const REFETCH_INTERVAL_MS = 5 * 60_000;
 const MAX_RETRY_COUNT = 2;
@@ -13,7 +13,16 @@ const MAX_RETRY_COUNT = 2;
 export type QueryTopic = 'classes' | 'files' | 'members' | 'school' | 'notifications' | 'exports';
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (!isAccessError(error)) return;
+        // The refusal replaces the data and is newer than any copy of it in a pinned query.
+        query.setState({ data: undefined, dataUpdatedAt: query.state.errorUpdatedAt });
+        if (!query.meta?.isPinned)
+          void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.isPinned === true });
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: REFETCH_INTERVAL_MS,
@@ -28,6 +37,7 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }
 
 /** Marks the queries of `topic`, or all queries, as stale and refetches those on screen. */

@@ -48,7 +48,7 @@ export class ServerConnection {
   }
 
   async getAuthHeaders(): Promise<Record<string, string>> {
-    const token = await this.dependencies.tokenStore.getToken();
+    const token = await this.dependencies.tokenStore.getToken(this.serverUrl);
     return token === null ? {} : { authorization: `Bearer ${token}` };
   }
 

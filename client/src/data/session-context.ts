@@ -6,6 +6,8 @@ import type { Session } from './session';
 import { useStore } from './store';
 
 export const SessionContext = createContext<Session | null>(null);
+/** Replaces the session with one on another server. */
+export const SetSessionContext = createContext<(session: Session) => void>(() => undefined);
 export const AccountContext = createContext<Account | null>(null);
 
 export function useSession(): Session {

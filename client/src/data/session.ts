@@ -4,16 +4,16 @@ import { type Account, accountSchema } from '@lesson-tracker/domain/schemas/auth
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Dependencies } from '../dependencies';
+import { attachEntityTag, fetchUnlessCached, getEntityTag } from './entity-tags';
 import { ServerConnection } from './server-connection';
 import { Store } from './store';
-
-const ACCOUNT_KEY = 'account';
 
 /** The signed-in account. It is stored, so that the app opens without a connection. */
 export class Session {
   readonly connection: ServerConnection;
   /** Undefined until restored, and null while signed out. */
   readonly account = new Store<Account | null | undefined>(undefined);
+  private readonly accountKey: string;
   private refreshCount = 0;
   /** The response to a refresh up to this number is older than the current account or token, and is ignored. */
   private lastOutdatedRefresh = 0;
@@ -22,6 +22,7 @@ export class Session {
     private readonly dependencies: Dependencies,
     serverUrl: string,
   ) {
+    this.accountKey = `${serverUrl}|account`;
     this.connection = new ServerConnection(dependencies, serverUrl, ({ url }) => {
       if (this.account.getValue() && url !== authRoutes.getAccount.path) void this.refreshAccount();
     });
@@ -37,14 +38,14 @@ export class Session {
   }
 
   async restoreAccount(): Promise<void> {
-    const json = await this.dependencies.keyValueStore.getItem(ACCOUNT_KEY);
+    const json = await this.dependencies.keyValueStore.getItem(this.accountKey);
     this.account.setValue(accountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
     if (json !== null) await this.refreshAccount();
   }
 
   /** Starts using the token that signing in, or creating or joining a school, returned. */
   async applyToken(token: string): Promise<void> {
-    await this.dependencies.tokenStore.setToken(token);
+    await this.dependencies.tokenStore.setToken(this.connection.serverUrl, token);
     this.lastOutdatedRefresh = this.refreshCount;
     await this.setAccount(await this.connection.api.getAccount());
   }
@@ -52,9 +53,9 @@ export class Session {
   /** Reloads the account. An ended session signs out but keeps unsent files; other failures change nothing. */
   async refreshAccount(): Promise<void> {
     const refreshNumber = ++this.refreshCount;
-    const account = await this.connection.api
-      .getAccount()
-      .catch((error: unknown) => (error instanceof DomainError && error.status === 401 ? null : undefined));
+    const account = await fetchUnlessCached(this.account.getValue() ?? undefined, (options) =>
+      this.connection.api.getAccount({}, options),
+    ).catch((error: unknown) => (error instanceof DomainError && error.status === 401 ? null : undefined));
     if (account === undefined || refreshNumber <= this.lastOutdatedRefresh) return;
     this.lastOutdatedRefresh = refreshNumber;
     await this.setAccount(account);
@@ -63,7 +64,7 @@ export class Session {
   /** Signs out on this device and erases the account's local data, after the server has ended the session. */
   async eraseAccount(userId: string): Promise<void> {
     this.lastOutdatedRefresh = this.refreshCount;
-    await this.dependencies.tokenStore.setToken(null);
+    await this.dependencies.tokenStore.setToken(this.connection.serverUrl, null);
     await this.setAccount(null);
     await this.eraseLocalData(userId);
   }
@@ -79,10 +80,10 @@ export class Session {
   private async setAccount(account: Account | null): Promise<void> {
     const { keyValueStore } = this.dependencies;
     await (account
-      ? keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account))
-      : keyValueStore.removeItem(ACCOUNT_KEY));
+      ? keyValueStore.setItem(this.accountKey, JSON.stringify(account))
+      : keyValueStore.removeItem(this.accountKey));
     const previousAccount = this.account.getValue();
-    this.account.setValue(replaceEqualDeep(previousAccount, account));
+    this.account.setValue(attachEntityTag(replaceEqualDeep(previousAccount, account), getEntityTag(account)));
     if (previousAccount && previousAccount.userId !== account?.userId)
       await keyValueStore.removeItem(this.getCacheKey(previousAccount.userId));
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { DocumentTitle } from './document-title';
 import { navigateBack } from './navigation';
 import { Screen, type ScreenProps } from './screen';
 import { useIsWide } from './theme';
@@ -22,5 +23,12 @@ export function ModalScreen({ footer, maxWidth = 560, ...props }: ModalScreenPro
       {footer}
     </>
   );
-  return isFocused && <Dialog onDismiss={navigateBack} maxWidth={maxWidth} actions={actions} {...props} />;
+  return (
+    isFocused && (
+      <>
+        <DocumentTitle title={props.title} />
+        <Dialog onDismiss={navigateBack} maxWidth={maxWidth} actions={actions} {...props} />
+      </>
+    )
+  );
 }

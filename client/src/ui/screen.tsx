@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { useIsOnline } from '../data/session-context';
 import { Button, IconButton, type IconButtonProps } from './button';
+import { DocumentTitle } from './document-title';
 import { Icon } from './icon';
 import { navigateBack } from './navigation';
 import { Notice } from './status';
@@ -89,6 +90,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={[layout.fill, { backgroundColor: colors.background }]}>
+      <DocumentTitle title={props.title} />
       <ScreenHeader {...props} />
       <OfflineBanner />
       {isScrollable ? (

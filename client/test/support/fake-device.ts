@@ -21,8 +21,8 @@ function createKeyValueStore() {
 }
 
 function createTokenStore() {
-  let storedToken = null;
-  return { getToken: async () => storedToken, setToken: async (token) => void (storedToken = token) };
+  const { getItem, setItem } = createKeyValueStore();
+  return { getToken: getItem, setToken: setItem };
 }
 
 /** Reaches the real server until `setConnected(false)`. */
@@ -85,6 +85,8 @@ export function createFakeDevice(server) {
   const uploadStorages = new Map();
   return {
     defaultServerUrl: server.url,
+    canChangeServer: true,
+    allowsHttp: true,
     keyValueStore: createKeyValueStore(),
     tokenStore: createTokenStore(),
     network,
@@ -110,6 +112,7 @@ export function createFakeDevice(server) {
     },
     putFile: jest.fn(createPutFile((url, init) => network.fetch(url, init))),
     openSettings: jest.fn().mockResolvedValue(),
+    addUncaughtErrorListener: () => () => undefined,
     createUuid: randomUUID,
     IsolatedHtmlView: ({ title, html }) => createElement(Text, { 'aria-label': title }, html),
     PlatformDateTimeInput: ({ mode, onChange, ...props }) =>

@@ -5,10 +5,10 @@ import { WEB_APP_DIRECTORY } from '../../src/paths';
 import { startTestServer } from './test-server';
 
 // The child process of `forkTestServer`.
-const { servesWebApp, environment } = JSON.parse(process.argv[2]);
+const { servesWebApp, webAppDirectory = WEB_APP_DIRECTORY, environment } = JSON.parse(process.argv[2]);
 const server = await startTestServer({
   environment,
-  webAppDirectory: servesWebApp ? WEB_APP_DIRECTORY : undefined,
+  webAppDirectory: servesWebApp ? webAppDirectory : undefined,
 });
 
 const commands = {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DocumentTitle } from '../../ui/document-title';
 import { Icon, type IconName } from '../../ui/icon';
 import { LogoMark } from '../../ui/logo-mark';
 import { Heading, SecondaryText } from '../../ui/text';
@@ -93,6 +94,7 @@ export function EntryScreen({ title, description, role, children }: EntryScreenP
       style={{ backgroundColor: colors.surface }}
       contentContainerStyle={isWide && styles.columns}
     >
+      <DocumentTitle title={title} />
       <View style={[styles.region, isWide && styles.column, { backgroundColor: frame.backgroundColor }]}>
         <View style={styles.content}>{isWide ? <ProductOverview /> : <Wordmark tagline={TAGLINE} />}</View>
       </View>

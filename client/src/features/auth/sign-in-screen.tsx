@@ -10,10 +10,11 @@ import { EntryScreen } from './entry-screen';
 import { EmailField, PasswordField, SubmitSection } from './fields';
 import { useEntryNavigation } from './navigation';
 import { throwSignInError } from './queries';
+import { OpenInAppButton, ServerRow } from './server-links';
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
-  const { isJoining, openScreen } = useEntryNavigation();
+  const { isJoining, joinCode, openScreen } = useEntryNavigation();
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInBodySchema,
@@ -39,7 +40,9 @@ export function SignInScreen(): ReactNode {
       <View style={layout.tightStack}>
         <Button label="Create an account" onPress={() => openScreen('/sign-up')} />
         <Button mode="text" label="Forgot your password?" onPress={() => openScreen('/reset-password')} />
+        <OpenInAppButton joinCode={joinCode} />
       </View>
+      <ServerRow />
     </EntryScreen>
   );
 }

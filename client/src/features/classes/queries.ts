@@ -5,6 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type ApiMutation, useApiMutation } from '../../data/mutations';
 import { type InputOf, type ResponseOf, useAllItemsQuery, useApiQuery } from '../../data/queries';
+import { selectOfflineClasses, useOfflineFallback } from './offline-classes';
 
 const MAX_TIMESTAMP = '9999-01-01T00:00:00.000Z';
 
@@ -15,11 +16,15 @@ export interface ClassRange {
 }
 
 export function useClassesQuery(range: ClassRange): UseQueryResult<ClassSession[]> {
-  return useAllItemsQuery('classes', 'listClasses', { query: range });
+  const query = useAllItemsQuery('classes', 'listClasses', { query: range });
+  return useOfflineFallback(query, (offlineClasses) =>
+    selectOfflineClasses(offlineClasses, range, query.data),
+  );
 }
 
 export function useClassDetailQuery(classId: string): UseQueryResult<ClassDetail> {
-  return useApiQuery('classes', 'getClass', { params: { id: classId } });
+  const query = useApiQuery('classes', 'getClass', { params: { id: classId } });
+  return useOfflineFallback(query, ({ classes }) => classes.find(({ id }) => id === classId));
 }
 
 /** Queries the first class that starts at or after `from`. */

@@ -16,6 +16,7 @@ import { useForm } from '../../ui/form/use-form';
 import { SecondaryText } from '../../ui/text';
 import { EntryScreen } from '../auth/entry-screen';
 import { SubmitSection } from '../auth/fields';
+import { OpenInAppButton } from '../auth/server-links';
 import { DisplayNameField } from './display-name-field';
 import { formatTimeZone } from './format';
 import { ProfileLink } from './profile-link';
@@ -106,6 +107,7 @@ export function JoinScreen(): ReactNode {
         <SecondaryText>Time zone: {formatTimeZone(values.timeZone)}. You can change it later.</SecondaryText>
       )}
       <SubmitSection form={form} label={isJoining ? 'Join school' : 'Create school'} />
+      <OpenInAppButton joinCode={linkedCode} />
       <ProfileLink />
     </EntryScreen>
   );

@@ -5,8 +5,10 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { monitorConnectivity } from '../../data/connectivity';
+import { loadServerUrl } from '../../data/server-url';
 import { Session } from '../../data/session';
-import { SessionContext } from '../../data/session-context';
+import { SessionContext, SetSessionContext } from '../../data/session-context';
+import { createUncaughtErrorReporter } from '../../data/telemetry';
 import { useDependencies } from '../../dependencies';
 import { PromptProvider } from '../../ui/prompt';
 import { layout, useAppTheme } from '../../ui/theme';
@@ -14,12 +16,12 @@ import { ThemeProvider } from '../../ui/theme-provider';
 import { CrashBoundary } from './crash-boundary';
 import { OutdatedAppNotice } from './outdated-app-notice';
 
-/** Keeps every screen clear of the system bars and the keyboard. */
+/** Keeps every screen clear of the system bars and the keyboard. Its id ends the splash screen of index.html. */
 function SafeFrame({ children }: { children: ReactNode }): ReactNode {
   const { colors, frame } = useAppTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
+    <View id="app-frame" style={[layout.fill, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
       <StatusBar style="light" />
       <View style={{ height: top, backgroundColor: frame.backgroundColor }} />
       <KeyboardAvoidingView
@@ -32,27 +34,42 @@ function SafeFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function RootLayout(): ReactNode {
-  const dependencies = useDependencies();
-  const [session] = useState(() => new Session(dependencies, dependencies.defaultServerUrl));
+function SessionFrame({ session }: { session: Session }): ReactNode {
+  const { network, addUncaughtErrorListener } = useDependencies();
+  const { connection } = session;
 
-  useEffect(() => {
-    void session.restoreAccount();
-    return monitorConnectivity(session.connection, dependencies.network);
-  }, [session, dependencies]);
+  useEffect(() => void session.restoreAccount(), [session]);
+  useEffect(() => monitorConnectivity(connection, network), [connection, network]);
+  useEffect(
+    () => addUncaughtErrorListener(createUncaughtErrorReporter(connection.api)),
+    [addUncaughtErrorListener, connection],
+  );
 
   return (
     <SessionContext value={session}>
+      <OutdatedAppNotice />
+      <CrashBoundary api={connection.api}>
+        <Slot />
+      </CrashBoundary>
+    </SessionContext>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const dependencies = useDependencies();
+  const [session, setSession] = useState<Session>();
+
+  useEffect(() => {
+    void loadServerUrl(dependencies).then((serverUrl) => setSession(new Session(dependencies, serverUrl)));
+  }, [dependencies]);
+
+  return (
+    <SetSessionContext value={setSession}>
       <ThemeProvider>
         <PromptProvider>
-          <SafeFrame>
-            <OutdatedAppNotice />
-            <CrashBoundary api={session.connection.api}>
-              <Slot />
-            </CrashBoundary>
-          </SafeFrame>
+          <SafeFrame>{session && <SessionFrame session={session} />}</SafeFrame>
         </PromptProvider>
       </ThemeProvider>
-    </SessionContext>
+    </SetSessionContext>
   );
 }

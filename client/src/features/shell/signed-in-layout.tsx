@@ -11,13 +11,16 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccountProvider } from '../../data/account-provider';
-import { useSession } from '../../data/session-context';
+import { useApi, useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
+import { useOfflineClassesQuery } from '../classes/offline-classes';
 import { PushAlerts } from '../notifications/push-alerts';
 import { UploadQueueProvider } from '../uploads/upload-queue-provider';
+import { CrashBoundary } from './crash-boundary';
 import { NavigationBar } from './navigation-bar';
+import { ReleaseNotice } from './release-notice';
 import { RoleGuard } from './role-guard';
 
 const FORMS_GROUP = '(forms)';
@@ -28,21 +31,29 @@ const FORM_OPTIONS = { ...SCREEN_OPTIONS, presentation: 'containedTransparentMod
 function ScreenContainer({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
   return (
     <View style={layout.fill} {...{ inert: !useIsFocused() }}>
-      <RoleGuard routeName={routeName}>{children}</RoleGuard>
+      <CrashBoundary api={useApi()}>
+        <RoleGuard routeName={routeName}>{children}</RoleGuard>
+      </CrashBoundary>
     </View>
   );
 }
 
+function useIsFormOpen(): boolean {
+  const segments: string[] = useSegments();
+  return segments.includes(FORMS_GROUP);
+}
+
 /** On a phone, a form and Plan Review take the whole screen. */
 function BottomTabs(): ReactNode {
-  const segments: string[] = useSegments();
   const { classId } = useGlobalSearchParams();
   const isPlanReview = usePathname() === '/admin/plans' && Boolean(classId);
-  return !segments.includes(FORMS_GROUP) && !isPlanReview && <NavigationBar />;
+  return !useIsFormOpen() && !isPlanReview && <NavigationBar />;
 }
 
 function AppFrame(): ReactNode {
   const isWide = useIsWide();
+  // Keeps them current on every screen.
+  useOfflineClassesQuery();
   return (
     <View style={[layout.fill, isWide && styles.wideFrame]}>
       {isWide && <NavigationBar />}
@@ -54,6 +65,7 @@ function AppFrame(): ReactNode {
           )}
         />
         <PushAlerts />
+        <ReleaseNotice isHidden={useIsFormOpen()} />
       </View>
       {!isWide && <BottomTabs />}
     </View>

@@ -2,9 +2,10 @@ import type { Holiday, HolidayRemoval, Term } from '@lesson-tracker/domain/schem
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../data/session-context';
 import { useNow } from '../../data/use-now';
 import { useDependencies } from '../../dependencies';
-import { Button, IconButton } from '../../ui/button';
+import { Button, IconButton, OnlineButton } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { formatDateValue } from '../../ui/form/date-time-value';
 import { ListRow, RowPanel } from '../../ui/panel';
@@ -60,6 +61,7 @@ function HolidaySection({ holidays }: { holidays: Holiday[] }): ReactNode {
   const { toaster } = useDependencies();
   const confirmAction = useConfirm();
   const { isPending, mutate } = useDeleteHolidayMutation();
+  const isOnline = useIsOnline();
   const [isAdding, setIsAdding] = useState(false);
   const [partialRemoval, setPartialRemoval] = useState<HolidayRemoval>();
   const closeReport = (): void => setPartialRemoval(undefined);
@@ -96,14 +98,19 @@ function HolidaySection({ holidays }: { holidays: Holiday[] }): ReactNode {
               <IconButton
                 icon="trash-can-outline"
                 label={`Remove ${holiday.name}`}
-                disabled={isPending}
+                disabled={isPending || !isOnline}
                 onPress={() => removeHoliday(holiday)}
               />
             }
           />
         ))}
       </RowPanel>
-      <Button icon="plus" label="Add holiday" style={styles.addButton} onPress={() => setIsAdding(true)} />
+      <OnlineButton
+        icon="plus"
+        label="Add holiday"
+        style={styles.addButton}
+        onPress={() => setIsAdding(true)}
+      />
       {isAdding && <HolidayDialog onDismiss={() => setIsAdding(false)} />}
       {partialRemoval && (
         <Dialog

@@ -1,3 +1,4 @@
+import { loadServerUrl } from '../../data/server-url';
 import { Session } from '../../data/session';
 import { recordEvent } from '../../data/telemetry';
 import type { QueueClock } from '../../data/upload-queue/ports';
@@ -50,7 +51,7 @@ export function createWorker(
 
 /** Sends the signed-in account's queue once, without any screen. */
 export async function uploadInBackground(dependencies: Dependencies): Promise<void> {
-  const session = new Session(dependencies, dependencies.defaultServerUrl);
+  const session = new Session(dependencies, await loadServerUrl(dependencies));
   await session.restoreAccount();
   const userId = session.account.getValue()?.userId;
   if (userId === undefined) return dependencies.backgroundUploads.setEnabled(false);

@@ -10,8 +10,14 @@ const EVENTS_PER_IP: RateLimit = { name: 'telemetry_ip', maxAttemptCount: 5000, 
 
 export const monitoringHandlers: Handlers<typeof monitoringRoutes> = {
   // Read on each request, so that an edit of the file needs no restart.
-  getFeatureFlags: async ({ services }) =>
-    featureFlagsSchema.parse(JSON.parse(await readFile(services.config.featureFlagsFile, 'utf8'))),
+  async getFeatureFlags({ services: { config, logger } }) {
+    try {
+      return featureFlagsSchema.parse(JSON.parse(await readFile(config.featureFlagsFile, 'utf8')));
+    } catch (error) {
+      logger.error(error, `Cannot load FEATURE_FLAGS_FILE ${config.featureFlagsFile}; all flags are off`);
+      return {};
+    }
+  },
 
   async recordTelemetry(context, { body, request }) {
     await countAttempt(context, [[EVENTS_PER_IP, request.ip]]);

@@ -6,9 +6,11 @@ import { Text } from 'react-native-paper';
 
 import { formatDateValue } from '../../../ui/form/date-time-value';
 import { createDateFormatter, formatDay } from '../../../ui/format';
+import { Icon } from '../../../ui/icon';
 import { SecondaryText } from '../../../ui/text';
 import { layout, useAppTheme, useIsWide } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { containsRange, useOfflineClassesQuery } from '../offline-classes';
 import { useClassesQuery, useDaySummariesQuery } from '../queries';
 import { getPeriod, summarizeClasses } from './period';
 import { formatStatusCount, getStatusCounts, StatusMark } from './status-counts';
@@ -19,9 +21,11 @@ const formatWeekday = createDateFormatter({ weekday: 'short' });
 interface GridProps {
   state: CalendarState;
   summaries: DaySummary[];
+  /** Returns whether the classes of `day` are unknown until the connection returns. */
+  isUnavailable: (day: Date) => boolean;
 }
 
-function DayCell({ state, summaries, day }: GridProps & { day: Date }): ReactNode {
+function DayCell({ state, summaries, isUnavailable, day }: GridProps & { day: Date }): ReactNode {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const dateValue = formatDateValue(day);
@@ -34,6 +38,7 @@ function DayCell({ state, summaries, day }: GridProps & { day: Date }): ReactNod
         formatDay(day),
         ...(isToday ? ['today'] : []),
         ...statusCounts.map(formatStatusCount),
+        ...(isUnavailable(day) ? ['not saved on this device'] : []),
       ].join(', ')}
       aria-current={isSelected}
       onPress={() => state.setDate(day)}
@@ -55,6 +60,7 @@ function DayCell({ state, summaries, day }: GridProps & { day: Date }): ReactNod
         {day.getDate()}
       </Text>
       <View style={isWide ? styles.wideMarks : styles.marks}>
+        {isUnavailable(day) && <Icon name="cloud-off-outline" size={14} color={colors.outline} />}
         {statusCounts.map((count) => (
           <StatusMark key={count.label} {...count} label={isWide ? formatStatusCount(count) : null} />
         ))}
@@ -63,7 +69,8 @@ function DayCell({ state, summaries, day }: GridProps & { day: Date }): ReactNod
   );
 }
 
-function Grid({ state, summaries }: GridProps): ReactNode {
+function Grid(props: GridProps): ReactNode {
+  const { state } = props;
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const { from, days } = getPeriod('month', state.date);
@@ -92,7 +99,7 @@ function Grid({ state, summaries }: GridProps): ReactNode {
             const day = days[weekIndex * weekdays.length + index - leadingCellCount];
             return (
               <View key={index} style={[layout.fill, isWide && index > 0 && styles.wideCell, borderStyle]}>
-                {day && <DayCell state={state} summaries={summaries} day={day} />}
+                {day && <DayCell {...props} day={day} />}
               </View>
             );
           })}
@@ -104,15 +111,25 @@ function Grid({ state, summaries }: GridProps): ReactNode {
 
 function TeacherMonthGrid({ state, teacherId }: { state: CalendarState; teacherId: string }): ReactNode {
   const { from, to } = getPeriod('month', state.date);
+  const { data: classes, isPaused } = useClassesQuery({ from, to, teacherId });
+  const offlineClasses = useOfflineClassesQuery().data;
+  const ownClasses = offlineClasses?.teacherId === teacherId ? offlineClasses : undefined;
   return (
-    <Grid state={state} summaries={summarizeClasses(useClassesQuery({ from, to, teacherId }).data ?? [])} />
+    <Grid
+      state={state}
+      summaries={summarizeClasses(classes ?? ownClasses?.classes ?? [])}
+      isUnavailable={(day) =>
+        isPaused && !classes && !(ownClasses && containsRange(ownClasses, getPeriod('day', day)))
+      }
+    />
   );
 }
 
 /** A school has thousands of classes a month, so the server counts them. */
 function SchoolMonthGrid({ state }: { state: CalendarState }): ReactNode {
   const { from, days } = getPeriod('month', state.date);
-  return <Grid state={state} summaries={useDaySummariesQuery({ from, dayCount: days.length }).data ?? []} />;
+  const { data, isPaused } = useDaySummariesQuery({ from, dayCount: days.length });
+  return <Grid state={state} summaries={data ?? []} isUnavailable={() => isPaused && !data} />;
 }
 
 /** The month of the selected day, with each day's plan statuses. */
