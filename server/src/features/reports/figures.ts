@@ -7,6 +7,7 @@ import {
   type WeekFigures,
 } from '@lesson-tracker/domain/schemas/reports';
 import { type RawBuilder, sql } from 'kysely';
+import pLimit from 'p-limit';
 
 import type { Context } from '../../context';
 import {
@@ -47,6 +48,9 @@ const EMPTY_FIGURES: Figures = {
   meanReviewSeconds: null,
   meanProvisionSeconds: null,
 };
+
+/** A whole school's report can hold a connection for seconds, so these must not fill the pool. */
+const limitSchoolReports = pLimit(3);
 
 const nameCollator = new Intl.Collator('en');
 
@@ -114,7 +118,9 @@ export async function loadReport(
   scope: ReportScope,
   weeks: ReportWeek[] = listReportWeeks(scope),
 ): Promise<Report> {
-  const { rows } = await selectFigures(scope, weeks, now).execute(database);
+  const fetchRows = async (): Promise<FiguresRow[]> =>
+    (await selectFigures(scope, weeks, now).execute(database)).rows;
+  const rows = await (scope.teacherId === undefined ? limitSchoolReports(fetchRows) : fetchRows());
   const figuresByKey = new Map(rows.map((row) => [`${row.teacherId}/${row.weekIndex}`, row.figures]));
   const getFigures = (teacherId: string | null, weekIndex: number | null): Figures =>
     figuresByKey.get(`${teacherId}/${weekIndex}`) ?? EMPTY_FIGURES;
