@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 
 import { createFileStorage } from './adapters/file-storage';
 import { createGraphileJobQueue } from './adapters/graphile-job-queue';
@@ -14,9 +14,13 @@ import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
+import { throwNotFound } from './http/errors';
 import { registerWebApp } from './http/web-app';
 import type { Job } from './job';
 import { createDatabaseStartupError, StartupError } from './startup-error';
+
+const QUERY_TIMEOUT_MS = 60_000;
+const MAX_BUFFERED_LOG_BYTES = 16 * 2 ** 20;
 
 export interface StartOptions {
   /** The dependencies that reach outside the machine, and replacements for any of the others. */
@@ -32,17 +36,31 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+/** Writes asynchronously, so that a slow reader of stdout does not block requests. */
+function createLogger({ logLevel }: Config): Logger {
+  return pino({ level: logLevel }, destination({ sync: false, maxLength: MAX_BUFFERED_LOG_BYTES }));
+}
+
+/** Migrates on a connection without the query timeout. */
+async function prepareDatabase({ databaseUrl }: Config, logger: Logger): Promise<void> {
+  const pool = createPool(databaseUrl, logger);
+  await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
+  await migrateDatabase(createDatabase(pool)).finally(() => pool.end());
+}
+
 /** Connects to PostgreSQL, migrates it, starts the job workers and listens. Every entry point calls it. */
 export async function startServer(config: Config, options: StartOptions): Promise<RunningServer> {
-  const logger = options.dependencies.logger ?? pino({ level: config.logLevel });
+  const logger = options.dependencies.logger ?? createLogger(config);
   const fileStorage = await createFileStorage(config);
   const fileConverter = createProcessFileConverter();
   const timetableProcessor = createProcessTimetableProcessor(config.databaseUrl);
   const exportRenderer = createProcessExportRenderer(config);
-  const pool = createPool(config.databaseUrl, logger);
-  await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
+  await prepareDatabase(config, logger);
+  const pool = createPool(config.databaseUrl, logger, {
+    size: config.databasePoolSize,
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
+  });
   const database = createDatabase(pool);
-  await migrateDatabase(database);
   const eventBus = await createPostgresEventBus(pool, config.databaseUrl, logger);
   const jobQueue = await createGraphileJobQueue(pool, logger);
   const dependencies: Dependencies = {
@@ -59,7 +77,9 @@ export async function startServer(config: Config, options: StartOptions): Promis
   const services: Services = { ...dependencies, config };
 
   const httpServer = await createServer(config, dependencies);
-  if (options.webAppDirectory !== undefined) await registerWebApp(httpServer, options.webAppDirectory);
+  if (options.webAppDirectory === undefined) httpServer.setNotFoundHandler(throwNotFound);
+  else await registerWebApp(httpServer, options.webAppDirectory);
+  if (config.metrics) await (await import('./metrics')).serveMetrics(httpServer, pool, config.metrics);
   await dependencies.jobQueue.startWorkers(
     options.jobs.map((job) => ({
       ...job,

@@ -9,6 +9,8 @@ import type { BusMessage, EventBus } from '../dependencies';
 const CHANNEL = 'live_events';
 const FLUSH_DELAY_MS = 10;
 const RETRY_DELAY_MS = 1000;
+const PROBE_INTERVAL_MS = 5000;
+const PROBE_TIMEOUT_MS = 5000;
 // PostgreSQL's limit is 8,000 bytes; the remainder is for the envelope.
 const MAX_BATCH_BYTES = 7800;
 const RESYNC_JSON = JSON.stringify({ kind: 'resync' } satisfies BusMessage);
@@ -70,7 +72,11 @@ export async function createPostgresEventBus(
   }
 
   async function connectListener(): Promise<void> {
-    const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: PROBE_TIMEOUT_MS,
+      query_timeout: PROBE_TIMEOUT_MS,
+    });
     listenerClient = client;
     client.on('error', (error) => logger.warn(`LISTEN connection failed: ${error.message}`));
     client.on('notification', ({ payload }) => {
@@ -79,7 +85,17 @@ export async function createPostgresEventBus(
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
-    client.once('end', () => void reconnectListener());
+    // A half-open connection delivers neither a notification nor an error; only a query reveals it.
+    const probeTimer = setTimeout(() => {
+      void client.query('select').then(
+        () => probeTimer.refresh(),
+        (error: Error) => client.connection.stream.destroy(error),
+      );
+    }, PROBE_INTERVAL_MS);
+    client.once('end', () => {
+      clearTimeout(probeTimer);
+      void reconnectListener();
+    });
   }
 
   async function reconnectListener(): Promise<void> {

@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 
-import { addStatementPreparation } from './pool';
+import { adaptPool } from './pool';
 import type { AuthTables } from './tables/auth';
 import type { ClassTables } from './tables/classes';
 import type { EvidenceTables } from './tables/evidence';
@@ -33,7 +33,7 @@ export type Database = Kysely<Tables>;
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
-    dialect: new PostgresDialect({ pool: addStatementPreparation(pool) }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -19,3 +19,7 @@ export function sendErrorResponse(error: FastifyError, request: FastifyRequest, 
     .type('application/json')
     .send({ ...details, code, message });
 }
+
+export function throwNotFound(): never {
+  throw new DomainError('not_found');
+}

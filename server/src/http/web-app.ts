@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
-import { DomainError } from '@lesson-tracker/domain/errors';
 import { isApiUrl } from '@lesson-tracker/domain/routes/route';
 import type { FastifyInstance } from 'fastify';
 
 import { StartupError } from '../startup-error';
+import { throwNotFound } from './errors';
 
 const CONTENT_HASH_PATTERN = /[-.][0-9a-f]{32}[.@]/;
 
@@ -29,7 +29,6 @@ export async function registerWebApp(server: FastifyInstance, webAppDirectory: s
   server.setNotFoundHandler((request, reply) => {
     const isPageRequest =
       request.method === 'GET' && !isApiUrl(request.url) && !/^[^?]*\.\w+(\?|$)/.test(request.url);
-    if (!isPageRequest) throw new DomainError('not_found');
-    return reply.sendFile('index.html');
+    return isPageRequest ? reply.sendFile('index.html') : throwNotFound();
   });
 }

@@ -58,7 +58,7 @@ export function enqueuePreview(context: Context, fileId: string): Promise<void> 
   );
 }
 
-/** The queue keeps the job of a killed instance locked for four hours, which is too long for a reviewer. */
+/** A preview stays pending if the database failed during the last attempt of its job. */
 export const resumePreviewsJob: Job = {
   name: 'resume_previews',
   schedule: '*/20 * * * *',
