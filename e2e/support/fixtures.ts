@@ -20,6 +20,16 @@ export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).and(page.locator(':not([inert] *)')).filter({ visible: true });
 }
 
+/** Adds the context's uncaught errors and content security policy violations to `pageErrors`. */
+export async function recordPageErrors(context, pageErrors) {
+  context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) =>
+      reportError(new Error(`${effectiveDirective} blocked ${blockedURI} in ${sourceFile}`)),
+    ),
+  );
+}
+
 export const test = baseTest.extend({
   workerServer: [
     async ({ browserName: _browserName }, use) => {
@@ -46,7 +56,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
-      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      await recordPageErrors(context, pageErrors);
       const page = await context.newPage();
       await page.goto(path);
       if (user) await submitSignIn(page, user);

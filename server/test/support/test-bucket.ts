@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 
 /** Creates a bucket at TEST_S3_ENDPOINT. `environment` has the settings of a server that uses it. */
-export async function createTestBucket() {
+export async function createTestBucket(corsOrigin = undefined) {
   const {
     TEST_S3_ENDPOINT: endpoint,
     TEST_S3_ACCESS_KEY_ID: accessKeyId,
@@ -17,6 +17,14 @@ export async function createTestBucket() {
   });
   const Bucket = `test-${randomUUID()}`;
   await client.createBucket({ Bucket });
+  if (corsOrigin) {
+    const rule = {
+      AllowedOrigins: [corsOrigin],
+      AllowedMethods: ['GET', 'PUT'],
+      AllowedHeaders: ['Content-Type'],
+    };
+    await client.putBucketCors({ Bucket, CORSConfiguration: { CORSRules: [rule] } });
+  }
   return {
     environment: {
       S3_BUCKET: Bucket,
