@@ -1,4 +1,4 @@
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { reviewPlanFixture, submitPlanFixture } from '../../server/test/support/plan-fixture';
 import {
@@ -58,7 +58,7 @@ test('prompts for permission only on request, and opens the thread of an alert t
 test('opens the thread of the alert that started the app', async () => {
   const { teacher, sendQuery } = await createQueryFixture();
   const device = await renderSubscribedApp(teacher, '/profile');
-  cleanup();
+  await screen.unmountAsync();
 
   device.pushReceiver.tapData.setValue((await sendQuery()).data);
   await renderApp(server, null, '/', device);

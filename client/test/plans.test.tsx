@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPlanPdf, submitPlanFixture } from '../../server/test/support/plan-fixture';
 import { createClassFixture, createSchoolFixture } from '../../server/test/support/school-fixture';
@@ -29,7 +29,7 @@ test('acceptance check 7: a queried plan returns to Submitted with version 2', a
   await fillField('Query text', 'Add objectives');
   await pressButton('Send');
   await screen.findByText('Nothing waiting.');
-  cleanup();
+  await screen.unmountAsync();
 
   const device = await renderApp(server, teacher, '/notifications');
   await pressButton(/^Unread: Query about your plan/);

@@ -51,7 +51,7 @@ const DEFAULT_BODIES: Partial<Record<NotificationType, string>> = {
   member_joined: 'Open Members to see who.',
   admin_requested: 'Open Members to approve or reject it.',
   admin_approved: 'You can review work and manage the school.',
-  reminder: 'Please check your To do list.',
+  reminder: 'Please check your To do list and Overview.',
 };
 
 const TO_DO_PHRASES: Record<ToDoKind, Phrase> = {
@@ -100,7 +100,7 @@ export function describeNotification(
   const title = formatPhrase(TITLES[change ?? type], classCount);
   if (toDoCounts) return { title, body: formatCounts(TO_DO_PHRASES, toDoCounts) };
   if (type === 'reminder' && personName)
-    return { title, body: `${personName} asks you to check your To do list.` };
+    return { title, body: `${personName} asks you to check your To do list and Overview.` };
   return { title, body: formatClasses(details, formatTime) ?? personName ?? DEFAULT_BODIES[type] ?? '' };
 }
 

@@ -31,7 +31,7 @@ test.each([
     'Science · 7A · 09:00',
   ],
   ['member_joined', { personName: 'Amina Okafor' }, 'A teacher joined', 'Amina Okafor'],
-  ['reminder', { personName: 'Grace' }, 'Reminder', 'Grace asks you to check your To do list.'],
+  ['reminder', { personName: 'Grace' }, 'Reminder', 'Grace asks you to check your To do list and Overview.'],
   ['reminder', { toDoCounts: { plan: 3, query: 1 } }, 'Reminder', '1 query to answer, 3 plans to send'],
 ])('words %s with %j', (type, details, title, body) => {
   expect(describeNotification({ type, details }, formatTime)).toEqual({ title, body });
