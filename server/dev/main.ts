@@ -10,7 +10,7 @@ import { seedDemoSchool } from './demo/seed';
 import { markDatabaseSeeded, prepareDevelopmentDatabase } from './development-database';
 import { findFreePort } from './free-port';
 import { getLocalDatabaseUrl } from './local-postgres';
-import { startProxy, waitForUrl } from './proxy';
+import { prefetchWebBundle, startProxy, waitForUrl } from './proxy';
 
 const CLIENT_DIRECTORY = join(PROJECT_DIRECTORY, 'client');
 const require = createRequire(import.meta.url);
@@ -61,6 +61,7 @@ await runEntryPoint(async () => {
   const config = parseConfig(environment);
   const { isSeeded } = await prepareDevelopmentDatabase(config.databaseUrl);
   const [apiPort, bundlerPort] = await Promise.all([findFreePort(), findFreePort()]);
+  const targets = { apiUrl: `http://127.0.0.1:${apiPort}`, bundlerUrl: `http://localhost:${bundlerPort}` };
 
   startNodeProcess(
     [require.resolve('expo/bin/cli'), 'start', '--port', String(bundlerPort)],
@@ -68,8 +69,9 @@ await runEntryPoint(async () => {
     { EXPO_PUBLIC_SERVER_URL: config.publicUrl, ...environment },
     'ignore',
   );
+  prefetchWebBundle(targets.bundlerUrl).catch(console.error);
   if (!isSeeded) {
-    console.log('Creating the demo school...');
+    console.log('Creating the demo school (first start only)...');
     await seedDemoSchool(config);
     await markDatabaseSeeded(config.databaseUrl);
   }
@@ -80,7 +82,6 @@ await runEntryPoint(async () => {
     'inherit',
   );
 
-  const targets = { apiUrl: `http://127.0.0.1:${apiPort}`, bundlerUrl: `http://localhost:${bundlerPort}` };
   await Promise.all([waitForUrl(`${targets.apiUrl}/healthz`), waitForUrl(`${targets.bundlerUrl}/status`)]);
   await startProxy(config, targets);
   console.log(`\nOpen ${config.publicUrl}\n\nDemo accounts, all with the password ${DEMO_PASSWORD}:`);

@@ -20,6 +20,15 @@ export async function waitForUrl(url: string): Promise<void> {
   }
 }
 
+/** Requests the web app's script, which the bundler otherwise builds only when a browser first asks for it. */
+export async function prefetchWebBundle(bundlerUrl: string): Promise<void> {
+  await waitForUrl(`${bundlerUrl}/status`);
+  const html = await (await fetch(`${bundlerUrl}/?platform=web`)).text();
+  for (const path of html.match(/(?<=<script src=")[^"]+/g) ?? []) {
+    await (await fetch(new URL(path, bundlerUrl))).body?.cancel();
+  }
+}
+
 /** Serves the API and the bundler from one origin, as production does, so that the session cookie works. */
 export async function startProxy(
   { host, port }: Config,

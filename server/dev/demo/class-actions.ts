@@ -31,10 +31,9 @@ function confirmResources(
   { id, teacher, requiredResources }: DemoClass,
   isFirstMissing: boolean,
 ): Promise<void> {
+  const { requestDetails } = SCENARIOS[teacher.subject];
   const items = requiredResources.map((name, index) =>
-    isFirstMissing && index === 0
-      ? { name, available: false, quantity: name.endsWith('s') ? 12 : 1, note: 'None left in our cupboard.' }
-      : { name, available: true },
+    isFirstMissing && index === 0 ? { name, available: false, ...requestDetails } : { name, available: true },
   );
   return teacher.api.confirmResources({ params: { id }, body: { items } });
 }

@@ -1,4 +1,4 @@
-import type { RequestState } from '@lesson-tracker/domain/schemas/resources';
+import type { RequestDetails, RequestState } from '@lesson-tracker/domain/schemas/resources';
 
 import type { DemoSubject } from './accounts';
 
@@ -20,6 +20,7 @@ export interface TeacherScenario {
   endedClasses: EndedClassOutcome[];
   /** From the next class onwards. The default is `confirmed`. */
   upcomingClasses: UpcomingClassOutcome[];
+  requestDetails: RequestDetails;
 }
 
 // A teacher has at most 3 classes a day, so an ended class from index 3 was reviewed on an earlier day.
@@ -33,18 +34,21 @@ export const SCENARIOS: Record<DemoSubject, TeacherScenario> = {
     ],
     endedClasses: ['due', 'received', 'accepted', 'more_requested'],
     upcomingClasses: ['unconfirmed', 'Provisioned', 'confirmed', 'Open'],
+    requestDetails: { quantity: 40, note: 'One sheet each, with 1 cm squares.' },
   },
   Biology: {
     planFormat: 'photos',
     plans: [['late'], ['approved', 'resubmitted'], ['submitted', 'missing', 'missing']],
     endedClasses: ['received', 'received'],
     upcomingClasses: ['confirmed', 'Open', 'Acknowledged'],
+    requestDetails: { quantity: 6, note: 'Ours have broken lamps.' },
   },
   English: {
     planFormat: 'docx',
     plans: [[], [], ['submitted', 'resubmitted', 'approved']],
     endedClasses: ['received'],
     upcomingClasses: ['confirmed', 'confirmed', 'cancelled'],
+    requestDetails: { quantity: 18 },
   },
   History: {
     planFormat: 'pdf',
@@ -55,12 +59,14 @@ export const SCENARIOS: Record<DemoSubject, TeacherScenario> = {
     ],
     endedClasses: ['unconfirmed', 'due', 'received', 'unconfirmed', 'accepted', 'due', 'due'],
     upcomingClasses: ['unconfirmed', 'Declined', 'unconfirmed'],
+    requestDetails: { quantity: 1, note: 'For a ten-minute film.' },
   },
   Chemistry: {
     planFormat: 'pdf',
     plans: [[], [], ['approved', 'submitted', 'approved']],
     endedClasses: ['received'],
     upcomingClasses: ['Provisioned', 'Open', 'confirmed', 'Open'],
+    requestDetails: { quantity: 14, note: 'Enough for the whole class to work at once.' },
   },
   Geography: {
     planFormat: 'photos',
@@ -71,17 +77,20 @@ export const SCENARIOS: Record<DemoSubject, TeacherScenario> = {
     ],
     endedClasses: ['received', 'due', 'accepted', 'not_taught', 'more_requested'],
     upcomingClasses: ['confirmed', 'covered', 'Acknowledged'],
+    requestDetails: { quantity: 20 },
   },
   Physics: {
     planFormat: 'pdf',
     plans: [['revised'], [], ['resubmitted', 'approved', 'missing']],
     endedClasses: ['received', 'received'],
     upcomingClasses: ['confirmed', 'confirmed', 'Open'],
+    requestDetails: { quantity: 8, note: 'The batteries are flat.' },
   },
   'Computer Studies': {
     planFormat: 'docx',
     plans: [[], ['approved', 'approved', 'late'], ['submitted', 'missing', 'missing']],
     endedClasses: ['received', 'accepted', 'unconfirmed'],
     upcomingClasses: ['confirmed', 'unconfirmed'],
+    requestDetails: { quantity: 3 },
   },
 };

@@ -56,6 +56,11 @@ export async function createDemoSchool(serverUrl: string, clock: FakeClock, time
     assert(substitute);
     for (const teacher of teachers) addPlanActions(context, teacher);
     await Promise.all(teachers.map((teacher) => addClassActions(context, teacher, substitute)));
+    for (const api of [admin, ...teachers.map((teacher) => teacher.api)]) {
+      timeline.addAction(timeline.getTime(timeline.yesterday, '15:25'), () =>
+        api.markAllNotificationsRead({ body: {} }),
+      );
+    }
     timeline.addAction(timeline.getTime(timeline.yesterday, '17:45'), async () => {
       const api = await signUp(serverUrl, DEMO_PENDING_ADMIN.email);
       await api.joinSchool({
