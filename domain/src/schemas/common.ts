@@ -15,11 +15,12 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** A timestamp in a response. All have the format of `Date.toISOString`, so they compare as strings. */
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 
-/** A timestamp in a request. It may have any offset and is normalized to UTC. */
+/** A timestamp in a request. It may have any offset and omit the seconds, and is normalized to UTC. */
 export function createTimestampSchema(label: string): z.ZodType<string, string> {
   const error = `${label} must be a valid date and time.`;
-  return z.iso
-    .datetime({ offset: true, error, abort: true })
+  const options = { offset: true, abort: true };
+  return z
+    .union([z.iso.datetime(options), z.iso.datetime({ ...options, precision: -1 })], error)
     .refine((text) => Date.parse(text) >= MIN_TIMESTAMP_MS && Date.parse(text) <= MAX_TIMESTAMP_MS, error)
     .transform((text) => new Date(text).toISOString());
 }

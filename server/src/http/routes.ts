@@ -1,9 +1,9 @@
 import { SERVER_TIME_HEADER } from '@lesson-tracker/domain/routes/headers';
 import type { RouteDefinition } from '@lesson-tracker/domain/routes/route';
 import { type RouteName, type Routes, routes } from '@lesson-tracker/domain/routes/table';
-import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
 
-import { type Context, createContext, runTransaction, type Services } from '../context';
+import { type Context, createContext, runTransaction, type Services, type UserActor } from '../context';
 import { type Authenticator, requireAccessLevel } from './authentication';
 import { createConditionalResponse } from './conditional-response';
 import type { Handlers } from './handler';
@@ -11,6 +11,16 @@ import { runIdempotentWrite } from './idempotency';
 import { parseInput } from './validation';
 
 type UntypedHandler = (context: Context, input: object) => Promise<unknown>;
+
+async function authorizeRequest(
+  authenticator: Authenticator,
+  { access }: RouteDefinition,
+  request: FastifyRequest,
+): Promise<UserActor | null> {
+  return access === 'public'
+    ? null
+    : requireAccessLevel(await authenticator.authenticateRequest(request), access);
+}
 
 function createRouteHandler(
   services: Services,
@@ -24,10 +34,7 @@ function createRouteHandler(
 
   return async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const actor =
-      access === 'public'
-        ? null
-        : requireAccessLevel(await authenticator.authenticateRequest(request), access);
+    const actor = await authorizeRequest(authenticator, route, request);
     const input = {
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, request.query),
@@ -72,6 +79,10 @@ export async function registerRoutes(
       method: route.method,
       url: route.path,
       bodyLimit: route.maxBodyBytes,
+      // A large body is not read for a caller whom the handler would refuse.
+      ...(route.maxBodyBytes !== undefined && {
+        onRequest: (request: FastifyRequest) => authorizeRequest(authenticator, route, request),
+      }),
       handler,
       ...(route.responseMediaType !== undefined && { compress: false as const }),
     };

@@ -6,7 +6,7 @@ import type * as z from 'zod';
 import { requireLockedClass } from '../../access';
 import type { MemberContext } from '../../context';
 import { publishClassChanges } from '../../events';
-import { commitUploads } from '../files/commit';
+import { commitUploads, deriveSubmissionId } from '../files/commit';
 import { notifyAboutClasses } from '../notifications/notify';
 
 async function checkSubmissionExists(
@@ -26,15 +26,17 @@ async function checkSubmissionExists(
 export async function submitEvidence(
   context: MemberContext,
   classId: string,
-  { photos, submissionId }: z.output<typeof submitEvidenceBodySchema>,
+  body: z.output<typeof submitEvidenceBodySchema>,
 ): Promise<void> {
   const { database, actor, now } = context;
+  const { photos } = body;
+  const uploadIds = photos.map(({ uploadId }) => uploadId);
+  const submissionId = body.submissionId ?? deriveSubmissionId([classId], uploadIds);
   const classSession = await requireLockedClass(context, classId, 'teach');
-  if (submissionId && (await checkSubmissionExists(context, classId, submissionId))) return;
+  if (await checkSubmissionExists(context, classId, submissionId)) return;
   const refusal = getEvidenceSubmissionRefusal(classSession, now);
   if (refusal) throw new DomainError(refusal);
 
-  const uploadIds = photos.map(({ uploadId }) => uploadId);
   const files = await commitUploads(context, { purpose: 'evidence', classIds: [classId], uploadIds });
   const sharedFields = { schoolId: actor.schoolId, classId, uploadedAt: now.toISOString() };
   const submission = await database

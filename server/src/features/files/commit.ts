@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { DomainError } from '@lesson-tracker/domain/errors';
 import type { StoredFile } from '@lesson-tracker/domain/schemas/files';
 
@@ -36,6 +38,13 @@ interface ValidatedUpload extends ValidatedFile {
   uploadId: string;
   fileId: string;
   fileName: string;
+}
+
+/** An upload is committed once, so without a `submissionId` the classes and uploads identify a repeat. */
+export function deriveSubmissionId(classIds: readonly string[], uploadIds: readonly string[]): string {
+  return createHash('sha256')
+    .update([...classIds, ...uploadIds].join())
+    .digest('base64');
 }
 
 /** Marks the reservations as committed and returns them in the order of `uploadIds`. */

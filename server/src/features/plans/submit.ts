@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { canApplyPlanAction } from '@lesson-tracker/domain/rules/plans';
 import type { submitPlanBodySchema } from '@lesson-tracker/domain/schemas/plans';
@@ -10,22 +8,11 @@ import { lockPermittedClasses } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
 import { publishClassChanges } from '../../events';
-import { type CommitRequest, commitUploads } from '../files/commit';
+import { type CommitRequest, commitUploads, deriveSubmissionId } from '../files/commit';
 import { notifyAboutClasses } from '../notifications/notify';
 import { requireReadableDocument } from './documents';
 
 type PlanSubmission = z.input<typeof submitPlanBodySchema>;
-
-/** An upload is committed once, so without a `submissionId` the uploads and classes identify a repeat. */
-function getSubmissionId({ submissionId, classIds, uploadIds }: PlanSubmission): string | undefined {
-  return (
-    submissionId ??
-    (uploadIds &&
-      createHash('sha256')
-        .update([...classIds, ...uploadIds].join())
-        .digest('base64'))
-  );
-}
 
 async function checkSubmissionExists(
   { database, actor }: MemberContext,
@@ -60,7 +47,8 @@ async function createDocument(context: MemberContext, request: CommitRequest): P
 export async function submitPlan(context: MemberContext, submission: PlanSubmission): Promise<void> {
   const { database, actor, now } = context;
   const { classIds, uploadIds = [] } = submission;
-  const submissionId = getSubmissionId(submission);
+  const submissionId =
+    submission.submissionId ?? (submission.uploadIds && deriveSubmissionId(classIds, uploadIds));
   // The lock serializes concurrent repeats. A repeat succeeds even if a class has been cancelled or reassigned.
   const classes = await lockPermittedClasses(context, classIds, 'plan');
   if (submissionId && (await checkSubmissionExists(context, submissionId))) return;

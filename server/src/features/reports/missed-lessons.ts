@@ -73,6 +73,7 @@ export async function recordNotTaught(
 
 export async function undoNotTaught(context: MemberContext, classId: string): Promise<void> {
   const lesson = await lockLesson(context, classId);
+  if (lesson.classSession.cancelled) throw new DomainError('class_cancelled');
   if (lesson.classSession.notTaughtReason === null) return;
   if (lesson.makeUpClass) {
     throw new DomainError('conflict', {

@@ -1,4 +1,6 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
+import { WORK_KINDS_BY_TYPE } from '@lesson-tracker/domain/rules/notifications';
+import type { NotificationType } from '@lesson-tracker/domain/schemas/notifications';
 import type { AssignableRole, ProfileChanges } from '@lesson-tracker/domain/schemas/schools';
 
 import type { Context } from '../../context';
@@ -36,6 +38,15 @@ async function requireOtherAdmin({ database }: Context, { schoolId, userId }: Me
     .executeTakeFirstOrThrow(() => new DomainError('last_admin'));
 }
 
+/** These name other teachers and their classes, which a teacher may not see. */
+async function deleteAdminNotifications({ database }: Context, userId: string): Promise<void> {
+  await database
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('type', 'in', Object.keys(WORK_KINDS_BY_TYPE) as NotificationType[])
+    .execute();
+}
+
 export async function setMemberRole(
   context: Context,
   member: MemberRow,
@@ -45,6 +56,7 @@ export async function setMemberRole(
   if (member.role === role) return;
   if (member.role === 'admin') await requireOtherAdmin(context, member);
   await context.database.updateTable('members').set({ role }).where('userId', '=', userId).execute();
+  if (member.role === 'admin') await deleteAdminNotifications(context, userId);
   if (role === 'admin') {
     await notifyMembers(context, {
       type: 'admin_approved',
