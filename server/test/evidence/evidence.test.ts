@@ -54,7 +54,8 @@ describe('submission', () => {
     expect((await getClass()).evidenceStatus).toBe('Due');
     expect((await sendEvidence(body, admin)).status).toBe(403);
     expect((await sendEvidence(body)).status).toBe(200);
-    expect((await sendEvidence(body)).body.code).toBe('evidence_already_received');
+    const photos = [{ uploadId: await uploadPhotoFixture(teacher, classSession) }];
+    expect((await sendEvidence({ photos })).body.code).toBe('evidence_already_received');
     expect(await getClass()).toMatchObject({
       evidenceStatus: 'Received',
       evidencePhotos: [{ caption: null, takenAt: null }],
