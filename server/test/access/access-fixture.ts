@@ -58,7 +58,7 @@ async function createTeacherRecords(admin, teacher) {
   const pdf = { fileName: `${text}.pdf`, bytes: createPlanPdf(`Lesson of ${text}`) };
   const docx = {
     fileName: `${text}.docx`,
-    bytes: await createDocx(`<w:p><w:r><w:t>${text}</w:t></w:r></w:p>`),
+    bytes: await createDocx(`<w:p><w:r><w:t>Lesson of ${text}</w:t></w:r></w:p>`),
   };
   const [planVersion] = await submitPlanFixture(teacher, [classes.submitted], pdf);
   const [docxVersion] = await submitPlanFixture(teacher, [classes.queried], docx);
