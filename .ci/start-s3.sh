@@ -23,8 +23,16 @@ s3_pid=$!
 disown
 trap 'kill -KILL "$s3_pid"; rm -rf "$s3_directory"' EXIT
 
-s3_deadline=$((SECONDS + 120))
-until (: </dev/tcp/127.0.0.1/"${s3_ports[0]}") 2>/dev/null; do
+# The S3 port opens before the master has a volume server, and writes fail until it can assign a volume.
+check_s3_ready() {
+  node -e '
+    const urls = [process.env.TEST_S3_ENDPOINT, `http://127.0.0.1:${process.argv[1]}/dir/assign`];
+    Promise.all(urls.map((url) => fetch(url, { signal: AbortSignal.timeout(10_000) })))
+      .then(([, assignment]) => process.exit(assignment.ok ? 0 : 1), () => process.exit(1));' "${s3_ports[2]}"
+}
+
+s3_deadline=$((SECONDS + 180))
+until check_s3_ready; do
   if [ "$SECONDS" -ge "$s3_deadline" ]; then
     cat "$s3_directory/output.log" >&2
     exit 1

@@ -9,7 +9,7 @@ import {
 } from '../../server/test/support/school-fixture';
 import { createPickedFile } from './support/fake-device';
 import { fillField, pressButton, renderApp, setUpTestServer } from './support/render-app';
-import { createPdfOfSize } from './support/upload-files';
+import { createPdfOfSize } from '../../server/test/support/submission-fixture';
 
 const server = setUpTestServer();
 
