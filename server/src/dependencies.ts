@@ -133,11 +133,20 @@ export interface ValidationRequest extends ConversionPaths {
   timeZone: string;
 }
 
+/** `endIndex` is exclusive and may exceed the page count. */
+export interface PageRange {
+  startIndex: number;
+  endIndex: number;
+}
+
 export interface PreviewRequest extends ConversionPaths {
   mimeType: string;
+  pageRange?: PageRange;
 }
 
 export interface PreviewResult {
+  /** Of the whole PDF; the other fields cover only the requested pages. A DOCX has 0. */
+  pageCount: number;
   pageAspectRatios: number[];
   textContent: string;
 }

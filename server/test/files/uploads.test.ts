@@ -9,7 +9,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createContext, runTransaction } from '../../src/context';
 import { commitUploads, deleteStoredFile } from '../../src/features/files/commit';
 import { createFileFixture, listPaths, PDF_BYTES, putBytes, sendFileRequest } from '../support/file-fixture';
-import { readSample } from '../support/sample-files';
+import { createPdf, readSample } from '../support/sample-files';
 import { createMemberFixture } from '../support/school-fixture';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/test-time';
 import { useTestServer } from '../support/use-test-server';
@@ -170,10 +170,10 @@ describe('failures', () => {
     expect(await fixture.getClass()).toMatchObject({ planStatus: 'Submitted' });
   });
 
-  async function submitWithoutPreviewJob() {
+  async function submitWithoutPreviewJob(fields = {}) {
     const fixture = await createFileFixture(server);
     const enqueueSpy = vi.spyOn(jobQueue, 'enqueueJob').mockResolvedValue();
-    await fixture.submitUploads(await fixture.uploadFile());
+    await fixture.submitUploads(await fixture.uploadFile(fields));
     enqueueSpy.mockRestore();
     return { ...fixture, file: (await fixture.getClass()).planVersions[0].files[0] };
   }
@@ -185,6 +185,27 @@ describe('failures', () => {
     const access = await waitForPreview(file);
     expect(access).toMatchObject({ previewState: 'unavailable', pageUrls: [] });
     expect((await sendFileRequest(access.url)).bytes.equals(PDF_BYTES)).toBe(true);
+  });
+
+  test('the first pages of a long PDF can be read while the others are rendered', async () => {
+    const { file, admin, waitForPreview } = await submitWithoutPreviewJob({ bytes: await createPdf(5) });
+    const { renderPreview } = fileConverter;
+    const progress = [];
+    vi.spyOn(fileConverter, 'renderPreview').mockImplementation(async (request) => {
+      const { previewState, pageUrls } = await admin.api.getFile({ params: file });
+      const responses = await Promise.all(pageUrls.map((url) => sendFileRequest(url)));
+      progress.push([previewState, responses.map(({ status }) => status)]);
+      return renderPreview(request);
+    });
+    await server.runJob('render_preview', { fileId: file.id });
+    expect(progress).toContainEqual(['pending', [200, 200, 200, 200]]);
+    expect((await waitForPreview(file)).pageUrls).toHaveLength(5);
+    const row = await server.database
+      .selectFrom('storedFiles')
+      .selectAll()
+      .where('id', '=', file.id)
+      .executeTakeFirst();
+    expect(row.textContent).toBe('Lesson 1 Lesson 2 Lesson 3 Lesson 4 Lesson 5');
   });
 
   test('a preview whose job was lost is rendered later', async () => {

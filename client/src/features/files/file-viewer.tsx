@@ -7,6 +7,7 @@ import { useFeatureFlag } from '../../data/feature-flags';
 import { formatFileSize } from '../../ui/format';
 import type { IconName } from '../../ui/icon';
 import { EmptyState, QueryView } from '../../ui/states';
+import { Notice } from '../../ui/status';
 import { layout, useAppTheme } from '../../ui/theme';
 import { DocxViewer } from './docx-viewer';
 import { OpenOriginalButton } from './open-original-button';
@@ -50,15 +51,24 @@ export function FileViewer({ files, label }: FileViewerProps): ReactNode {
   function renderPreview(file: StoredFile, accesses: FileAccess[]): ReactNode {
     const isDocx = file.mimeType === DOCX_MIME_TYPE;
     const previewState = accesses[0]?.previewState;
+    const pages = files.flatMap((pageFile, index) => listPages(pageFile, accesses[index]));
     if (isDocx && !isDocxInline)
       return <FileSummary file={file} icon="file-word-outline" title="Word document" />;
-    if (previewState === 'pending')
+    if (previewState === 'pending' && pages.length === 0)
       return <FileSummary file={file} icon="timer-sand" title="Preparing the preview…" />;
     if (previewState === 'unavailable')
       return <FileSummary file={file} icon="file-alert-outline" title="Preview unavailable" />;
     if (isDocx) return <DocxViewer key={file.id} file={file} />;
-    const pages = files.flatMap((pageFile, index) => listPages(pageFile, accesses[index]));
-    return <PageViewer key={file.id} pages={pages} label={label} renewUrls={query.refetch} />;
+    return (
+      <>
+        <PageViewer key={file.id} pages={pages} label={label} renewUrls={query.refetch} />
+        {previewState === 'pending' && (
+          <View style={styles.notice}>
+            <Notice tone="info" message="Preparing the remaining pages…" />
+          </View>
+        )}
+      </>
+    );
   }
 
   return (
@@ -68,4 +78,4 @@ export function FileViewer({ files, label }: FileViewerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1 } });
+const styles = StyleSheet.create({ summary: { flexGrow: 1 }, notice: { padding: 8 } });

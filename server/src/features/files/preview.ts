@@ -1,50 +1,53 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { getClassStaffIds } from '@lesson-tracker/domain/rules/permissions';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 
 import type { Context } from '../../context';
+import type { Tables } from '../../database/database';
 import { publishEvent } from '../../events';
 import { enqueueJob, type Job } from '../../job';
 import { listFileClasses } from './file-classes';
-import { runConversion, storeOutputFiles } from './run-conversion';
-import { getPreviewPath } from './storage-paths';
+import { renderPreviewBatches } from './preview-batches';
 
 const STALLED_PREVIEW_AGE_MS = 20 * 60_000;
 const MAX_RESUMED_PREVIEW_COUNT = 100;
 
+async function updatePendingFile(
+  context: Context,
+  { id: fileId, schoolId }: { id: string; schoolId: string },
+  changes: Updateable<Tables['storedFiles']>,
+): Promise<void> {
+  await context.database
+    .updateTable('storedFiles')
+    .set(changes)
+    .where((builder) => builder.and({ id: fileId, previewState: 'pending' }))
+    .execute();
+  const staffIds = (await listFileClasses(context, fileId)).flatMap(getClassStaffIds);
+  publishEvent(context, { schoolId, roles: ['admin'], staffIds }, { type: 'file_changed', fileId });
+}
+
 export const renderPreviewJob: Job<{ fileId: string }> = {
   name: 'render_preview',
   async runJob(context, { fileId }, attempt) {
-    const { fileStorage, fileConverter, logger } = context.services;
-    const pendingFile = { id: fileId, previewState: 'pending' } as const;
     const file = await context.database
       .selectFrom('storedFiles')
-      .select(['schoolId', 'storagePath', 'mimeType'])
-      .where((builder) => builder.and(pendingFile))
+      .select(['id', 'schoolId', 'storagePath', 'mimeType'])
+      .where((builder) => builder.and({ id: fileId, previewState: 'pending' }))
       .executeTakeFirst();
     if (file === undefined) return;
 
-    const preview = await runConversion(fileStorage, file.storagePath, async (paths) => {
-      const result = await fileConverter.renderPreview({ ...paths, mimeType: file.mimeType });
-      await storeOutputFiles(fileStorage, paths, (name) => getPreviewPath(fileId, name));
-      return result;
-    }).catch((error: Error) => {
+    const preview = await renderPreviewBatches(context.services, file, (pageAspectRatios) =>
+      updatePendingFile(context, file, { pageAspectRatios }),
+    ).catch((error: Error) => {
       const isRefusal = error instanceof DomainError && error.status < 500;
       if (!isRefusal && !attempt.isLast) throw error;
-      logger.warn({ err: error, fileId }, 'Preview failed');
+      context.services.logger.warn({ err: error, fileId }, 'Preview failed');
       return null;
     });
-
-    await context.database
-      .updateTable('storedFiles')
-      .set({ ...preview, previewState: preview ? 'ready' : 'unavailable' })
-      .where((builder) => builder.and(pendingFile))
-      .execute();
-    const staffIds = (await listFileClasses(context, fileId)).flatMap(getClassStaffIds);
-    publishEvent(
+    await updatePendingFile(
       context,
-      { schoolId: file.schoolId, roles: ['admin'], staffIds },
-      { type: 'file_changed', fileId },
+      file,
+      preview ? { ...preview, previewState: 'ready' } : { pageAspectRatios: [], previewState: 'unavailable' },
     );
   },
 };

@@ -27,10 +27,10 @@ export const fileConverter: FileConverter = {
     return { mimeType: image ? JPEG_MIME_TYPE : mimeType, sizeBytes: output.length, sha256, image };
   },
 
-  async renderPreview({ inputPath, outputDirectory, mimeType }) {
+  async renderPreview({ inputPath, outputDirectory, mimeType, pageRange }) {
     const input = await readFile(inputPath);
     return mimeType === PDF_MIME_TYPE
-      ? (await import('./pdf-preview')).renderPdfPreview(input, outputDirectory)
+      ? (await import('./pdf-preview')).renderPdfPreview(input, outputDirectory, pageRange)
       : (await import('./docx-preview')).renderDocxPreview(input, outputDirectory);
   },
 };

@@ -127,5 +127,5 @@ export async function renderDocxPreview(bytes: Buffer, outputDirectory: string):
   };
   if (messages.some(({ type }) => type === 'error')) preview.omittedContent.push('images');
   await writeFile(join(outputDirectory, DOCX_PREVIEW_NAME), JSON.stringify(preview));
-  return { pageAspectRatios: [], textContent };
+  return { pageCount: 0, pageAspectRatios: [], textContent };
 }

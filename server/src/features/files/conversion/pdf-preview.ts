@@ -4,7 +4,7 @@ import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { DomainError } from '@lesson-tracker/domain/errors';
 import type { Sharp } from 'sharp';
 
-import type { PreviewResult } from '../../../dependencies';
+import type { PageRange, PreviewResult } from '../../../dependencies';
 import { getPageName } from '../storage-paths';
 import { getMemoryView, openPdf } from './pdf-document';
 import { sharp } from './sharp';
@@ -45,12 +45,16 @@ function readPageText(library: WrappedPdfiumModule, page: number): string {
   return text;
 }
 
-export async function renderPdfPreview(bytes: Buffer, outputDirectory: string): Promise<PreviewResult> {
+export async function renderPdfPreview(
+  bytes: Buffer,
+  outputDirectory: string,
+  { startIndex, endIndex }: PageRange = { startIndex: 0, endIndex: Infinity },
+): Promise<PreviewResult> {
   const { library, handle, pageCount } = await openPdf(bytes);
   const form = library.PDFiumExt_InitFormFillEnvironment(handle, library.PDFiumExt_OpenFormFillInfo());
   const pageAspectRatios: number[] = [];
   const pageTexts: string[] = [];
-  for (let index = 0; index < pageCount; index += 1) {
+  for (let index = startIndex; index < Math.min(endIndex, pageCount); index += 1) {
     const page = library.FPDF_LoadPage(handle, index);
     if (page === 0) throw new DomainError('unreadable_file');
     library.FORM_OnAfterLoadPage(page, form);
@@ -65,5 +69,5 @@ export async function renderPdfPreview(bytes: Buffer, outputDirectory: string): 
       image.webp({ quality: 60, effort: 2 }).toFile(join(outputDirectory, getPageName(index))),
     ]);
   }
-  return { pageAspectRatios, textContent: normalizeTextContent(pageTexts.join(' ')) };
+  return { pageCount, pageAspectRatios, textContent: normalizeTextContent(pageTexts.join(' ')) };
 }
