@@ -1,4 +1,3 @@
-import { fetchAllPages } from '@lesson-tracker/domain/routes/api-client';
 import type { RouteInput, RouteResponse } from '@lesson-tracker/domain/routes/route';
 import type { RouteName, Routes } from '@lesson-tracker/domain/routes/table';
 import type { Page } from '@lesson-tracker/domain/schemas/common';
@@ -15,6 +14,7 @@ import { fetchUnlessCached } from './entity-tags';
 import type { QueryTopic } from './query-cache';
 import type { Api, RequestOptions } from './server-connection';
 import { useApi } from './session-context';
+import { fetchChangedPages } from './tagged-pages';
 
 export type InputOf<Name extends RouteName> = RouteInput<Routes[Name]>;
 export type ResponseOf<Name extends RouteName> = RouteResponse<Routes[Name]>;
@@ -93,8 +93,8 @@ export function useAllItemsQuery<Name extends ListRouteName>(
   return useQuery({
     queryKey: [topic, name, input, 'all'],
     queryFn: ({ client, queryKey, signal }) =>
-      fetchUnlessCached(client.getQueryData<ItemOf<Name>[]>(queryKey), (requestOptions) =>
-        fetchAllPages((cursor) => fetchPage(api, name, input, cursor, { ...requestOptions, signal })),
+      fetchChangedPages(client.getQueryData<ItemOf<Name>[]>(queryKey), (cursor, requestOptions) =>
+        fetchPage(api, name, input, cursor, { ...requestOptions, signal }),
       ),
     subscribed: useIsFocused(),
     ...options,
