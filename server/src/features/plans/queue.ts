@@ -28,8 +28,15 @@ function selectWaitingClasses({
 }: MemberContext): SelectQueryBuilder<Tables, 'classSessions' | 'planVersions', object> {
   return database
     .selectFrom('classSessions')
-    .innerJoin('planVersions', (join) =>
-      join.onRef('classId', '=', 'classSessions.id').onRef('version', '=', 'latestPlanVersion'),
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom('planVersions')
+        .selectAll('planVersions')
+        .whereRef('classId', '=', 'classSessions.id')
+        .whereRef('version', '=', 'latestPlanVersion')
+        // The limit forces an index lookup per class; a hash join would read every version in the history.
+        .limit(sql.lit(1))
+        .as('planVersions'),
     )
     .where('classSessions.schoolId', '=', actor.schoolId)
     .where(sql<boolean>`plan_status = 'Submitted' and not cancelled`)
