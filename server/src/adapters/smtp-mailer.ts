@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 import { type Config, isLoopbackHost } from '../config';
 import type { Mailer } from '../dependencies';
 
@@ -26,9 +24,12 @@ export function createConnectionUrl(smtpUrl: string): URL {
 }
 
 export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
-  const transport = createTransport(createConnectionUrl(smtpUrl).href, { from: mailFrom });
+  const connectionUrl = createConnectionUrl(smtpUrl).href;
   return {
     async sendMail({ to, subject, text }) {
+      // Mail is rare, so nodemailer is not loaded into an instance that sends none.
+      const { createTransport } = await import('nodemailer');
+      const transport = createTransport(connectionUrl, { from: mailFrom });
       // As an object, `to` is one mailbox; a string is parsed as a list with groups and comments.
       await transport.sendMail({ to: { name: '', address: to }, subject, text });
     },
