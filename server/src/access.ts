@@ -4,12 +4,13 @@ import {
   type ClassOwnership,
   type ClassPermission,
   hasClassPermission,
+  type Membership,
 } from '@lesson-tracker/domain/rules/permissions';
 import { type Expression, expressionBuilder, type Selectable, type SqlBool } from 'kysely';
 
 import type { MemberActor, MemberContext, UserActor } from './context';
 import type { Tables } from './database/database';
-import { matchAnyId } from './database/expressions';
+import { matchFewIds } from './database/expressions';
 import type { Audience } from './dependencies';
 
 export type LockedClass = Selectable<Tables['classSessions']>;
@@ -38,7 +39,7 @@ export async function lockPermittedClasses(
   const rows = await database
     .selectFrom('classSessions')
     .selectAll()
-    .where('id', '=', matchAnyId(classIds))
+    .where('id', '=', matchFewIds(classIds))
     .where('schoolId', '=', actor.schoolId)
     .orderBy('id')
     .forNoKeyUpdate()
@@ -98,7 +99,7 @@ export function matchStaffClasses(staffId: string): Expression<SqlBool> {
 }
 
 /** A condition on `classSessions`: the indexable form of the `view` permission. */
-export function matchVisibleClasses(actor: MemberActor): Expression<SqlBool> {
+export function matchVisibleClasses(actor: Membership): Expression<SqlBool> {
   return actor.role === 'admin'
     ? expressionBuilder<Tables, 'classSessions'>()('classSessions.schoolId', '=', actor.schoolId)
     : matchStaffClasses(actor.staffId);

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 
+import { ColumnNamePlugin } from './column-name-plugin';
 import { adaptPool } from './pool';
 import type { AuthTables } from './tables/auth';
 import type { ClassTables } from './tables/classes';
@@ -34,6 +35,6 @@ export type Database = Kysely<Tables>;
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool: adaptPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ColumnNamePlugin()],
   });
 }

@@ -4,3 +4,11 @@ import { type RawBuilder, sql } from 'kysely';
 export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
   return sql<string>`any(${ids}::uuid[])`;
 }
+
+/**
+ * `matchAnyId` for a frequent lookup by index of a bounded list. The subquery hides the id count, for which
+ * PostgreSQL would otherwise plan the prepared statement again at each execution.
+ */
+export function matchFewIds(ids: readonly string[]): RawBuilder<string> {
+  return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
+}

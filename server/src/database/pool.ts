@@ -3,6 +3,8 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { convertTimestamp } from './timestamps';
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 40;
@@ -26,7 +28,7 @@ export function createPool(
   { size, queryTimeoutMs }: { size?: number; queryTimeoutMs?: number } = {},
 ): pg.Pool {
   const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, convertTimestamp);
   types.setTypeParser(pg.types.builtins.DATE, String);
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({

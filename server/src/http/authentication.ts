@@ -2,10 +2,11 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import type { AccessLevel } from '@lesson-tracker/domain/routes/route';
 import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { MemberActor, Services, UserActor } from '../context';
-import { matchAnyId } from '../database/expressions';
+import { compileQueryOnce } from '../database/compiled-query';
 import { readSessionCookie } from './session-cookie';
 import { verifySessionToken } from './session-token';
 
@@ -20,17 +21,28 @@ export interface Authenticator {
   loadActor(sessionId: string): Promise<UserActor | null>;
 }
 
+// The limit keeps this one index lookup per id; for hundreds of members, a plain join scans both tables.
+const loadSessionRows = compileQueryOnce((database, { sessionIds }: { sessionIds: readonly string[] }) =>
+  database
+    .selectFrom(sql<{ id: string }>`(select unnest((select ${sessionIds}::uuid[])) as id)`.as('requested'))
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom('authSessions')
+        .leftJoin('members', 'members.userId', 'authSessions.userId')
+        .select(['authSessions.id', 'authSessions.userId', 'lastUsedAt', 'schoolId', 'staffId', 'role'])
+        .whereRef('authSessions.id', '=', 'requested.id')
+        .limit(sql.lit(1))
+        .as('session'),
+    )
+    .selectAll('session'),
+);
+
 async function loadActors(
   { database, clock }: Services,
   sessionIds: readonly string[],
 ): Promise<(UserActor | null)[]> {
   const now = clock.getNow();
-  const rows = await database
-    .selectFrom('authSessions')
-    .leftJoin('members', 'members.userId', 'authSessions.userId')
-    .select(['id', 'authSessions.userId', 'lastUsedAt', 'schoolId', 'staffId', 'role'])
-    .where('id', '=', matchAnyId(sessionIds))
-    .execute();
+  const rows = await loadSessionRows(database, { sessionIds });
   const actorsBySessionId = new Map<string, UserActor>();
   for (const { id: sessionId, userId, lastUsedAt, schoolId, staffId, role } of rows) {
     const idleMs = now.getTime() - Date.parse(lastUsedAt);

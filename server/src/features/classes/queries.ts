@@ -13,10 +13,26 @@ import * as z from 'zod';
 
 import { matchStaffClasses, matchVisibleClasses } from '../../access';
 import type { Context, MemberContext } from '../../context';
+import { compileQueryOnce } from '../../database/compiled-query';
 import type { Database, Tables } from '../../database/database';
 import { createPage, parseCursor } from '../../database/pagination';
 
 export type ClassQuery = SelectQueryBuilder<Tables, 'classSessions', ClassSession>;
+
+type RangeFilter = z.output<typeof classListQuerySchema>;
+
+interface PageBounds {
+  /** The sort key of the previous page's last class. */
+  lastStartAt: string | undefined;
+  lastId: string | undefined;
+  rowCount: number;
+}
+
+interface RangeValues extends PageBounds, Pick<RangeFilter, 'from' | 'to' | 'teacherId'> {
+  isAdmin: boolean;
+  schoolId: string;
+  staffId: string;
+}
 
 const classSortKeySchema = z.tuple([createTimestampSchema('cursor'), idSchema]);
 
@@ -44,36 +60,66 @@ export function selectVisibleClasses({ database, actor }: MemberContext): ClassQ
   return selectClasses(database).where(matchVisibleClasses(actor));
 }
 
-/** Executes `query` in start order and derives each `evidenceStatus` at the context's time. */
-export async function fetchClasses({ now }: Context, query: ClassQuery): Promise<ClassSession[]> {
-  const classes = await query.orderBy('startAt').orderBy('id').execute();
+function deriveEvidenceStatuses({ now }: Context, classes: ClassSession[]): ClassSession[] {
   for (const classSession of classes) classSession.evidenceStatus = getEvidenceStatus(classSession, now);
   return classes;
 }
 
-export async function fetchClassPage(
-  context: Context,
-  query: ClassQuery,
-  { cursor, limit = MAX_PAGE_SIZE }: PageQuery,
-): Promise<Page<ClassSession>> {
-  const sortKey = parseCursor(classSortKeySchema, cursor);
-  const pageQuery = sortKey
-    ? query.where(sql<boolean>`(start_at, id) > (${sortKey[0]}, ${sortKey[1]})`)
-    : query;
-  const classes = await fetchClasses(context, pageQuery.limit(limit + 1));
-  return createPage(classes, limit, ({ startAt, id }) => [startAt, id]);
+function orderByStart(query: ClassQuery): ClassQuery {
+  return query.orderBy('startAt').orderBy('id');
 }
 
-export function listClassesInRange(
-  context: MemberContext,
-  filter: z.output<typeof classListQuerySchema>,
+/** Executes `query` in start order and derives each `evidenceStatus` at the context's time. */
+export async function fetchClasses(context: Context, query: ClassQuery): Promise<ClassSession[]> {
+  return deriveEvidenceStatuses(context, await orderByStart(query).execute());
+}
+
+function limitToPage(query: ClassQuery, { lastStartAt, lastId, rowCount }: PageBounds): ClassQuery {
+  const laterClasses = lastId
+    ? query.where(sql<boolean>`(start_at, id) > (${lastStartAt}, ${lastId})`)
+    : query;
+  return orderByStart(laterClasses).limit(rowCount);
+}
+
+async function loadClassPage(
+  context: Context,
+  { cursor, limit = MAX_PAGE_SIZE }: PageQuery,
+  loadRows: (bounds: PageBounds) => Promise<ClassSession[]>,
 ): Promise<Page<ClassSession>> {
-  const query = selectVisibleClasses(context)
-    .where('startAt', '>=', filter.from)
-    .where('startAt', '<', filter.to);
-  return fetchClassPage(
-    context,
-    filter.teacherId ? query.where(matchStaffClasses(filter.teacherId)) : query,
-    filter,
+  const [lastStartAt, lastId] = parseCursor(classSortKeySchema, cursor) ?? [];
+  const classes = await loadRows({ lastStartAt, lastId, rowCount: limit + 1 });
+  return createPage(deriveEvidenceStatuses(context, classes), limit, ({ startAt, id }) => [startAt, id]);
+}
+
+export function fetchClassPage(
+  context: Context,
+  query: ClassQuery,
+  page: PageQuery,
+): Promise<Page<ClassSession>> {
+  return loadClassPage(context, page, (bounds) => limitToPage(query, bounds).execute());
+}
+
+const loadRangeRows = compileQueryOnce((database, values: RangeValues) => {
+  const { isAdmin, schoolId, staffId, from, to, teacherId } = values;
+  const query = selectClasses(database)
+    .where(matchVisibleClasses({ role: isAdmin ? 'admin' : 'teacher', schoolId, staffId }))
+    .where('startAt', '>=', from)
+    .where('startAt', '<', to);
+  return limitToPage(teacherId ? query.where(matchStaffClasses(teacherId)) : query, values);
+});
+
+export function listClassesInRange(context: MemberContext, filter: RangeFilter): Promise<Page<ClassSession>> {
+  const { role, schoolId, staffId } = context.actor;
+  const { from, to, teacherId } = filter;
+  return loadClassPage(context, filter, (bounds) =>
+    loadRangeRows(context.database, {
+      isAdmin: role === 'admin',
+      schoolId,
+      staffId,
+      from,
+      to,
+      teacherId,
+      ...bounds,
+    }),
   );
 }

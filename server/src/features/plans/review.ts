@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { requireReviewPermission } from '../../access';
 import type { MemberContext } from '../../context';
-import { matchAnyId } from '../../database/expressions';
+import { matchAnyId, matchFewIds } from '../../database/expressions';
 import { publishClassChanges } from '../../events';
 import { type NotifiedClass, notifyAboutClasses } from '../notifications/notify';
 
@@ -53,7 +53,7 @@ export async function reviewPlans(
         plan_versions.id as plan_version_id, version = latest_plan_version as is_latest_version,
         plan_status = 'Submitted' and not cancelled as is_waiting
       from plan_versions join class_sessions class on class.id = class_id
-      where plan_versions.id = ${matchAnyId(planVersionIds)} and plan_versions.school_id = ${actor.schoolId}
+      where plan_versions.id = ${matchFewIds(planVersionIds)} and plan_versions.school_id = ${actor.schoolId}
       order by class.id
       for no key update of class
     ), reviewable as (

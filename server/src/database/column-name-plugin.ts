@@ -1,0 +1,16 @@
+import { CamelCasePlugin, type PluginTransformResultArgs, type QueryResult, type UnknownRow } from 'kysely';
+
+/** Maps the column names once per result instead of once per row, and leaves the keys in JSON values alone. */
+export class ColumnNamePlugin extends CamelCasePlugin {
+  override transformResult({ result }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    const columns = Object.keys(result.rows[0] ?? {}).map((name) => ({ name, key: this.camelCase(name) }));
+    // Copies share one hidden class; adding many keys one by one would turn each row into a hash table.
+    const emptyRow: UnknownRow = Object.fromEntries(columns.map(({ key }) => [key, null]));
+    const rows = result.rows.map((row) => {
+      const mappedRow = { ...emptyRow };
+      for (const { name, key } of columns) mappedRow[key] = row[name];
+      return mappedRow;
+    });
+    return Promise.resolve({ ...result, rows });
+  }
+}

@@ -1,0 +1,40 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+
+import type { Database } from './database';
+
+class Placeholder {
+  constructor(readonly name: string) {}
+}
+
+function isFlag(value: unknown): boolean {
+  return value === undefined || typeof value === 'boolean';
+}
+
+/**
+ * For the most frequent queries: builds and compiles the SQL once for each combination of boolean and undefined
+ * values. `buildQuery` receives placeholders for all other values, so it can only pass those on as parameters.
+ */
+export function compileQueryOnce<Values extends object, Row>(
+  buildQuery: (database: Database, values: Values) => Compilable<Row>,
+): (database: Database, values: Values) => Promise<Row[]> {
+  const queriesByVariant = new Map<string, CompiledQuery<Row>>();
+  return async (database, values) => {
+    const entries = Object.entries<unknown>(values as Record<string, unknown>);
+    const variant = entries
+      .map(([name, value]) => (isFlag(value) ? `${name}=${String(value)}` : name))
+      .join();
+    let query = queriesByVariant.get(variant);
+    if (query === undefined) {
+      const placeholders = entries.map(([name, value]) => [
+        name,
+        isFlag(value) ? value : new Placeholder(name),
+      ]);
+      query = buildQuery(database, Object.fromEntries(placeholders) as Values).compile();
+      queriesByVariant.set(variant, query);
+    }
+    const parameters = query.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
+    );
+    return (await database.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
