@@ -5,11 +5,10 @@ import {
   createMemberFixture,
   createSchoolFixture,
 } from '../server/test/support/school-fixture';
-import { createPdfOfSize, getClassDetail } from '../server/test/support/submission-fixture';
+import { getClassDetail } from '../server/test/support/submission-fixture';
 import { TEST_START_TIME } from '../server/test/support/test-time';
-import { chooseFiles } from './support/file-chooser';
 import { getVisibleText, test } from './support/fixtures';
-import { PHONE_WITH_SERVICE_WORKER, waitUntilInstalled } from './support/offline';
+import { PHONE_WITH_SERVICE_WORKER, submitPlan, waitUntilInstalled } from './support/offline';
 import { getControl } from './support/schedule';
 
 let school, admin, teacher, classSession;
@@ -38,13 +37,7 @@ test('acceptance check 11: a plan picked offline survives closing and reopening 
   page = await reopenOffline(page, `/classes/${classSession.id}`);
   await expect(getControl(page, 'Confirm Resources')).toBeDisabled();
   await expect(getVisibleText(page, 'Needs a connection').first()).toBeVisible();
-  await getControl(page, 'Upload Plan').click();
-  await chooseFiles(getControl(page, /Choose file/), {
-    name: 'Fractions.pdf',
-    mimeType: 'application/pdf',
-    buffer: createPdfOfSize(2 ** 16),
-  });
-  await getControl(page, 'Submit plan').click();
+  await submitPlan(page);
   await expect(getVisibleText(page, 'Waiting to upload')).toBeVisible();
 
   page = await reopenOffline(page, `/classes/${classSession.id}`);

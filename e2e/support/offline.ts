@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createPdfOfSize } from '../../server/test/support/submission-fixture';
+import { chooseFiles } from './file-chooser';
 import { PHONE } from './fixtures';
+import { getControl } from './schedule';
 
 export const PHONE_WITH_SERVICE_WORKER = { ...PHONE, serviceWorkers: 'allow' };
 
@@ -17,4 +20,15 @@ function readStoredValues() {
 export async function waitUntilInstalled(page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
   await expect.poll(() => page.evaluate(readStoredValues)).toContain('["classes","offline"]');
+}
+
+/** Queues Fractions.pdf from Class Detail. */
+export async function submitPlan(page) {
+  await getControl(page, 'Upload Plan').click();
+  await chooseFiles(getControl(page, /Choose file/), {
+    name: 'Fractions.pdf',
+    mimeType: 'application/pdf',
+    buffer: createPdfOfSize(2 ** 16),
+  });
+  await getControl(page, 'Submit plan').click();
 }

@@ -36,6 +36,7 @@ export class ServerConnection {
   readonly isAppOutdated = new Store(false);
   /** The server's time minus the device's. */
   readonly clockOffsetMs = new Store(0);
+  private failureCount = 0;
 
   constructor(
     private readonly dependencies: Pick<Dependencies, 'network' | 'tokenStore'>,
@@ -53,13 +54,18 @@ export class ServerConnection {
   }
 
   private async sendRequest(request: ApiRequest, options: RequestOptions = {}): Promise<ApiResponse> {
+    const initialFailureCount = this.failureCount;
     const { response, text } = await this.fetchText(request, options);
     const isJson = response.headers.get('content-type')?.startsWith('application/json') ?? false;
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     // Any other response comes from a captive portal, or from a proxy whose server is down.
     const isFromServer = serverTime !== null || (isJson && !response.ok) || response.status === 413;
-    this.isOnline.setValue(isFromServer);
-    if (!isFromServer) throw new NetworkError(false);
+    if (!isFromServer) {
+      this.recordFailure();
+      throw new NetworkError(false);
+    }
+    // Each reconnection refetches every query, so a request that overlapped a failing one would cause a tight loop.
+    if (this.failureCount === initialFailureCount) this.isOnline.setValue(true);
     if (serverTime !== null) this.correctClock(Number(serverTime) - Date.now());
     this.isAppOutdated.setValue(response.status === ERRORS.app_outdated.status);
     if (response.status === 401) this.handleUnauthorized(request);
@@ -88,11 +94,16 @@ export class ServerConnection {
       const response = await this.dependencies.network.fetch(this.serverUrl + url, init);
       return { response, text: await response.text() };
     } catch (cause) {
-      if (!signal?.aborted) this.isOnline.setValue(false);
+      if (!signal?.aborted) this.recordFailure();
       throw new NetworkError(controller.signal.aborted, { cause });
     } finally {
       clearTimeout(timer);
     }
+  }
+
+  private recordFailure(): void {
+    this.failureCount++;
+    this.isOnline.setValue(false);
   }
 
   private correctClock(offsetMs: number): void {
