@@ -55,8 +55,7 @@ export class ServerConnection {
 
   private async sendRequest(request: ApiRequest, options: RequestOptions = {}): Promise<ApiResponse> {
     const initialFailureCount = this.failureCount;
-    const { response, text } = await this.fetchText(request, options);
-    const isJson = response.headers.get('content-type')?.startsWith('application/json') ?? false;
+    const { response, isJson, content } = await this.fetchContent(request, options);
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     // Any other response comes from a captive portal, or from a proxy whose server is down.
     const isFromServer = serverTime !== null || (isJson && !response.ok) || response.status === 413;
@@ -71,13 +70,13 @@ export class ServerConnection {
     if (response.status === 401) this.handleUnauthorized(request);
     if (response.status === 304) throw new NotModifiedError();
     options.onEntityTag?.(response.headers.get('etag') ?? undefined);
-    return { status: response.status, body: isJson ? JSON.parse(text) : text };
+    return { status: response.status, body: content };
   }
 
-  private async fetchText(
+  private async fetchContent(
     { method, url, body }: ApiRequest,
     { signal, idempotencyKey, timeoutMs, cachedEntityTag }: RequestOptions,
-  ): Promise<{ response: Response; text: string }> {
+  ): Promise<{ response: Response; isJson: boolean; content: unknown }> {
     const headers = await this.getAuthHeaders();
     if (body !== undefined) headers['content-type'] = 'application/json';
     if (idempotencyKey !== undefined) headers['idempotency-key'] = idempotencyKey;
@@ -92,7 +91,10 @@ export class ServerConnection {
     try {
       const init = { method, headers, body: JSON.stringify(body), signal: controller.signal };
       const response = await this.dependencies.network.fetch(this.serverUrl + url, init);
-      return { response, text: await response.text() };
+      const isJson = response.headers.get('content-type')?.startsWith('application/json') ?? false;
+      const text = await response.text();
+      // On Android, a lost connection truncates `text` without an error, so a parse failure is a network failure.
+      return { response, isJson, content: isJson && response.status !== 304 ? JSON.parse(text) : text };
     } catch (cause) {
       if (!signal?.aborted) this.recordFailure();
       throw new NetworkError(controller.signal.aborted, { cause });
