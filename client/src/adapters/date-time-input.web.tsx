@@ -8,6 +8,7 @@ export function PlatformDateTimeInput({
   mode,
   value,
   onChange,
+  onSubmit,
   ...frameProps
 }: DateTimeInputProps): ReactNode {
   const { colors, fonts, dark } = useAppTheme();
@@ -21,6 +22,7 @@ export function PlatformDateTimeInput({
         max={mode === 'date' ? '9998-12-31' : undefined}
         value={value}
         onChange={(event) => onChange(event.target.value)}
+        onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
         style={{
           boxSizing: 'border-box',
           width: '100%',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { useIsOnline } from '../data/session-context';
@@ -22,6 +22,11 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Paper's own spinner is a progress bar without an accessible name. */
+function renderSpinner({ color }: { color: string }): ReactNode {
+  return <ActivityIndicator aria-hidden color={color} />;
+}
+
 export function Button({
   label,
   onPress,
@@ -38,15 +43,14 @@ export function Button({
     <View style={[styles.container, style]}>
       <PaperButton
         mode={mode}
-        icon={icon}
+        icon={isPending ? renderSpinner : icon}
         accessibilityLabel={accessibilityLabel}
-        loading={isPending}
         disabled={Boolean(disabledReason) || isPending}
         onPress={() => void onPress()}
         theme={isDestructive ? { colors: { primary: colors.error, onPrimary: colors.onError } } : undefined}
         style={styles.button}
-        contentStyle={styles.content}
-        labelStyle={mode !== 'text' && icon === undefined && !isPending && styles.label}
+        contentStyle={mode === 'outlined' ? styles.outlinedContent : styles.content}
+        labelStyle={mode !== 'text' && (icon || isPending ? styles.labelAfterIcon : styles.label)}
       >
         {label}
       </PaperButton>
@@ -92,7 +96,9 @@ const styles = StyleSheet.create({
   container: { gap: 4, maxWidth: '100%' },
   button: { borderRadius: CORNER_RADIUS },
   content: { minHeight: TOUCH_TARGET_SIZE },
+  outlinedContent: { minHeight: TOUCH_TARGET_SIZE - 2 },
   label: { marginHorizontal: 16 },
+  labelAfterIcon: { marginRight: 16 },
   reason: { textAlign: 'center' },
   iconButton: {
     width: TOUCH_TARGET_SIZE,

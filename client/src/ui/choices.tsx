@@ -188,18 +188,22 @@ export function FilterButton<Value extends string>(props: ChoiceProps<Value>): R
       <Touchable
         aria-label={`${props.label}: ${selectedLabel ?? 'All'}`}
         onPress={() => setIsOpen(true)}
-        style={[
-          styles.filter,
-          {
-            borderColor: colors.outlineVariant,
-            backgroundColor: props.value ? colors.primaryContainer : colors.surface,
-          },
-        ]}
+        style={styles.filterTarget}
       >
-        <Text variant="labelLarge" numberOfLines={1} style={styles.segmentLabel}>
-          {selectedLabel ?? props.label}
-        </Text>
-        <Icon name="menu-down" size={20} />
+        <View
+          style={[
+            styles.filter,
+            {
+              borderColor: colors.outlineVariant,
+              backgroundColor: props.value ? colors.primaryContainer : colors.surface,
+            },
+          ]}
+        >
+          <Text variant="labelLarge" numberOfLines={1} style={styles.segmentLabel}>
+            {selectedLabel ?? props.label}
+          </Text>
+          <Icon name="menu-down" size={18} />
+        </View>
       </Touchable>
       {isOpen && <OptionDialog {...props} onDismiss={() => setIsOpen(false)} />}
     </>
@@ -229,14 +233,20 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   segmentLabel: { flexShrink: 1 },
-  filter: {
-    flexDirection: 'row',
+  filterTarget: {
     flexShrink: 1,
-    alignItems: 'center',
+    justifyContent: 'center',
     maxWidth: 240,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingLeft: 12,
-    paddingRight: 4,
+    borderRadius: CORNER_RADIUS,
+  },
+  filter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 36,
+    paddingLeft: 10,
+    paddingRight: 2,
     borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from './status';
 import { Heading, SecondaryText } from './text';
 import { layout, useAppTheme } from './theme';
+import { useFocusRestoration } from './use-focus-restoration';
+
+/** react-native-web removes `role` from a modal under another one, but leaves its `aria-modal`. */
+const ROLE_PROPS = Platform.select<object>({ web: { accessibilityRole: 'dialog' } });
 
 export interface DialogProps {
   title: string;
@@ -31,12 +35,14 @@ export function DialogFrame({
 }: DialogProps): ReactNode {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusRestoration();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      {...ROLE_PROPS}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.backdrop }]}>

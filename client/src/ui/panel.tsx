@@ -34,6 +34,8 @@ export function RowPanel({ children }: { children: ReactNode }): ReactNode {
 
 interface ListRowProps {
   title: string;
+  /** `titleMedium` is for a class or another item of work. */
+  titleVariant?: 'bodyLarge' | 'titleMedium';
   description?: string | null;
   icon?: IconName;
   /** Shown at the end of the row. In a pressable row it must not be a control. */
@@ -46,6 +48,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleVariant = 'bodyLarge',
   description,
   icon,
   trailing,
@@ -58,7 +61,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} />}
       <View style={[layout.fill, styles.rowText]}>
-        <Text variant="bodyLarge">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {description ? <SecondaryText>{description}</SecondaryText> : null}
         {children}
       </View>

@@ -38,12 +38,6 @@ export function LoadingState(): ReactNode {
   );
 }
 
-export function AccessDeniedState({ title }: { title: string }): ReactNode {
-  return (
-    <EmptyState icon="lock-outline" title={title} hint="It belongs to someone else or no longer exists." />
-  );
-}
-
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
   children: (data: Data) => ReactNode;
@@ -54,7 +48,14 @@ export function QueryView<Data>({
   query: { data, error, isPaused, refetch },
   children,
 }: QueryViewProps<Data>): ReactNode {
-  if (isAccessError(error)) return <AccessDeniedState title={getUserMessage(error)} />;
+  if (isAccessError(error))
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title={getUserMessage(error)}
+        hint="It belongs to someone else or no longer exists."
+      />
+    );
   if (data !== undefined) return children(data);
   if (isPaused)
     return (

@@ -24,16 +24,25 @@ export function StatusChip({ label, icon, tone }: StatusAppearance): ReactNode {
 }
 
 /** Renders nothing for a count of 0. */
-export function CountBadge({ count }: { count: number | string | undefined }): ReactNode {
-  const { colors } = useAppTheme();
+export function CountBadge({
+  count,
+  isOnFrame,
+}: {
+  count: number | string | undefined;
+  isOnFrame?: boolean;
+}): ReactNode {
+  const { colors, frame } = useAppTheme();
   if (!count) return null;
   return (
     <Text
       variant="labelSmall"
+      maxFontSizeMultiplier={1.2}
       style={[
         styles.badge,
         layout.tabularFigures,
-        { backgroundColor: colors.primary, color: colors.onPrimary },
+        isOnFrame
+          ? { backgroundColor: frame.color, color: frame.backgroundColor }
+          : { backgroundColor: colors.primary, color: colors.onPrimary },
       ]}
     >
       {count}
@@ -63,10 +72,12 @@ export function Notice({ tone, message, icon = NOTICE_ICONS[tone], action }: Not
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[layout.wrappingRow, styles.notice, { backgroundColor }]}
     >
-      <Icon name={icon} size={20} color={color} />
-      <Text variant="bodyMedium" style={[styles.noticeText, { color }]}>
-        {message}
-      </Text>
+      <View style={styles.noticeMessage}>
+        <Icon name={icon} size={20} color={color} />
+        <Text variant="bodyMedium" style={[layout.fill, { color }]}>
+          {message}
+        </Text>
+      </View>
       {action}
     </View>
   );
@@ -86,13 +97,14 @@ const styles = StyleSheet.create({
   },
   chipLabel: { flexShrink: 1, letterSpacing: 0.1 },
   badge: {
-    minWidth: 20,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+    minWidth: 18,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    letterSpacing: 0,
     borderRadius: 10,
     overflow: 'hidden',
     textAlign: 'center',
   },
   notice: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: CORNER_RADIUS },
-  noticeText: { flex: 1, minWidth: 144 },
+  noticeMessage: { flex: 1, flexDirection: 'row', gap: 8, minWidth: 172 },
 });

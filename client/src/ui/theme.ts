@@ -19,7 +19,9 @@ const fonts = configureFonts({
     titleLarge: { fontWeight: '600', fontSize: 20 },
     titleMedium: { fontWeight: '600', letterSpacing: 0 },
     titleSmall: { fontWeight: '600' },
-    bodyLarge: { letterSpacing: 0.15 },
+    bodyLarge: { letterSpacing: 0 },
+    bodyMedium: { letterSpacing: 0 },
+    bodySmall: { letterSpacing: 0.1 },
   },
 });
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,6 +17,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children: ReactNode;
 }
 
+/** react-native-web handles Space only for the `button` role, not for a checkbox, radio button or tab. */
+function getSpaceKeyProps({ role = 'button', disabled, onPress }: PressableProps): object | null {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return null;
+  return {
+    onKeyDown(event: GestureResponderEvent & Pick<KeyboardEvent, 'key' | 'repeat'>) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+}
+
 /** A pressable area with Material's hover and press overlay. Unlike Paper's, it passes `aria-*` to the web. */
 export function Touchable({ style, children, ...props }: TouchableProps): ReactNode {
   const overlayStyle = {
@@ -22,7 +36,7 @@ export function Touchable({ style, children, ...props }: TouchableProps): ReactN
     borderRadius: StyleSheet.flatten(style)?.borderRadius,
   };
   return (
-    <Pressable role="button" {...props} style={style}>
+    <Pressable role="button" {...props} {...getSpaceKeyProps(props)} style={style}>
       {({ pressed, hovered }) => (
         <>
           {children}

@@ -35,7 +35,7 @@ function DestinationButton({
       <View style={[styles.indicator, isCurrent && { backgroundColor: colors.primaryContainer }]}>
         <Icon name={icon} color={isCurrent ? colors.onPrimaryContainer : secondaryColor} />
         <View style={styles.badge}>
-          <CountBadge count={count} />
+          <CountBadge count={count} isOnFrame={isWide} />
         </View>
       </View>
       <Text
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   destination: { alignItems: 'center', gap: 2, paddingVertical: 8, outlineOffset: -3 },
   tab: { flexGrow: 1, flexShrink: 1 },
   indicator: { width: 56, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: -4, right: -2 },
+  badge: { position: 'absolute', top: -4, left: 32 },
   label: { letterSpacing: 0 },
 });

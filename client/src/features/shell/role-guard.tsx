@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useAccount } from '../../data/session-context';
 import { Screen } from '../../ui/screen';
-import { AccessDeniedState } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 
 const HOME_PATHS = { none: '/join', admin_pending: '/waiting', teacher: '/schedule', admin: '/admin/plans' };
 
@@ -37,7 +37,11 @@ export function RoleGuard({ routeName, children }: { routeName: string; children
   if (group !== '(admin)' || role !== 'teacher') return <HomeRedirect />;
   return (
     <Screen title="Administrators only">
-      <AccessDeniedState title={ERRORS.forbidden.message} />
+      <EmptyState
+        icon="lock-outline"
+        title={ERRORS.forbidden.message}
+        hint="Ask an administrator of your school."
+      />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { AccountProvider } from '../../data/account-provider';
 import { useApi, useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
+import { ScreenHeaderPlaceholder } from '../../ui/screen';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
 import { useOfflineClassesQuery } from '../classes/offline-classes';
@@ -32,6 +33,7 @@ function ScreenContainer({ routeName, children }: { routeName: string; children:
   return (
     <View style={layout.fill} {...{ inert: !useIsFocused() }}>
       <CrashBoundary api={useApi()}>
+        <ScreenHeaderPlaceholder />
         <RoleGuard routeName={routeName}>{children}</RoleGuard>
       </CrashBoundary>
     </View>
@@ -43,11 +45,11 @@ function useIsFormOpen(): boolean {
   return segments.includes(FORMS_GROUP);
 }
 
-/** On a phone, a form and Plan Review take the whole screen. */
+/** On a phone, a form, Plan Review and Evidence Review take the whole screen. */
 function BottomTabs(): ReactNode {
   const { classId } = useGlobalSearchParams();
-  const isPlanReview = usePathname() === '/admin/plans' && Boolean(classId);
-  return !useIsFormOpen() && !isPlanReview && <NavigationBar />;
+  const isReview = usePathname().startsWith('/admin/') && Boolean(classId);
+  return !useIsFormOpen() && !isReview && <NavigationBar />;
 }
 
 function AppFrame(): ReactNode {

@@ -20,6 +20,7 @@ export function DateTimeField({
       value={getFieldText(form, name)}
       error={getFieldError(form, name)}
       onChange={(value) => void form.setFieldValue(name, value)}
+      onSubmit={form.isSubmitting ? undefined : () => void form.submitForm()}
       {...props}
     />
   );

@@ -8,6 +8,8 @@ export interface DateTimeInputProps extends FieldFrameProps {
   /** YYYY-MM-DD or HH:MM, or '' when nothing is chosen. */
   value: string;
   onChange: (value: string) => void;
+  /** Called for the Enter key. */
+  onSubmit?: () => void;
 }
 
 /** Returns YYYY-MM-DD in the device's time zone. */
