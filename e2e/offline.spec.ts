@@ -90,7 +90,7 @@ test('a change to a class that is not on screen replaces its older cached detail
 
   await getVisibleText(page, 'Mathematics · 7A').click();
 
-  await expect(page).toHaveTitle('Class · Lesson Tracker');
+  await expect(page).toHaveTitle('Mathematics · 7A · Lesson Tracker');
   await expect(getVisibleText(page, /cancelled/i).first()).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useMember } from '../../data/session-context';
@@ -25,6 +25,8 @@ export const NOT_TAUGHT_APPEARANCE: StatusAppearance = {
 };
 export const CANCELLED_TEXT_STYLE: TextStyle = { textDecorationLine: 'line-through' };
 
+const MIN_DESCRIPTION_WIDTH = 140;
+
 interface ClassRowProps {
   classSession: ClassSession;
   /** For a list that is not grouped by day. */
@@ -33,11 +35,10 @@ interface ClassRowProps {
   chips?: ReactNode;
 }
 
-function ClassChips({ classSession }: ClassRowProps): ReactNode {
-  if (classSession.cancelled) return <StatusChip {...CANCELLED_APPEARANCE} />;
+function ClassBadges({ classSession }: ClassRowProps): ReactNode {
+  if (classSession.cancelled) return null;
   return (
     <>
-      <PlanStatusChip classSession={classSession} />
       <ResourceBadge classSession={classSession} />
       {classSession.notTaughtReason === null ? (
         <EvidenceBadge classSession={classSession} />
@@ -52,6 +53,7 @@ function ClassChips({ classSession }: ClassRowProps): ReactNode {
 export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): ReactNode {
   const { id, startAt, endAt, room, cancelled } = classSession;
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const textStyle = cancelled && CANCELLED_TEXT_STYLE;
   const details = joinDetails(
     showsDate && formatDay(startAt),
@@ -71,14 +73,25 @@ export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): Rea
           <SecondaryText style={[layout.tabularFigures, textStyle]}>{formatTime(endAt)}</SecondaryText>
         </View>
         <View style={styles.content}>
-          <View style={styles.description}>
-            <Text variant="titleMedium" style={textStyle}>
-              {formatClassName(classSession)}
-            </Text>
-            {details !== '' && <SecondaryText>{details}</SecondaryText>}
+          <View style={styles.summary}>
+            <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
+              <Text variant="titleMedium" style={textStyle}>
+                {formatClassName(classSession)}
+              </Text>
+              {details !== '' && <SecondaryText>{details}</SecondaryText>}
+            </View>
+            {chips === undefined && (
+              <View style={styles.planChips}>
+                {cancelled ? (
+                  <StatusChip {...CANCELLED_APPEARANCE} />
+                ) : (
+                  <PlanStatusChip classSession={classSession} />
+                )}
+              </View>
+            )}
           </View>
-          <View style={styles.chips}>
-            {chips ?? <ClassChips classSession={classSession} />}
+          <View style={[styles.chips, chips === undefined && styles.badges]}>
+            {chips ?? <ClassBadges classSession={classSession} />}
             <ClassUploadChip classId={id} />
           </View>
         </View>
@@ -90,7 +103,10 @@ export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12, outlineOffset: -3 },
   startTime: { lineHeight: 24 },
-  content: { flex: 1, minWidth: 0, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  content: { flex: 1, minWidth: 0, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 280, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  description: { flexGrow: 1, flexShrink: 1 },
+  planChips: { gap: 4, minWidth: 92 },
+  badges: { alignSelf: 'flex-start', width: 296 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%' },
 });

@@ -101,10 +101,10 @@ function ToDoRow({ title, description, icon, tone, href }: ItemContent): ReactNo
         <Icon name={icon} size={20} color={tones[tone].color} />
       </View>
       <View style={layout.fill}>
-        <Text variant="titleSmall">{title}</Text>
-        <SecondaryText variant="bodySmall" style={styles.description}>
-          {description}
-        </SecondaryText>
+        <Text variant="titleSmall" numberOfLines={3}>
+          {title}
+        </Text>
+        <SecondaryText variant="bodySmall">{description}</SecondaryText>
       </View>
       <Icon name="chevron-right" size={20} />
     </Touchable>
@@ -179,5 +179,4 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   icon: { padding: 6, borderRadius: CORNER_RADIUS },
-  description: { letterSpacing: 0.1 },
 });

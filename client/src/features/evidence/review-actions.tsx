@@ -16,6 +16,7 @@ import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/status';
 import { useMembersQuery } from '../schools/queries';
+import { useIsWide } from '../../ui/theme';
 import { EvidenceBadge } from './evidence-badge';
 import { useReviewEvidenceMutation } from './queries';
 
@@ -85,6 +86,8 @@ export function ReviewActions({
     onReviewed();
   }
 
+  const buttonStyle = useIsWide() ? styles.wideButton : styles.narrowButton;
+
   function acceptEvidence(): Promise<void> {
     return sendReview({ evidenceSubmissionIds: [seenSubmissionId], decision: 'accept', note: null }).catch(
       (error: unknown) => toaster.showError(getUserMessage(error)),
@@ -107,13 +110,13 @@ export function ReviewActions({
     }
     return (
       <View style={styles.buttons}>
-        <OnlineButton label="Request More" onPress={() => setIsRequestingMore(true)} style={styles.button} />
+        <OnlineButton label="Request More" onPress={() => setIsRequestingMore(true)} style={buttonStyle} />
         <OnlineButton
           mode="contained"
           label="Accept"
           isPending={mutation.isPending}
           onPress={acceptEvidence}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     );
@@ -134,6 +137,7 @@ export function ReviewActions({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 152 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+  wideButton: { minWidth: 144 },
+  narrowButton: { flexGrow: 1, minWidth: 152 },
 });

@@ -40,7 +40,13 @@ export function WaitingPlanRow({ plan, ...props }: WaitingPlanRowProps): ReactNo
     </View>
   );
   return (
-    <ListRow title={formatPlanTitle(plan)} description={plan.teacherName} trailing={chips} {...props}>
+    <ListRow
+      title={formatPlanTitle(plan)}
+      titleVariant="titleMedium"
+      description={plan.teacherName}
+      trailing={chips}
+      {...props}
+    >
       <SecondaryText variant="bodySmall">{formatPlanClasses(plan)}</SecondaryText>
     </ListRow>
   );

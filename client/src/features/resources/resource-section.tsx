@@ -27,7 +27,7 @@ const TEACHER_ACTIONS = [
 ];
 
 function getItemAppearance(available: boolean | null): StatusAppearance {
-  if (available === null) return { label: '', icon: 'circle-outline', tone: 'neutral' };
+  if (available === null) return { label: '', icon: 'circle-small', tone: 'neutral' };
   return available
     ? { label: 'Available', icon: 'check-circle-outline', tone: 'success' }
     : { label: 'Missing', icon: 'alert-circle-outline', tone: 'warning' };

@@ -37,6 +37,7 @@ export function EarlierPlanDialog({ onSelect, onDismiss }: EarlierPlanDialogProp
                   key={document.id}
                   title={formatFiles(document.files, 'plan')}
                   description={`${formatClassName(document)} · ${formatDate(document.startAt)}`}
+                  trailing={null}
                   onPress={() => onSelect(document.id)}
                 />
               ))}

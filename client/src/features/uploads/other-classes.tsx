@@ -7,7 +7,7 @@ import { Checkbox } from '../../ui/choices';
 import { RowPanel } from '../../ui/panel';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout, TOUCH_TARGET_SIZE } from '../../ui/theme';
-import { formatClassName, formatClassTime } from '../classes/format';
+import { formatClassName, formatClassTime, joinDetails } from '../classes/format';
 
 interface SelectionProps {
   candidates: ClassSession[];
@@ -47,7 +47,10 @@ function ClassGroup({
           <Checkbox
             key={candidate.id}
             label={formatClassTime(candidate)}
-            description={`${formatClassName(candidate)} · ${candidate.planStatus}`}
+            description={joinDetails(
+              formatClassName(candidate) !== title && formatClassName(candidate),
+              candidate.planStatus,
+            )}
             isChecked={selectedIds.includes(candidate.id)}
             onChange={(isChecked) => setSelected([candidate.id], isChecked)}
           />

@@ -54,7 +54,7 @@ function PlanSources({ draft, onReuse }: { draft: Draft; onReuse: (documentId: s
         <ListRow
           icon="history"
           title="Reuse an earlier plan"
-          description="Nothing to upload"
+          description="No need to upload it again"
           onPress={() => setIsChoosingPlan(true)}
         />
       </RowPanel>

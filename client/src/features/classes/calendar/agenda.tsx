@@ -16,23 +16,21 @@ import { type CalendarDay, summarizeClasses } from './period';
 import { formatStatusCount, getStatusCounts, StatusMark } from './status-counts';
 import type { CalendarState } from './use-calendar-state';
 
-/** With more classes, the current week's past days start collapsed. */
+/** With more classes, the current week's past days start collapsed into one row. */
 const MAX_SHORT_LIST_CLASS_COUNT = 6;
 /** With more classes, all days but the selected one start collapsed. */
 const MAX_EXPANDED_CLASS_COUNT = 60;
+const EARLIER_DAYS_KEY = 'earlier';
+
+interface Group extends Pick<CalendarDay, 'isToday' | 'classes'> {
+  title: string;
+}
 
 type AgendaRow = { key: string } & (
-  | { kind: 'day'; day: CalendarDay; isExpanded: boolean }
+  | { kind: 'heading'; group: Group; isExpanded: boolean }
   | { kind: 'class'; classSession: ClassSession }
   | { kind: 'now' }
 );
-
-function isInitiallyExpanded(day: CalendarDay, days: CalendarDay[], { date, now }: CalendarState): boolean {
-  const classCount = days.reduce((sum, { classes }) => sum + classes.length, 0);
-  if (classCount <= MAX_SHORT_LIST_CLASS_COUNT || day.key === formatDateValue(date)) return true;
-  const isEarlierThisWeek = days.some(({ isToday }) => isToday) && day.key < formatDateValue(now);
-  return classCount <= MAX_EXPANDED_CLASS_COUNT && !isEarlierThisWeek;
-}
 
 function getClassRows({ classes, isToday }: CalendarDay, now: Date): AgendaRow[] {
   const rows = classes.map((classSession): AgendaRow => ({
@@ -45,15 +43,50 @@ function getClassRows({ classes, isToday }: CalendarDay, now: Date): AgendaRow[]
   return rows;
 }
 
-interface DayHeadingProps {
-  day: CalendarDay;
+function getAgendaRows(
+  days: CalendarDay[],
+  { view, date, now }: CalendarState,
+  expansionsByKey: Record<string, boolean>,
+): AgendaRow[] {
+  const classCount = days.reduce((sum, { classes }) => sum + classes.length, 0);
+  if (view === 'day' || classCount === 0) return days.flatMap((day) => getClassRows(day, now));
+
+  function getDayRows(day: CalendarDay): AgendaRow[] {
+    const { key, isToday, classes } = day;
+    if (classes.length === 0 && !isToday) return [];
+    const group = { title: joinDetails(isToday && 'Today', formatDay(day.date)), isToday, classes };
+    const isExpanded =
+      expansionsByKey[key] ?? (classCount <= MAX_EXPANDED_CLASS_COUNT || key === formatDateValue(date));
+    return [{ kind: 'heading', key, group, isExpanded }, ...(isExpanded ? getClassRows(day, now) : [])];
+  }
+
+  const todayIndex = Math.max(
+    0,
+    days.findIndex(({ isToday }) => isToday),
+  );
+  const earlierClasses = days.slice(0, todayIndex).flatMap(({ classes }) => classes);
+  if (classCount <= MAX_SHORT_LIST_CLASS_COUNT || earlierClasses.length === 0)
+    return days.flatMap(getDayRows);
+  const group = { title: 'Earlier this week', isToday: false, classes: earlierClasses };
+  const isExpanded = expansionsByKey[EARLIER_DAYS_KEY] ?? formatDateValue(date) < formatDateValue(now);
+  return [
+    { kind: 'heading', key: EARLIER_DAYS_KEY, group, isExpanded },
+    ...days.slice(isExpanded ? 0 : todayIndex).flatMap(getDayRows),
+  ];
+}
+
+interface GroupHeadingProps {
+  group: Group;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-function DayHeading({ day: { date, isToday, classes }, isExpanded, onToggle }: DayHeadingProps): ReactNode {
+function GroupHeading({
+  group: { title, isToday, classes },
+  isExpanded,
+  onToggle,
+}: GroupHeadingProps): ReactNode {
   const { colors } = useAppTheme();
-  const title = joinDetails(isToday && 'Today', formatDay(date));
   const statusCounts = getStatusCounts(summarizeClasses(classes));
   const titleText = (
     <Text variant="titleSmall" style={[styles.dayTitle, isToday && { color: colors.primary }]}>
@@ -113,30 +146,19 @@ interface AgendaProps {
 
 /** A virtualized list of classes by day. */
 export function Agenda({ state, days, header, emptyState }: AgendaProps): ReactNode {
-  const [expansionsByDay, setExpansionsByDay] = useState<Record<string, boolean>>({});
-  const hasClasses = days.some(({ classes }) => classes.length > 0);
-  const rows = days.flatMap((day): AgendaRow[] => {
-    if (state.view === 'day') return getClassRows(day, state.now);
-    if (day.classes.length === 0 && !(day.isToday && hasClasses)) return [];
-    const isExpanded = expansionsByDay[day.key] ?? isInitiallyExpanded(day, days, state);
-    return [
-      { kind: 'day', key: day.key, day, isExpanded },
-      ...(isExpanded ? getClassRows(day, state.now) : []),
-    ];
-  });
-
+  const [expansionsByKey, setExpansionsByKey] = useState<Record<string, boolean>>({});
   return (
     <FlatList
-      data={rows}
+      data={getAgendaRows(days, state, expansionsByKey)}
       renderItem={({ item: row }) => (
         <>
           {row.kind === 'class' && <ClassRow classSession={row.classSession} />}
           {row.kind === 'now' && <NowRow now={state.now} />}
-          {row.kind === 'day' && (
-            <DayHeading
-              day={row.day}
+          {row.kind === 'heading' && (
+            <GroupHeading
+              group={row.group}
               isExpanded={row.isExpanded}
-              onToggle={() => setExpansionsByDay({ ...expansionsByDay, [row.key]: !row.isExpanded })}
+              onToggle={() => setExpansionsByKey({ ...expansionsByKey, [row.key]: !row.isExpanded })}
             />
           )}
           {row.kind !== 'now' && <Divider />}

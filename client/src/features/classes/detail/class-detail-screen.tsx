@@ -11,6 +11,7 @@ import { useNow } from '../../../data/use-now';
 import { Button, OnlineButton } from '../../../ui/button';
 import { formatTime } from '../../../ui/format';
 import type { IconName } from '../../../ui/icon';
+import { Panel } from '../../../ui/panel';
 import { Screen } from '../../../ui/screen';
 import { QueryView } from '../../../ui/states';
 import { layout, useIsWide } from '../../../ui/theme';
@@ -19,10 +20,10 @@ import { PlanSection } from '../../plans/plan-section';
 import { ResourceSection } from '../../resources/resource-section';
 import { ClassDropTarget } from '../../uploads/class-drop-target';
 import { useQueuedClassIds } from '../../uploads/use-queued-class-ids';
+import { formatClassName } from '../format';
 import { useClassDetailQuery } from '../queries';
-import { ClassSummary } from './class-summary';
+import { ClassActions, ClassSummary } from './class-summary';
 
-const TITLE = 'Class';
 const MAX_WIDTH = 1120;
 
 /** An upload is queued on the device, so it needs no connection. */
@@ -78,7 +79,6 @@ function NextActionButton({
       icon={icon}
       disabledReason={isTooEarly ? `Available after ${formatTime(classDetail.endAt)}` : null}
       onPress={() => router.push(path.replace(':id', classDetail.id))}
-      style={useIsWide() && styles.wideAction}
     />
   );
 }
@@ -105,14 +105,17 @@ function ClassDetailView({ classDetail }: { classDetail: ClassDetail }): ReactNo
       <Section classDetail={classDetail} omittedAction={action ? ACTIONS[action].label : undefined} />
     </View>
   ));
+  const actionButton = action && <NextActionButton action={action} classDetail={classDetail} now={now} />;
+  const mainColumn = (
+    <>
+      <ClassSummary classDetail={classDetail} />
+      {isWide ? actionButton : sections}
+      <ClassActions classDetail={classDetail} />
+    </>
+  );
 
   return (
-    <Screen
-      title={TITLE}
-      isScrollable={false}
-      maxWidth={MAX_WIDTH}
-      footer={action && <NextActionButton action={action} classDetail={classDetail} now={now} />}
-    >
+    <Screen title={formatClassName(classDetail)} isScrollable={false} footer={!isWide && actionButton}>
       <ClassDropTarget isWholeScreen classSession={classDetail} style={layout.fill}>
         <ScrollView
           ref={scrollView}
@@ -120,10 +123,12 @@ function ClassDetailView({ classDetail }: { classDetail: ClassDetail }): ReactNo
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, isWide && styles.wideContent]}
         >
-          <View style={isWide && styles.wideSummary}>
-            <ClassSummary classDetail={classDetail} />
-          </View>
-          {isWide ? <View style={[layout.fill, layout.stack]}>{sections}</View> : sections}
+          {isWide ? (
+            <Panel style={[layout.padded, layout.stack, styles.wideSummary]}>{mainColumn}</Panel>
+          ) : (
+            mainColumn
+          )}
+          {isWide && <View style={[layout.fill, layout.stack]}>{sections}</View>}
         </ScrollView>
       </ClassDropTarget>
     </Screen>
@@ -134,7 +139,7 @@ export function ClassDetailScreen(): ReactNode {
   const query = useClassDetailQuery(useLocalSearchParams<{ id: string }>().id);
   if (query.data && !isAccessError(query.error)) return <ClassDetailView classDetail={query.data} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title="Class">
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
@@ -144,5 +149,4 @@ const styles = StyleSheet.create({
   content: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH, gap: 16, padding: 16 },
   wideContent: { flexDirection: 'row', alignItems: 'flex-start' },
   wideSummary: { width: 340 },
-  wideAction: { alignSelf: 'flex-end', minWidth: 240 },
 });

@@ -1,40 +1,34 @@
 import { ERRORS } from '@lesson-tracker/domain/errors';
 import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useMember } from '../../../data/session-context';
 import { Icon, type IconName } from '../../../ui/icon';
-import { Panel } from '../../../ui/panel';
 import { Notice } from '../../../ui/status';
-import { Heading } from '../../../ui/text';
 import { layout } from '../../../ui/theme';
 import { MissedLessonSection } from '../../reports/missed-lessons/missed-lesson-section';
-import { CANCELLED_TEXT_STYLE } from '../class-row';
-import { formatClassName, formatClassStaff, formatClassTime } from '../format';
+import { formatClassStaff, formatClassTime } from '../format';
 import { AdminActions } from './admin-actions';
 
 export function ClassSummary({ classDetail }: { classDetail: ClassDetail }): ReactNode {
-  const { room, cancelled } = classDetail;
-  const { staffId, role } = useMember();
+  const { room, cancelled, notTaughtReason } = classDetail;
+  const { staffId } = useMember();
   const details: { icon: IconName; text: string | null }[] = [
     { icon: 'clock-outline', text: formatClassTime(classDetail) },
     { icon: 'map-marker-outline', text: room },
     { icon: 'account-outline', text: formatClassStaff(classDetail, staffId) },
   ];
   return (
-    <Panel style={[layout.padded, layout.stack]}>
-      <View style={layout.tightStack}>
-        <Heading variant="titleLarge" style={cancelled && CANCELLED_TEXT_STYLE}>
-          {formatClassName(classDetail)}
-        </Heading>
+    <>
+      <View style={[layout.wrappingRow, styles.details]}>
         {details.map(
           ({ icon, text }) =>
             text !== null && (
-              <View key={icon} style={layout.row}>
+              <View key={icon} style={[layout.row, styles.shrinking]}>
                 <Icon name={icon} size={20} />
-                <Text variant="bodyLarge" style={layout.fill}>
+                <Text variant="bodyLarge" style={styles.shrinking}>
                   {text}
                 </Text>
               </View>
@@ -42,8 +36,20 @@ export function ClassSummary({ classDetail }: { classDetail: ClassDetail }): Rea
         )}
       </View>
       {cancelled && <Notice tone="neutral" icon="cancel" message={ERRORS.class_cancelled.message} />}
-      <MissedLessonSection classSession={classDetail} />
-      {role === 'admin' && <AdminActions classDetail={classDetail} />}
-    </Panel>
+      {notTaughtReason !== null && <MissedLessonSection classSession={classDetail} />}
+    </>
   );
 }
+
+/** The infrequent actions, which follow the three steps on a phone. */
+export function ClassActions({ classDetail }: { classDetail: ClassDetail }): ReactNode {
+  const { role } = useMember();
+  return (
+    <>
+      {role === 'admin' && <AdminActions classDetail={classDetail} />}
+      {classDetail.notTaughtReason === null && <MissedLessonSection classSession={classDetail} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ details: { columnGap: 16 }, shrinking: { flexShrink: 1 } });
