@@ -1,5 +1,5 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
-import { SyntaxValidator } from 'fast-xml-validator';
+import { SaxesParser } from 'saxes';
 
 import { unpackZip } from './zip-archive';
 
@@ -21,7 +21,7 @@ export async function readDocxParts(bytes: Buffer): Promise<DocxParts> {
     const parts = await unpackZip(bytes, { ...ARCHIVE_LIMITS, createLimitError });
     const [, mainPart] = [...parts].find(([name]) => MAIN_PART_PATTERN.test(name)) ?? [];
     if (mainPart === undefined) throw new DomainError('unsupported_file');
-    SyntaxValidator.validate(mainPart.toString().trimStart());
+    new SaxesParser().write(mainPart.toString().trimStart()).close();
     return parts;
   } catch (cause) {
     throw cause instanceof DomainError ? cause : new DomainError('unreadable_file', { cause });

@@ -1,6 +1,4 @@
-import { EntityDecoder } from '@nodable/entities';
-import { XMLParser, type XMLMetaData } from 'fast-xml-parser';
-import { SyntaxValidator } from 'fast-xml-validator';
+import { SaxesParser } from 'saxes';
 
 import { createLimitError, createUnreadableError } from './errors';
 import { normalizeText } from './text';
@@ -13,67 +11,53 @@ export interface XmlElement {
   line: number;
 }
 
-/** A node of fast-xml-parser's `preserveOrder` output, whose first key is its tag name. */
-type ParsedNode = Record<string | symbol, unknown>;
-
-/** Bounds the parser's memory; a .fet file of 20 MB has about 600,000. */
+/** Bounds the memory of the tree; a .fet file of 20 MB has about 600,000. */
 const MAX_ELEMENT_COUNT = 1_000_000;
-const ATTRIBUTES_KEY = ':@';
-const TEXT_KEY = '#text';
-const METADATA_KEY = XMLParser.getMetaDataSymbol() as symbol;
 
-function parseNodes(xml: string): ParsedNode[] {
+function removeNamespacePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/** Returns a nameless document element whose child is the root. `xml` is decoded, so its declared encoding is ignored. */
+export function parseXml(xml: string): XmlElement {
   if (xml.includes('<!ENTITY')) {
     throw createUnreadableError(
       'This XML file declares entities, which are not allowed. Export it again from your timetable program.',
     );
   }
-  if (xml.split(/<[^/]/, MAX_ELEMENT_COUNT + 2).length - 1 > MAX_ELEMENT_COUNT) {
-    throw createLimitError(MAX_ELEMENT_COUNT, 'XML elements');
-  }
-  try {
-    SyntaxValidator.validate(xml.trimStart());
-    return new XMLParser({
-      preserveOrder: true,
-      captureMetaData: true,
-      ignoreAttributes: false,
-      attributeNamePrefix: '',
-      ignorePiTags: true,
-      removeNSPrefix: true,
-      parseTagValue: false,
-      entityDecoder: new EntityDecoder(),
-      jPath: false,
-    }).parse(xml) as ParsedNode[];
-  } catch (error) {
-    const location = error instanceof Error && 'line' in error ? ` (line ${String(error.line)})` : '';
-    throw createUnreadableError(`This XML file is damaged or incomplete${location}. Export it again.`, error);
-  }
-}
-
-/** Returns a nameless document element whose child is the root. */
-export function parseXml(text: string): XmlElement {
-  // The parser's offsets refer to text with normalized line endings.
-  const xml = text.replace(/\r\n?/g, '\n');
-  let line = 1;
-  let nextNewlineIndex = xml.indexOf('\n');
-
-  const convertNode = (node: ParsedNode): XmlElement => {
-    const startIndex = (node[METADATA_KEY] as XMLMetaData | undefined)?.startIndex ?? 0;
-    for (; nextNewlineIndex >= 0 && nextNewlineIndex < startIndex; line++) {
-      nextNewlineIndex = xml.indexOf('\n', nextNewlineIndex + 1);
-    }
-    const [name = ''] = Object.keys(node);
-    const attributes = (node[ATTRIBUTES_KEY] ?? {}) as Record<string, string>;
-    for (const [key, value] of Object.entries(attributes)) attributes[key] = normalizeText(value);
-    const element: XmlElement = { name, attributes, children: [], text: '', line };
-    for (const child of node[name] as ParsedNode[]) {
-      const childText = child[TEXT_KEY];
-      if (typeof childText === 'string') element.text += normalizeText(childText);
-      else element.children.push(convertNode(child));
-    }
-    return element;
+  const document: XmlElement = { name: '', attributes: {}, children: [], text: '', line: 1 };
+  const ancestors: XmlElement[] = [];
+  let current = document;
+  let elementCount = 0;
+  const appendText = (text: string): void => {
+    current.text += normalizeText(text);
   };
-  return convertNode({ '': parseNodes(xml) });
+
+  const parser = new SaxesParser<{ xmlns: false }>();
+  parser.on('opentag', ({ name, attributes }) => {
+    if (++elementCount > MAX_ELEMENT_COUNT) throw createLimitError(MAX_ELEMENT_COUNT, 'XML elements');
+    const element: XmlElement = {
+      name: removeNamespacePrefix(name),
+      attributes: Object.fromEntries(
+        Object.entries(attributes).map(([key, value]) => [removeNamespacePrefix(key), normalizeText(value)]),
+      ),
+      children: [],
+      text: '',
+      line: parser.line,
+    };
+    current.children.push(element);
+    ancestors.push(current);
+    current = element;
+  });
+  parser.on('closetag', () => (current = ancestors.pop() ?? document));
+  parser.on('text', appendText);
+  parser.on('cdata', appendText);
+  parser.on('error', (error) => {
+    const message = `This XML file is damaged or incomplete (line ${parser.line}). Export it again.`;
+    throw createUnreadableError(message, error);
+  });
+  parser.write(xml.trimStart()).close();
+  return document;
 }
 
 /** The descendants of `parent` at the tag names of `path`. */
