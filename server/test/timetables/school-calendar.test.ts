@@ -8,6 +8,7 @@ import { useTestServer } from '../support/use-test-server';
 
 const server = await useTestServer();
 const HALF_TERM = { name: 'Half term', startDate: '2027-01-18', endDate: '2027-01-22' };
+const JANUARY = { from: '2027-01-01T00:00:00Z', to: '2027-02-01T00:00:00Z' };
 const TIMETABLE = createTimetableCsv('Okafor,Monday,09:00,10:00,Maths,7A');
 
 async function listCancellations(teacher) {
@@ -18,6 +19,13 @@ async function createSeriesFixture() {
   const { admin, teacher } = await createSchoolFixture(server);
   await createClassFixture(admin, teacher, { repeatWeekCount: 3 });
   return { admin, teacher, classes: await listAllClasses(teacher) };
+}
+
+function moveSeries(admin, origin, date) {
+  return admin.api.updateClass({
+    params: { id: origin.id },
+    body: { ...origin, scope: 'following', startAt: `${date}T11:00:00Z`, endAt: `${date}T12:00:00Z` },
+  });
 }
 
 describe('terms', () => {
@@ -127,6 +135,60 @@ describe('holidays', () => {
     await createClassFixture(admin, teacher, { repeatWeekCount: 3 });
     await createClassFixture(admin, teacher, { startAt: '2027-01-20T09:00:00Z' });
     expect(await listCancellations(teacher)).toEqual([false, true, false, false]);
+  });
+
+  test('removal restores a class with the edits that its series received meanwhile', async () => {
+    const { admin, teacher, classes } = await createSeriesFixture();
+    const { id } = await admin.api.createHoliday({ body: HALF_TERM });
+    await moveSeries(admin, classes[0], '2027-01-13');
+    expect(await listCancellations(teacher)).toEqual([false, true, false]);
+
+    await admin.api.deleteHoliday({ params: { id } });
+
+    expect((await listAllClasses(teacher))[1]).toMatchObject({
+      cancelled: false,
+      startAt: '2027-01-20T11:00:00.000Z',
+    });
+  });
+
+  test('a series that moves cancels the class that enters a holiday and restores the one that leaves', async () => {
+    const { admin, teacher, classes } = await createSeriesFixture();
+    for (const classSession of classes.slice(1))
+      await confirmResourcesFixture(teacher, classSession, [{ name: 'Chalk' }]);
+    for (const date of ['2027-01-19', '2027-01-27']) {
+      await admin.api.createHoliday({ body: { name: 'Feast', startDate: date, endDate: date } });
+    }
+
+    await moveSeries(admin, classes[0], '2027-01-13');
+
+    expect((await listAllClasses(teacher)).slice(1)).toMatchObject([
+      { cancelled: false, requestStates: ['Open'] },
+      { cancelled: true, requestStates: ['Declined'] },
+    ]);
+  });
+
+  test('removal restores a class for the teacher to whom its date range was reassigned', async () => {
+    const { admin, teacher } = await createSeriesFixture();
+    const { id } = await admin.api.createHoliday({ body: HALF_TERM });
+    const { appliedIds } = await admin.api.reassignTeacherClasses({
+      body: { ...JANUARY, teacherId: teacher.staffId, newTeacherId: admin.staffId },
+    });
+    expect(appliedIds).toHaveLength(2);
+
+    await admin.api.deleteHoliday({ params: { id } });
+
+    expect(await listAllClasses(teacher)).toEqual([]);
+    expect(await listCancellations(admin)).toEqual([false, false, false]);
+  });
+
+  test('removal does not restore a class whose date range was cancelled meanwhile', async () => {
+    const { admin, teacher } = await createSeriesFixture();
+    const { id } = await admin.api.createHoliday({ body: HALF_TERM });
+    const { appliedIds } = await admin.api.cancelTeacherClasses({
+      body: { ...JANUARY, teacherId: teacher.staffId },
+    });
+    expect(appliedIds).toHaveLength(2);
+    expect(await admin.api.deleteHoliday({ params: { id } })).toMatchObject({ restoredClassCount: 0 });
   });
 
   test("dates are in the school's time zone", async () => {

@@ -13,6 +13,11 @@ export interface RestoreResult {
   overlaps: Overlap<LockedClass>[];
 }
 
+/** A change to a series or a date range also applies to a holiday's classes, which its removal restores. */
+export function isActiveOrOnHoliday({ cancellationCause }: LockedClass): boolean {
+  return cancellationCause === null || cancellationCause === 'holiday';
+}
+
 async function setCancellationCause(
   { database, now }: MemberContext,
   classIds: string[],
@@ -30,20 +35,34 @@ async function setCancellationCause(
     .execute();
 }
 
-/**
- * Cancels those of `lockedClasses` that are not cancelled, declines their active requests and returns them.
- * The caller notifies and publishes the change.
- */
-export async function cancelClasses<Row extends Pick<LockedClass, 'id' | 'cancelled'>>(
+/** Cancels the locked classes `classIds`, or replaces their cause, and declines their active requests. */
+export async function storeCancellations(
   context: MemberContext,
-  lockedClasses: readonly Row[],
+  classIds: string[],
   cause: CancellationCause,
-): Promise<Row[]> {
-  const activeClasses = lockedClasses.filter(({ cancelled }) => !cancelled);
-  const classIds = activeClasses.map(({ id }) => id);
+): Promise<void> {
   await setCancellationCause(context, classIds, cause);
   await declineClassRequests(context, classIds);
-  return activeClasses;
+}
+
+/**
+ * Cancels those of `lockedClasses` that are not cancelled and returns them. `cause` also replaces `holiday`, so
+ * that the holiday's removal does not restore the class. The caller notifies and publishes the change.
+ */
+export async function cancelClasses(
+  context: MemberContext,
+  lockedClasses: readonly LockedClass[],
+  cause: CancellationCause,
+): Promise<LockedClass[]> {
+  const changedClasses = lockedClasses.filter(
+    (row) => isActiveOrOnHoliday(row) && row.cancellationCause !== cause,
+  );
+  await storeCancellations(
+    context,
+    changedClasses.map(({ id }) => id),
+    cause,
+  );
+  return changedClasses.filter(({ cancelled }) => !cancelled);
 }
 
 /**

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { LockedClass } from '../../access';
 import type { MemberContext } from '../../context';
+import { publishClassChanges } from '../../events';
 import { resetResourceChecks } from '../resources/checks';
 import { moveClassRequests } from '../resources/requests';
 import { announceStaffingChange, type ScheduleChange } from './announce';
@@ -25,8 +26,8 @@ export async function requireValidEdits(context: MemberContext, edits: ClassEdit
     const error = getEditError(current, edited);
     if (error) throw error;
   }
-  const editedClasses = edits.map(({ edited }) => edited);
-  await requireNoOverlap(context, await findOverlaps(context, editedClasses));
+  const activeClasses = edits.flatMap(({ edited }) => (edited.cancelled ? [] : edited));
+  await requireNoOverlap(context, await findOverlaps(context, activeClasses));
 }
 
 /** Stores `edits` with their effects on resource checks and requests. The caller notifies and publishes. */
@@ -53,13 +54,20 @@ export async function storeEdits(context: MemberContext, edits: readonly ClassEd
   await moveClassRequests(context, moves);
 }
 
+/** Stores and publishes `edits`, and notifies about those whose class does not stay cancelled. */
 export async function applyEdits(
   context: MemberContext,
   edits: ClassEdit<LockedClass>[],
   change: ScheduleChange,
 ): Promise<void> {
   await storeEdits(context, edits);
-  const currentClasses = edits.map(({ current }) => current);
-  const editedClasses = edits.map(({ edited }) => edited);
+  const staysCancelled = ({ current, edited }: ClassEdit): boolean => current.cancelled && edited.cancelled;
+  publishClassChanges(
+    context,
+    edits.filter(staysCancelled).flatMap(({ current, edited }) => [current, edited]),
+  );
+  const visibleEdits = edits.filter((edit) => !staysCancelled(edit));
+  const currentClasses = visibleEdits.map(({ current }) => current);
+  const editedClasses = visibleEdits.map(({ edited }) => edited);
   await announceStaffingChange(context, change, currentClasses, editedClasses);
 }

@@ -15,7 +15,7 @@ import type { MemberContext } from '../../context';
 import type { Tables } from '../../database/database';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { announceScheduleChange } from './announce';
-import { cancelClasses } from './cancellation';
+import { cancelClasses, isActiveOrOnHoliday } from './cancellation';
 import { applyEdits } from './edits';
 import { lockMatchingClasses } from './locks';
 import { createOverlapError, findOverlaps } from './overlap';
@@ -28,7 +28,7 @@ function matchSelection(
   action: SelectionAction,
 ): Expression<SqlBool> {
   const builder = expressionBuilder<Tables, 'classSessions'>();
-  const conditions = [matchQueueFilter({ teacherId, from, to }), builder.not('cancelled')];
+  const conditions = [matchQueueFilter({ teacherId, from, to })];
   if (action === 'cancel') conditions.push(builder(TEACHING_STAFF_ID, '=', teacherId));
   if (courses) {
     conditions.push(sql`(subject, "group") in (
@@ -47,6 +47,7 @@ export async function listCourseCounts(
     .select(({ fn }) => ['subject', 'group', fn.countAll<number>().as('classCount')])
     .where('schoolId', '=', context.actor.schoolId)
     .where(matchSelection(selection, action))
+    .where('cancelled', '=', false)
     .groupBy(['subject', 'group'])
     .orderBy('subject')
     .orderBy('group')
@@ -59,8 +60,9 @@ export async function cancelTeacherClasses(
 ): Promise<BulkResult> {
   await requireStaffProfile(context, selection.teacherId);
   const classes = await lockMatchingClasses(context, matchSelection(selection, 'cancel'));
-  await announceScheduleChange(context, 'cancelled', await cancelClasses(context, classes, 'manual'));
-  return { appliedIds: classes.map(({ id }) => id), failures: [] };
+  const cancelledClasses = await cancelClasses(context, classes, 'manual');
+  await announceScheduleChange(context, 'cancelled', cancelledClasses);
+  return { appliedIds: cancelledClasses.map(({ id }) => id), failures: [] };
 }
 
 /** Reassigns each selected class that has no evidence and for which the new teacher is free. */
@@ -74,7 +76,7 @@ export async function reassignTeacherClasses(
   await requireStaffProfile(context, selection.teacherId);
   const classes = await lockMatchingClasses(context, matchSelection(selection, 'reassign'));
   await requireAssignableStaff(context, newTeacherId);
-  const edits = classes.map((current) => ({
+  const edits = classes.filter(isActiveOrOnHoliday).map((current) => ({
     current,
     edited: { ...current, ...replaceStaff(current, selection.teacherId, newTeacherId) },
   }));
@@ -82,9 +84,11 @@ export async function reassignTeacherClasses(
   // A class whose substitute stays, or becomes its teacher, must count as occupied for the others.
   const movedClasses = [];
   for (const { current, edited } of edits) {
-    const error = getEditError(current, edited);
+    const error = getEditError({ ...current, cancelled: false }, edited);
     if (error) errorsById.set(current.id, error);
-    else if (getTeachingStaffId(current) !== getTeachingStaffId(edited)) movedClasses.push(edited);
+    else if (!current.cancelled && getTeachingStaffId(current) !== getTeachingStaffId(edited)) {
+      movedClasses.push(edited);
+    }
   }
   const timeZone = await getSchoolTimeZone(context.database, context.actor.schoolId);
   for (const overlap of await findOverlaps(context, movedClasses)) {
@@ -94,7 +98,7 @@ export async function reassignTeacherClasses(
   const validEdits = edits.filter(({ current }) => !errorsById.has(current.id));
   await applyEdits(context, validEdits, 'edited');
   return {
-    appliedIds: validEdits.map(({ current }) => current.id),
+    appliedIds: validEdits.flatMap(({ current }) => (current.cancelled ? [] : current.id)),
     failures: [...errorsById].map(([id, { code, message }]) => ({ id, code, message })),
   };
 }

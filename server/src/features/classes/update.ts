@@ -10,6 +10,8 @@ import { type LockedClass, requireClassPermission } from '../../access';
 import type { MemberContext } from '../../context';
 import { loadPlanDueAtRule } from '../plans/deadline';
 import { getSchoolTimeZone } from '../schools/time-zone';
+import { loadHolidayRule } from '../timetables/holidays';
+import { cancelClasses, isActiveOrOnHoliday, restoreClasses } from './cancellation';
 import { applyEdits, requireValidEdits } from './edits';
 import { lockMatchingClasses, lockScheduledClasses, matchFollowingClasses } from './locks';
 import { requireAssignableStaff } from './staff';
@@ -36,7 +38,10 @@ function moveLaterClass(later: TimeRange, origin: TimeRange, moved: TimeRange, t
   return { startAt: new Date(startMs).toISOString(), endAt: new Date(startMs + durationMs).toISOString() };
 }
 
-/** Later classes receive only the fields that changed, so they keep their other differences. */
+/**
+ * Later classes receive only the fields that changed, so they keep their other differences. One that moves onto
+ * or off a holiday is cancelled or restored.
+ */
 export async function updateClass(
   context: MemberContext,
   classId: string,
@@ -62,6 +67,7 @@ export async function updateClass(
   if (teacherId) await requireAssignableStaff(context, teacherId);
   const timeZone = await getSchoolTimeZone(database, actor.schoolId);
   const getPlanDueAt = await loadPlanDueAtRule(database, actor.schoolId);
+  const isInHoliday = await loadHolidayRule(database, actor.schoolId);
 
   function editClass(current: LockedClass): LockedClass {
     const edited = {
@@ -72,13 +78,29 @@ export async function updateClass(
     if (!startAt && !endAt) return edited;
     const moved = current === origin ? fields : moveLaterClass(current, origin, fields, timeZone);
     const planDueAt = moved.startAt === current.startAt ? current.planDueAt : getPlanDueAt(moved.startAt);
-    return { ...edited, startAt: moved.startAt, endAt: moved.endAt, planDueAt };
+    const crossesHoliday = current !== origin && isInHoliday(moved.startAt) !== isInHoliday(current.startAt);
+    const cancelled = crossesHoliday ? isInHoliday(moved.startAt) : current.cancelled;
+    return { ...edited, startAt: moved.startAt, endAt: moved.endAt, planDueAt, cancelled };
   }
 
   const edits = classes
-    .filter(({ cancelled }) => !cancelled)
+    .filter(isActiveOrOnHoliday)
     .map((current) => ({ current, edited: editClass(current) }))
     .filter(({ current, edited }) => !isDeepStrictEqual(current, edited));
-  await requireValidEdits(context, edits);
+  await requireValidEdits(
+    context,
+    edits.map(({ current, edited }) => ({ current: { ...current, cancelled: false }, edited })),
+  );
+  await cancelClasses(
+    context,
+    edits.flatMap(({ current, edited }) => (edited.cancelled ? current : [])),
+    'holiday',
+  );
   await applyEdits(context, edits, 'edited');
+  await restoreClasses(
+    context,
+    edits.flatMap(({ current, edited }) =>
+      edited.cancelled ? [] : { ...edited, cancelled: current.cancelled },
+    ),
+  );
 }

@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 import { type LockedClass, lockPermittedClasses } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
-import type { CancellationCause } from '../../database/tables/classes';
-import { cancelClasses, restoreClasses } from '../classes/cancellation';
+import { cancelClasses, restoreClasses, storeCancellations } from '../classes/cancellation';
 import { type ClassEdit, storeEdits } from '../classes/edits';
 import type { WriteOperation } from './processor';
 
@@ -16,16 +15,6 @@ function parseIds(rowsJson: string): string[] {
 
 function lockClasses(context: MemberContext, rowsJson: string): Promise<LockedClass[]> {
   return lockPermittedClasses(context, parseIds(rowsJson), 'manage');
-}
-
-/** The writer also replaces the cause of a class that is already cancelled. */
-function createCancellationWriter(cause: CancellationCause): BatchWriter {
-  return (context, rowsJson) =>
-    cancelClasses(
-      context,
-      parseIds(rowsJson).map((id) => ({ id, cancelled: false })),
-      cause,
-    );
 }
 
 export const BATCH_WRITERS: Record<WriteOperation, BatchWriter> = {
@@ -57,8 +46,8 @@ export const BATCH_WRITERS: Record<WriteOperation, BatchWriter> = {
       .where('id', '=', matchAnyId(parseIds(rowsJson)))
       .execute(),
 
-  cancelRemovedClasses: createCancellationWriter('timetable'),
-  cancelHolidayClasses: createCancellationWriter('holiday'),
+  cancelRemovedClasses: (context, rowsJson) => storeCancellations(context, parseIds(rowsJson), 'timetable'),
+  cancelHolidayClasses: (context, rowsJson) => storeCancellations(context, parseIds(rowsJson), 'holiday'),
 
   cancelReplacedClasses: async (context, rowsJson) =>
     cancelClasses(context, await lockClasses(context, rowsJson), 'manual'),

@@ -4,7 +4,6 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
-import { matchAnyId } from '../../database/expressions';
 import { publishToSchool } from '../../events';
 import { announceScheduleChange } from '../classes/announce';
 import { cancelClasses, restoreClasses } from '../classes/cancellation';
@@ -113,11 +112,11 @@ export async function deleteHoliday(context: MemberContext, holidayId: string): 
     lockedClasses.filter(({ startAt }) => !isInHoliday(startAt)),
   );
   // No holiday causes these cancellations any longer, so the removal of another must not restore them.
-  await database
-    .updateTable('classSessions')
-    .set({ cancellationCause: 'manual' })
-    .where('id', '=', matchAnyId(overlaps.map(({ candidate }) => candidate.id)))
-    .execute();
+  await cancelClasses(
+    context,
+    overlaps.map(({ candidate }) => candidate),
+    'manual',
+  );
   publishToSchool(context, 'school_changed');
   await announceScheduleChange(context, 'restored', restoredClasses);
   return {
