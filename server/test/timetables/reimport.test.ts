@@ -163,6 +163,38 @@ test('a lesson that moves onto or off a holiday is cancelled or restored', async
   expect((await listAllClasses(teacher)).map(({ cancelled }) => cancelled)).toEqual([false, true, false]);
 });
 
+test('of two classes that fit one moved lesson, the cancelled one does not displace the planned one', async () => {
+  const { admin, teacher, importRows, getClass, classes } = await createImportedSchool(
+    MATHS,
+    MATHS.replace('Monday', 'Friday'),
+  );
+  await admin.api.cancelClass({ params: { id: classes[0].id } });
+  await submitPlanFixture(teacher, [classes[3]]);
+
+  await importRows(MATHS.replace('Monday', 'Thursday'));
+
+  expect(await getClass(classes[1])).toMatchObject({ cancelled: false, startAt: '2027-01-14T09:00:00.000Z' });
+  expect(await getClass(classes[3])).toMatchObject({ cancelled: false, startAt: '2027-01-21T09:00:00.000Z' });
+});
+
+test('a new room does not create the deleted classes of a lesson again', async () => {
+  const { admin, teacher, importRows, classes } = await createImportedSchool(MATHS);
+  await admin.api.deleteFollowingClasses({ params: { id: classes[1].id } });
+  await importRows(MATHS.replace('R1', 'R9'));
+  expect(await listAllClasses(teacher)).toMatchObject([{ id: classes[0].id, room: 'R9' }]);
+});
+
+test('a class that was moved by hand into a holiday is restored when its lesson moves it back', async () => {
+  const { admin, importRows, getClass, classes } = await createImportedSchool(MATHS);
+  await admin.api.updateClass({
+    params: { id: classes[0].id },
+    body: { ...classes[0], startAt: '2027-01-12T09:00:00Z', endAt: '2027-01-12T10:00:00Z' },
+  });
+  await admin.api.createHoliday({ body: { name: 'Feast', startDate: '2027-01-12', endDate: '2027-01-12' } });
+  await importRows('Okafor,Monday,13:00,14:00,Maths,7A,R1');
+  expect(await getClass(classes[0])).toMatchObject({ cancelled: false, startAt: '2027-01-11T13:00:00.000Z' });
+});
+
 const rowArbitrary = fc
   .tuple(
     fc.constantFrom('Okafor', 'Boateng'),

@@ -18,6 +18,7 @@ import {
   matchWeekClasses,
   type Occurrence,
   type SlotLesson,
+  type StoredSlot,
 } from './class-matching';
 import { getContentKey, getCourseKey, type Lesson, type WeekLessons } from './lesson';
 import { createProposer, isFixedByEvidence, type Proposal } from './proposals';
@@ -95,12 +96,15 @@ function isUpToDate({ lesson, storedClass }: Occurrence): boolean {
   return storedClass?.slot.id === lesson.id && storedClass.cancellationCause !== 'timetable';
 }
 
+/** A class that was deleted by hand stays deleted while its lesson keeps its course and time. */
 function createDeletionTest({ slots, deletedClasses }: StoredSchedule): (occurrence: Occurrence) => boolean {
-  // By content, since a profile merge can leave two slots with the same.
-  const contentKeys = new Map(slots.map((slot) => [slot.id, getContentKey(slot)]));
-  const getKey = (slotId: string, date: string): string => `${date}${contentKeys.get(slotId)}`;
-  const deletedKeys = new Set(deletedClasses.map((row) => getKey(row.timetableSlotId, row.timetableDate)));
-  return ({ lesson, date, storedClass }) => !storedClass && deletedKeys.has(getKey(lesson.id, date));
+  const getSlotKey = (slot: StoredSlot): string => slot.startTime + getCourseKey(slot);
+  const slotKeys = new Map(slots.map((slot) => [slot.id, getSlotKey(slot)]));
+  const deletedKeys = new Set(
+    deletedClasses.map((row) => `${row.timetableDate}${slotKeys.get(row.timetableSlotId)}`),
+  );
+  return ({ lesson, date, storedClass }) =>
+    !storedClass && deletedKeys.size > 0 && deletedKeys.has(date + getSlotKey(lesson));
 }
 
 function createProblem(

@@ -65,6 +65,11 @@ const RENAMED_COURSE_KEYS = [
   createKeyFunction('teacherId', 'subject', 'isoWeekday', 'startTime'),
 ];
 
+/** Where several classes fit one lesson, it goes to one that is not cancelled by hand, then to one with records. */
+function getMatchPriority({ cancellationCause, hasRecords }: ImportedClass): number {
+  return 2 * Number(cancellationCause !== 'manual') + Number(hasRecords);
+}
+
 /** Assigns `classes` to free occurrences with an equal key, and returns the classes that found none. */
 function assignByKeys(
   occurrences: Occurrence[],
@@ -96,7 +101,9 @@ export function matchWeekClasses(
   classes: ImportedClass[],
   courseKeys: ReadonlySet<string>,
 ): void {
-  const currentClasses = classes.filter(({ cancellationCause }) => cancellationCause !== 'timetable');
+  const currentClasses = classes
+    .filter(({ cancellationCause }) => cancellationCause !== 'timetable')
+    .sort((first, second) => getMatchPriority(second) - getMatchPriority(first));
   const removedClasses = classes.filter(({ cancellationCause }) => cancellationCause === 'timetable');
   const unmatchedClasses = assignByKeys(occurrences, currentClasses, SAME_COURSE_KEYS);
   assignByKeys(occurrences, removedClasses, SAME_COURSE_KEYS);

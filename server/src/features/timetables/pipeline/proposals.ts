@@ -56,9 +56,12 @@ export function createProposer(
     for (const field of TEXT_FIELDS.filter(hasChanged)) Object.assign(state, { [field]: lesson[field] });
     if (hasChanged('teacherId')) Object.assign(state, replaceStaff(state, state.teacherId, lesson.teacherId));
     if (TIME_FIELDS.some(hasChanged)) Object.assign(state, resolveTimeRange(date, lesson));
-    if (state.startAt !== storedClass.state.startAt) state.planDueAt = getPlanDueAt(state.startAt);
+    const isMoved = state.startAt !== storedClass.state.startAt;
+    if (isMoved) state.planDueAt = getPlanDueAt(state.startAt);
     const isRescheduled =
-      cancellationCause === 'timetable' || (date !== timetableDate && cancellationCause !== 'manual');
+      cancellationCause === 'timetable' ||
+      (cancellationCause === 'holiday' && isMoved) ||
+      (cancellationCause === null && date !== timetableDate);
     if (isRescheduled) state.cancelled = isHoliday(date);
     return { lesson, date, storedClass, state, isOnHoliday: isRescheduled && state.cancelled };
   }
