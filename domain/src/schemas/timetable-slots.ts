@@ -71,8 +71,9 @@ export const timetableReadingSchema = z.object({
   /** In the order of the school day. It includes unused periods, so only neighbours are consecutive. */
   periods: z.array(timetablePeriodSchema),
   warnings: z.array(timetableWarningSchema),
-  /** A workbook's non-empty sheets and the one that was read; empty and null for other files. */
+  /** A workbook's non-empty sheets. Otherwise empty. */
   sheetNames: z.array(z.string()),
+  /** Null unless exactly one sheet was read. */
   sheet: z.string().nullable(),
   /** The terms of an aSc file whose lessons differ by term. Otherwise empty. */
   termNames: z.array(z.string()),

@@ -66,7 +66,7 @@ export async function getCurrentImport({
   return row ?? null;
 }
 
-/** Replaces the school's import, and keeps its answers except the term. An unreadable file replaces nothing. */
+/** Replaces the school's import, and keeps its answers except the term and the part of the file. */
 export async function createImport(context: MemberContext, file: TimetableFile): Promise<TimetableImport> {
   const { database, services, now } = context;
   const { schoolId } = context.actor;
@@ -79,15 +79,13 @@ export async function createImport(context: MemberContext, file: TimetableFile):
     .select('answers')
     .where('schoolId', '=', schoolId)
     .executeTakeFirst();
-  const readingJson = await services.timetableProcessor.readFile({
-    content,
-    options: previous?.answers.readerOptions,
-  });
+  const readerOptions = { ...previous?.answers.readerOptions, sheet: undefined, termName: undefined };
+  const readingJson = await services.timetableProcessor.readFile({ content, options: readerOptions });
   const row = {
     ...DRAFT_STATE,
     id: randomUUID(),
     fileName: file.fileName,
-    answers: JSON.stringify({ ...previous?.answers, term: undefined }),
+    answers: JSON.stringify({ ...previous?.answers, readerOptions, term: undefined }),
     updatedAt: now.toISOString(),
   };
   return database

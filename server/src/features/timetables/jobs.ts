@@ -58,7 +58,8 @@ function getRememberedAnswers(answers: ImportAnswers): ImportAnswers {
   const teachers = Object.entries(answers.teachers ?? {}).filter(
     ([, assignment]) => assignment === 'excluded',
   );
-  return { ...answers, term: undefined, teachers: Object.fromEntries(teachers) };
+  const readerOptions = { ...answers.readerOptions, termName: undefined };
+  return { ...answers, readerOptions, term: undefined, teachers: Object.fromEntries(teachers) };
 }
 
 async function applyImport(context: MemberContext, run: ImportRun): Promise<void> {

@@ -6,16 +6,22 @@ import { SelectField } from '../../../ui/form/select-field';
 import { useForm } from '../../../ui/form/use-form';
 import { type StepProps, StepScreen } from './step-screen';
 
+const ALL_SHEETS_OPTION: Option = {
+  value: '',
+  label: 'All that fit together',
+  description: 'The largest sheet, and those that add other days, weeks or teachers to it',
+};
+
 function createOptions(names: string[]): Option[] {
   return names.map((name) => ({ value: name, label: name }));
 }
 
 export function SectionStep(step: StepProps): ReactNode {
-  const { sheet, sheetNames, termNames, answers } = step.preview;
+  const { sheetNames, termNames, answers } = step.preview;
   const form = useForm({
     initialValues: {
       ...answers.readerOptions,
-      sheet: sheet ?? undefined,
+      sheet: answers.readerOptions?.sheet ?? '',
       termName: termNames.find((name) => name === answers.readerOptions?.termName) ?? termNames[0],
     },
     schema: readerOptionsSchema,
@@ -26,10 +32,15 @@ export function SectionStep(step: StepProps): ReactNode {
       step={step}
       form={form}
       heading="Which part of the file?"
-      hint="The file has several. One is imported at a time."
+      hint="Choose the part that holds this term's timetable."
     >
       {sheetNames.length > 1 && (
-        <SelectField form={form} name="sheet" label="Sheet" options={createOptions(sheetNames)} />
+        <SelectField
+          form={form}
+          name="sheet"
+          label="Sheet"
+          options={[ALL_SHEETS_OPTION, ...createOptions(sheetNames)]}
+        />
       )}
       {termNames.length > 1 && (
         <SelectField

@@ -28,7 +28,7 @@ export const STEPS: Record<ImportStep, StepDefinition> = {
   section: {
     label: 'Part of the file',
     Component: SectionStep,
-    summarizeAnswer: ({ sheet, answers }) => sheet ?? answers.readerOptions?.termName ?? '',
+    summarizeAnswer: ({ sheet, answers }) => sheet ?? answers.readerOptions?.termName ?? 'Several sheets',
   },
   columns: {
     label: 'Columns',

@@ -26,12 +26,20 @@ const RANGE_SEPARATOR_PATTERN = new RegExp(RANGE_SEPARATOR, 'iu');
 const LABEL_TIME = String.raw`(?<![\d:.])(?:\d{1,2}[:.hu]\d\d(?::\d\d)?|\d{4}|\d{1,2}(?=h| ?[ap]\.?m))(?!\d)(?: ?[ap]\.?m\b\.?|h)?`;
 const LABEL_RANGE_PATTERN = new RegExp(`(${LABEL_TIME})(?:(?:${RANGE_SEPARATOR}| )(${LABEL_TIME}))?`, 'iu');
 
+/** Converts Arabic and Persian digits, and the Arabic AM and PM. */
+function convertArabicTime(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u0635$/, 'am')
+    .replace(/\u0645$/, 'pm');
+}
+
 function parseTime(text: string): ParsedTime | null {
   if (DAY_FRACTION_PATTERN.test(text)) {
     const minutes = Math.round(Number(text.replace(',', '.')) * DAY_MINUTES);
     return minutes < DAY_MINUTES ? { minutes, hasMeridiem: true } : null;
   }
-  const match = TIME_PATTERN.exec(text.normalize('NFKC').toLowerCase());
+  const match = TIME_PATTERN.exec(convertArabicTime(text.normalize('NFKC').toLowerCase()));
   if (!match) return null;
   const [, hourText, minuteText = '0', meridiem] = match;
   let hour = Number(hourText);

@@ -5,8 +5,10 @@ import {
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { findLabelTimes, parseTimeRange } from './clock-times';
-import { isSectionHeader, matchHeader } from './header-names';
+import { isHeaderOf, isSectionHeader, matchHeader } from './header-names';
+import { isPeriodSequence } from './period-ranges';
 import { getCell, listDistinctCells, SAMPLE_ROW_COUNT, sampleColumn, type TableRow } from './table';
+import { findTeacherColumns } from './teacher-columns';
 import { foldText, matchesMajority, numberDuplicates } from './text';
 import { isWeekdayName } from './weekday-names';
 
@@ -18,6 +20,7 @@ export interface ColumnLayout {
   /** A unique, non-empty name for each column. */
   headers: string[];
   columnIndexes: Map<ColumnField, number>;
+  teacherColumns: number[][];
   /** The column that completes the group, as in class "10", section "A". */
   sectionIndex: number | undefined;
   missingFields: ColumnField[];
@@ -95,6 +98,14 @@ function assignColumns(
     const isAssigned = columnIndexes.has(field) || [...columnIndexes.values()].includes(index);
     if (!isAssigned && mapping[field] !== null) columnIndexes.set(field, index);
   }
+  // "Aula" is a room in Spanish and Italian, and a period in Portuguese.
+  const roomIndex = columnIndexes.get('room') ?? -1;
+  const hasPeriod = columnIndexes.has('periodLabel') || columnIndexes.has('startTime');
+  if (!hasPeriod && !mapping.room && isHeaderOf('periodLabel', headers[roomIndex] ?? '')) {
+    if (isPeriodSequence(sampleColumn(dataRows, roomIndex))) {
+      columnIndexes.set('periodLabel', roomIndex).delete('room');
+    }
+  }
   return columnIndexes;
 }
 
@@ -132,6 +143,7 @@ export function findColumnLayout(rows: TableRow[], mapping: ColumnMapping = {}):
     dataRows,
     headers,
     columnIndexes,
+    teacherColumns: findTeacherColumns(headerRow?.cells ?? [], columnIndexes.get('teacherName') ?? -1),
     sectionIndex: columnIndexes.has('group') ? sectionIndex : undefined,
     missingFields,
     isFetExport,

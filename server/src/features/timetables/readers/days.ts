@@ -44,11 +44,14 @@ function classifyQualifiers(
   const weekdayCount = new Set(qualifiedDays.map(({ isoWeekday }) => isoWeekday)).size;
   const hasPairs = qualifiers.length === 2 && weekdayCount > 1 && qualifiedDays.length > weekdayCount;
   // "Mon 1, Mon 2, Tue 1" lists half-days, whereas "Mon 1, Tue 1, Mon 2" lists weeks.
-  const hasNumberedNeighbours =
-    isOrdered && days[0]?.isoWeekday === days[1]?.isoWeekday && qualifiers.every(isDayNumber);
-  if (hasPairs && hasNumberedNeighbours) return 'halfDay';
+  const hasAdjacentPairs =
+    isOrdered &&
+    days[0]?.isoWeekday === days[1]?.isoWeekday &&
+    weekdayCount > 1 &&
+    days.length <= 2 * weekdayCount;
+  if (hasPairs && hasAdjacentPairs && qualifiers.every(isDayNumber)) return 'halfDay';
   if (qualifiers.every(isAlternatingWeek)) return 'week';
-  if (hasPairs) return 'halfDay';
+  if (hasPairs || hasAdjacentPairs) return 'halfDay';
   const hasDates = qualifiedDays.length === weekdayCount && qualifiers.every((text) => /\d/.test(text));
   return hasDates ? 'date' : 'unknown';
 }
@@ -86,8 +89,9 @@ export function resolveDays(labels: string[], isOrdered: boolean): Map<string, R
       resolvedDays.set(label, { isoWeekday, weekType: 'all', halfDay: qualifier });
     }
   }
-  // Zero-based numbering starts on Sunday as often as on Monday.
-  if (!labels.includes('0')) {
+  // Zero-based numbering starts on Sunday as often as on Monday, and Vietnam and Brazil number Monday 2.
+  const numbers = new Set(labels.filter((label) => /^\d+$/.test(label)).map(Number));
+  if (!numbers.has(0) && (numbers.has(1) || !numbers.has(2) || !numbers.has(6))) {
     for (const label of labels.filter(isDayNumber)) {
       resolvedDays.set(label, { isoWeekday: Number(label), weekType: 'all' });
     }

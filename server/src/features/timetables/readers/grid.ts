@@ -12,8 +12,12 @@ import { isHeaderOf, matchHeader } from './header-names';
 import { ReadingBuilder } from './reading-builder';
 import { SpellingRegistry } from './spellings';
 import { describeRow, getCell, listDistinctCells, sampleColumn, type TableRow } from './table';
+import { findTeacherColumns, listTeacherCells } from './teacher-columns';
 import { isBlank, matchesMajority } from './text';
 import { isAlternatingWeek, parseWeekType } from './week-types';
+
+const CLASS_NAME_PATTERN = /^\d{1,2}[ .-]?\p{L}$/u;
+const LEGEND_PATTERN = /^(?:(?:key|codes?|note) ?:|(?:l[eé]gend[ae]?|leyenda|notes|notas|remarks)(?: ?:|$))/i;
 
 /** Returns null for a grid whose rows are classes or rooms. */
 function findTeacherColumnIndex(
@@ -34,7 +38,8 @@ function findTeacherColumnIndex(
       isOtherField:
         !isMapped &&
         matches.length === 0 &&
-        headers.some((header) => isHeaderOf('group', header) || isHeaderOf('room', header)),
+        (headers.some((header) => isHeaderOf('group', header) || isHeaderOf('room', header)) ||
+          matchesMajority([...names], (name) => CLASS_NAME_PATTERN.test(name))),
     };
   });
   const [best] = columns.sort((left, right) => left.rank - right.rank || right.nameCount - left.nameCount);
@@ -106,6 +111,16 @@ export function readGrid(
   );
   if (teacherIndex === null) return null;
 
+  const leadingHeaders = Array.from(
+    { length: leadingColumnCount },
+    (_, index) => sampleColumn(headerRows, index).find((cell) => !isHeaderOf('weekday', cell)) ?? '',
+  );
+  const teacherColumns = findTeacherColumns(leadingHeaders, teacherIndex);
+  const subjectIndex = leadingHeaders.findIndex(
+    (cell, index) => index !== teacherIndex && isHeaderOf('subject', cell),
+  );
+  const legendRowNumber =
+    dataRows.find((row) => LEGEND_PATTERN.test(row.cells.find(Boolean) ?? ''))?.number ?? Infinity;
   const dayNames = columns.map(({ dayName }) => dayName);
   const builder = new ReadingBuilder('grid', dayNames, options);
   const spellings = new SpellingRegistry();
@@ -114,21 +129,28 @@ export function readGrid(
     const teacherName = getCell(row, teacherIndex);
     const isMergedHeading =
       listDistinctCells(row).length === 1 && getCell(row, leadingColumnCount) === teacherName;
-    if ((teacherName && isMergedHeading) || TOTALS_PATTERN.test(teacherName)) {
+    if (
+      (teacherName && isMergedHeading) ||
+      TOTALS_PATTERN.test(teacherName) ||
+      row.number >= legendRowNumber
+    ) {
       builder.addWarning(row.number, describeRow(row), 'This row is not a teacher, so it was left out.');
       continue;
     }
+    const teacherNames = listTeacherCells(row, teacherColumns).flatMap((cell) =>
+      spellings.splitNames('teacherName', cell),
+    );
+    const subject = spellings.getSpelling('subject', getCell(row, subjectIndex));
     for (const [position, { index, dayName, period }] of columns.entries()) {
-      const groups = spellings.splitNames('group', getCell(row, index));
-      if (groups.length === 0) continue;
-      const lesson = {
-        teacherNames: spellings.splitNames('teacherName', teacherName),
-        subject: '',
+      const cell = getCell(row, index);
+      const groups = spellings.splitNames('group', cell);
+      // A formula that references an empty cell gives 0.
+      if (groups.length === 0 || cell === '0') continue;
+      builder.addPlacement({
+        teacherNames,
+        subject,
         groups,
         rooms: [],
-      };
-      builder.addPlacement({
-        ...lesson,
         row: row.number,
         dayName,
         weekType: weekTypes[position] ?? 'all',

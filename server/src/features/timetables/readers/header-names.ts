@@ -22,7 +22,7 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     leerkracht, lärare, lærer, opettaja, nauczyciel, učitel, vyučující, nastavnik, tanár, öğretmen, guru, pengajar,
     mwalimu, giáo viên, учитель, преподаватель, вчитель, викладач, учител, εκπαιδευτικός, καθηγητής, المعلم, المدرس,
     الأستاذ, معلم, מורה, शिक्षक, ครู, ครูผู้สอน, 教师, 老师, 教師, 教員, 교사, instructor, educator, lecturer,
-    taught by, prof, staff, staff member, tutor, faculty, name, full name`,
+    subject teacher, assigned teacher, teacher assigned, taught by, prof, staff, staff member, tutor, faculty, name, full name`,
   weekType: `week type, week, weeks, week a b, a b week, a b, wk, woche, wochentyp, semaine, semana, settimana, vecka,
     uge, uke, viikko, tydzień, týden, hét, săptămâna, hafta, minggu, tuần, неделя, тиждень, εβδομάδα, الأسبوع, 单双周`,
   weekday: `weekday, week day, day of week, day of the week, day, days, tag, wochentag, jour, jour de la semaine, día,
@@ -63,6 +63,10 @@ const NEUTRAL_WORD_PATTERN =
 const IDENTIFIER_WORD_PATTERN = /(?<!\S)(?:id|code|no|nr|num|number|initials|short|kurzel)(?!\S)/g;
 /** Makes "Teacher" and "Teacher name" better matches than "Teacher ID". */
 const IDENTIFIER_RANK_PENALTY = 1000;
+const NAME_PART_PATTERN =
+  /^(?:teachers? ?)?(?:(?:first|last|given|family|sur|fore|vor|nach|familien)? ?name|nom|prenom|nombres?|apellidos?|(?:cog|sobre)?nome|(?:voor|achter)naam|imie|nazwisko|имя|фамилия)$/;
+/** Worse than any of `HEADER_NAMES`, and better than an identifier. */
+const NAME_PART_MATCH: HeaderMatch = { field: 'teacherName', rank: IDENTIFIER_RANK_PENALTY - 1 };
 const MAX_HEADER_LENGTH = 100;
 
 const matchesByName = new Map<string, HeaderMatch[]>();
@@ -85,10 +89,17 @@ function matchName(name: string): HeaderMatch[] | undefined {
   );
 }
 
-/** The fields that `header` can stand for, also in the forms "Start (hh:mm)" and "Day / Jour". */
+/** The fields that `header` can stand for, also in the forms "Start (hh:mm)", "Day / Jour" and "Teacher 1". */
 export function matchHeader(header: string): HeaderMatch[] {
   if (header.length > MAX_HEADER_LENGTH) return [];
-  return matchName(header) ?? matchName(header.replace(/[([/].*/, '')) ?? [];
+  const matches = matchName(header) ?? matchName(header.replace(/[([/].*/, ''));
+  if (matches) return matches;
+  if (isNamePartHeader(header)) return [NAME_PART_MATCH];
+  return matchName(header.replace(/1$/, ''))?.filter(({ field }) => field === 'teacherName') ?? [];
+}
+
+export function isNamePartHeader(header: string): boolean {
+  return NAME_PART_PATTERN.test(foldText(header));
 }
 
 export function isSectionHeader(header: string): boolean {

@@ -9,7 +9,8 @@ import { readAsc } from './asc';
 import { parseDelimitedText } from './delimited-text';
 import { createLimitError, createUnreadableError } from './errors';
 import { readFet } from './fet';
-import { readBestSheet, readTable } from './read-table';
+import { readSheets } from './read-sheets';
+import { readTable } from './read-table';
 import { parseWorkbook } from './workbook';
 import { parseXml } from './xml';
 
@@ -50,7 +51,7 @@ function readXml(text: string, options: ReaderOptions): TimetableReading {
 
 async function readContent(buffer: Buffer, options: ReaderOptions): Promise<TimetableReading | null> {
   if (buffer.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
-    return readBestSheet(await parseWorkbook(buffer), options);
+    return readSheets(await parseWorkbook(buffer), options);
   }
   const unsupportedTypeMessage = UNSUPPORTED_TYPE_MESSAGES[(await fileTypeFromBuffer(buffer))?.ext ?? ''];
   if (unsupportedTypeMessage) throw createUnreadableError(unsupportedTypeMessage);

@@ -6,6 +6,8 @@ import type {
 
 import { findLabelTimes, parseTimeRange } from './clock-times';
 import type { ColumnLayout } from './columns';
+import { fillContinuedCells } from './continued-cells';
+import { expandPeriodLabel, isPeriodSequence } from './period-ranges';
 import { ReadingBuilder, type Lesson } from './reading-builder';
 import { SpellingRegistry } from './spellings';
 import {
@@ -16,25 +18,30 @@ import {
   sampleColumn,
   type TableRow,
 } from './table';
-import { isBlank, splitList } from './text';
+import { listTeacherCells } from './teacher-columns';
+import { isBlank, matchesMajority, splitList } from './text';
 import { parseWeekType, UNKNOWN_WEEK_MESSAGE } from './week-types';
+import { isWeekdayName } from './weekday-names';
 
 /** Conventions that only the file as a whole reveals. */
 interface Notation {
   /** A time such as 8.4 exists, so 8.5 is 8.50 as a spreadsheet stores it, and not half past eight. */
   hasDecimalMinutes: boolean;
-  /** A period such as 3 exists, so 8-9 is a double period, and not a range of hours. */
+  /** Periods are numbered, so 8-9 is a double period, and not a range of hours. */
   hasPeriodNumbers: boolean;
+  /** The start and end columns hold a lesson's first and last period, and not times. */
+  hasPeriodBounds: boolean;
+  /** In lower case. */
+  teacherCells: Set<string>;
   spellings: SpellingRegistry;
 }
 
 const SAMPLE_VALUE_COUNT = 3;
 // Neither a comma ("Smith, Jo") nor a slash between single letters ("Raj s/o Kumar") separates teachers.
 const TEACHER_SEPARATOR = /[+;]| [&/] |(?<=\p{L}{2})\/(?=\p{L}{2})/u;
-const DAY_SEPARATOR = /[,;/+&]/;
+const AMBIGUOUS_TEACHER_SEPARATOR = /[,/&]| (?:and|und|et|en|[eiy]) /i;
+const DAY_SEPARATOR = /[,;/+&]| and /i;
 const RESOURCE_SEPARATOR = /[,;|]/;
-const PERIOD_RANGE_PATTERN = /^(\d{1,2})\.? ?\p{Pd} ?(\d{1,2})\.?$/u;
-const PERIOD_LIST_PATTERN = /^\d{1,2}(?: ?[,+&/] ?\d{1,2}){1,9}$/;
 
 function getField(row: TableRow | undefined, field: ColumnField, layout: ColumnLayout): string {
   const value = getIntegerCell(row, layout.columnIndexes.get(field));
@@ -50,29 +57,60 @@ function isRepeatedHeader(row: TableRow, layout: ColumnLayout): boolean {
 
 function listDayNames(row: TableRow, layout: ColumnLayout): string[] {
   const value = getField(row, 'weekday', layout);
-  const names = layout.isFetExport || /\d/.test(value) ? [] : splitList(value, DAY_SEPARATOR);
+  const separator = value.includes(' ') && value.split(' ').every(isWeekdayName) ? / / : DAY_SEPARATOR;
+  const names = layout.isFetExport || /\d/.test(value) ? [] : splitList(value, separator);
   return names.length > 1 && !names.some((name) => parseWeekType(name)) ? names : [value];
 }
 
-/** Expands `1-3` or `1+2` to its period numbers. */
-function expandPeriodLabel(label: string): string[] {
-  if (PERIOD_LIST_PATTERN.test(label)) return label.split(/\D+/);
-  const [, first = 0, last = 0] = PERIOD_RANGE_PATTERN.exec(label)?.map(Number) ?? [];
-  if (first >= last) return [label];
-  return Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
+/** Splits at a comma or "and" only where each part is also a teacher by itself elsewhere in the file. */
+function listTeacherNames(
+  row: TableRow,
+  layout: ColumnLayout,
+  { teacherCells, spellings }: Notation,
+): string[] {
+  return listTeacherCells(row, layout.teacherColumns).flatMap((cell) => {
+    if (layout.isFetExport) return splitList(cell);
+    const parts = splitList(cell, AMBIGUOUS_TEACHER_SEPARATOR);
+    const names = parts.every((part) => teacherCells.has(part.toLowerCase())) ? parts : [cell];
+    return names.flatMap((name) => spellings.splitNames('teacherName', name, TEACHER_SEPARATOR));
+  });
 }
 
-function readLesson(row: TableRow, layout: ColumnLayout, spellings: SpellingRegistry): Lesson {
+function readLesson(row: TableRow, layout: ColumnLayout, notation: Notation): Lesson {
+  const { spellings } = notation;
   const listNames = (field: ColumnField, separator?: RegExp): string[] =>
     spellings.splitNames(field, getField(row, field, layout), separator);
   const group = getField(row, 'group', layout);
   const section = getCell(row, layout.sectionIndex);
   return {
-    teacherNames: listNames('teacherName', layout.isFetExport ? undefined : TEACHER_SEPARATOR),
+    teacherNames: listTeacherNames(row, layout, notation),
     subject: spellings.getSpelling('subject', getField(row, 'subject', layout)),
     groups: spellings.splitNames('group', isBlank(section) ? group : `${group} ${section}`),
     rooms: listNames('room'),
     resources: listNames('resources', RESOURCE_SEPARATOR),
+  };
+}
+
+function formatPeriodBounds(row: TableRow, layout: ColumnLayout): string {
+  return [getField(row, 'startTime', layout), getField(row, 'endTime', layout)].filter(Boolean).join('-');
+}
+
+function inferNotation(rows: TableRow[], layout: ColumnLayout): Notation {
+  const listValues = (field: ColumnField): string[] => rows.map((row) => getField(row, field, layout));
+  const isNumber = (value: string): boolean => /^\d{1,2}$/.test(value);
+  const labels = listValues('periodLabel');
+  const times = [...listValues('startTime'), ...listValues('endTime')];
+  return {
+    hasDecimalMinutes: times.some((time) => /^[1-9]\d?[.,](?:[1-4]0?|[01345]5)$/.test(time)),
+    hasPeriodNumbers: !layout.isFetExport && (labels.some(isNumber) || isPeriodSequence(labels)),
+    hasPeriodBounds:
+      !layout.columnIndexes.has('periodLabel') &&
+      matchesMajority(times, isNumber) &&
+      isPeriodSequence(rows.map((row) => formatPeriodBounds(row, layout))),
+    teacherCells: new Set(
+      rows.flatMap((row) => listTeacherCells(row, layout.teacherColumns)).map((cell) => cell.toLowerCase()),
+    ),
+    spellings: new SpellingRegistry(),
   };
 }
 
@@ -82,9 +120,11 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
     notation.hasDecimalMinutes ? getValue(field).replace(/^[1-9]\d?[.,]\d$/, '$&0') : getValue(field);
   const rejectRow = (value: string, message: string): void => builder.addWarning(row.number, value, message);
 
-  const { spellings } = notation;
-  const label = spellings.getSpelling('periodLabel', getValue('periodLabel'));
-  const startText = getTime('startTime');
+  const { hasPeriodBounds, hasPeriodNumbers, spellings } = notation;
+  const label = hasPeriodBounds
+    ? formatPeriodBounds(row, layout)
+    : spellings.getSpelling('periodLabel', getValue('periodLabel'));
+  const startText = hasPeriodBounds ? '' : getTime('startTime');
   const labelTimes = findLabelTimes(label);
   const times =
     startText || (labelTimes.startTime && getValue('endTime'))
@@ -103,9 +143,9 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
   } else if (!times) {
     rejectRow(getValue('endTime'), 'This is not a time after the start, so the lesson was left out.');
   } else {
-    const lesson = readLesson(row, layout, spellings);
+    const lesson = readLesson(row, layout, notation);
     const labels =
-      notation.hasPeriodNumbers && !times.startTime
+      (hasPeriodNumbers || hasPeriodBounds) && !times.startTime
         ? expandPeriodLabel(label)
         : [label || (times.startTime ?? '')];
     for (const dayName of listDayNames(row, layout)) {
@@ -120,17 +160,10 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
 /** Reads a table with one lesson per row, which includes FET's CSV export. */
 export function readRows(layout: ColumnLayout, options: ReaderOptions): TimetableReading {
   const { headers, columnIndexes, missingFields, isFetExport } = layout;
-  const rows =
+  const dataRows =
     missingFields.length > 0 ? [] : layout.dataRows.filter((row) => !isRepeatedHeader(row, layout));
-  const hasValue = (field: ColumnField, pattern: RegExp): boolean =>
-    rows.some((row) => pattern.test(getField(row, field, layout)));
-  const notation = {
-    hasDecimalMinutes: (['startTime', 'endTime'] as const).some((field) =>
-      hasValue(field, /^[1-9]\d?[.,](?:[1-4]0?|[01345]5)$/),
-    ),
-    hasPeriodNumbers: !isFetExport && hasValue('periodLabel', /^\d{1,2}$/),
-    spellings: new SpellingRegistry(),
-  };
+  const rows = fillContinuedCells(dataRows, layout);
+  const notation = inferNotation(rows, layout);
   const dayNames = rows.flatMap((row) => listDayNames(row, layout));
   const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : 'rows', dayNames, options);
   for (const row of rows) addRow(row, layout, notation, builder);

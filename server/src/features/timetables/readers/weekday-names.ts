@@ -55,13 +55,15 @@ function listLocaleNames(locale: string): Map<string, NameMatch> {
   });
   listWeekdayNames(locale, 'short').forEach((name, index) => addName(name, index, 'short'));
   fullNames.forEach((name, index) => addName(name, index, 'full'));
-  // School conventions that CLDR lacks: "M T W R F", "Weds" and "2ª feira".
+  // School conventions that CLDR lacks: "M T W R F", "Weds", "2ª feira" and Arabic without the article.
   if (locale === 'en') {
     addName('t', 1, 'partial');
     addName('weds', 2, 'short');
     addName('r', 3, 'partial');
   } else if (locale === 'pt') {
     for (let index = 0; index < 5; index++) addName(`${index + 2}a feira`, index, 'full');
+  } else if (locale === 'ar') {
+    fullNames.forEach((name, index) => addName(name.replace(/^ال/, ''), index, 'full'));
   }
   return matches;
 }

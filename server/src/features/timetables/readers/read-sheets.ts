@@ -1,0 +1,95 @@
+import {
+  MAX_TIMETABLE_SLOT_COUNT,
+  type ReaderOptions,
+  type TimetableReading,
+  type TimetableSlot,
+} from '@lesson-tracker/domain/schemas/timetable-slots';
+
+import { createLimitError } from './errors';
+import { inferPeriods } from './periods';
+import { readTable } from './read-table';
+import { parseWeekType } from './week-types';
+import type { Sheet } from './workbook';
+
+type SheetReading = TimetableReading & { sheet: string };
+
+/** A sheet with more of its slots at occupied times is another version of the timetable, not a part of it. */
+const MAX_OCCUPIED_SLOT_SHARE = 0.25;
+
+/** Gives the lessons of sheets such as "Week A" and "Week B" their week. A bare "A" or "1" can be a class. */
+function applySheetWeeks(readings: SheetReading[]): SheetReading[] {
+  const weekTypes = readings.map(({ sheet }) => (sheet.length > 2 ? parseWeekType(sheet) : null));
+  if (!weekTypes.includes('A') || !weekTypes.includes('B')) return readings;
+  return readings.map((reading, index) => {
+    const weekType = weekTypes[index] ?? 'all';
+    const slots = reading.slots.map((slot) => (slot.weekType === 'all' ? { ...slot, weekType } : slot));
+    return { ...reading, slots };
+  });
+}
+
+function listTimeKeys({ teacherName, weekType, isoWeekday, periodLabel }: TimetableSlot): string[] {
+  const weekTypes = weekType === 'all' ? ['A', 'B'] : [weekType];
+  return weekTypes.map((week) => [teacherName.toLowerCase(), week, isoWeekday, periodLabel].join('\n'));
+}
+
+/** Selects the first of `readings`, and those that continue it, such as other days or departments. */
+function selectParts(readings: SheetReading[]): SheetReading[] {
+  const occupiedKeys = new Set<string>();
+  return readings.filter(({ format, slots }) => {
+    const keys = slots.flatMap(listTimeKeys);
+    const occupiedCount = keys.filter((key) => occupiedKeys.has(key)).length;
+    if (format !== readings[0]?.format || occupiedCount > keys.length * MAX_OCCUPIED_SLOT_SHARE) return false;
+    for (const key of keys) occupiedKeys.add(key);
+    return true;
+  });
+}
+
+function combineParts(largest: SheetReading, parts: SheetReading[]): TimetableReading {
+  const slots = parts.flatMap((part) => part.slots);
+  if (slots.length > MAX_TIMETABLE_SLOT_COUNT)
+    throw createLimitError(MAX_TIMETABLE_SLOT_COUNT, 'lesson slots');
+  const labels = new Set(largest.periods.map(({ label }) => label));
+  return {
+    ...largest,
+    sheet: null,
+    slots,
+    periods: slots.every(({ periodLabel }) => labels.has(periodLabel))
+      ? largest.periods
+      : inferPeriods(slots),
+    warnings: parts.flatMap(({ sheet, warnings }) =>
+      warnings.map((warning) => ({ ...warning, message: `Sheet "${sheet}": ${warning.message}` })),
+    ),
+    unknownDayNames: [...new Set(parts.flatMap((part) => part.unknownDayNames))],
+    numberedDayNames: [...new Set(parts.flatMap((part) => part.numberedDayNames))].sort(),
+  };
+}
+
+/** Reads `options.sheet`, or else the sheet with the most slots and those that continue it. */
+export function readSheets(sheets: Sheet[], options: ReaderOptions): TimetableReading | null {
+  const selectedSheet = sheets.find(({ name }) => name === options.sheet);
+  const readings = applySheetWeeks(
+    (selectedSheet ? [selectedSheet] : sheets).flatMap(({ name, rows }) => {
+      const reading = readTable(rows, options);
+      return reading ? { ...reading, sheet: name } : [];
+    }),
+  ).sort(
+    (left, right) =>
+      right.slots.length - left.slots.length || left.missingFields.length - right.missingFields.length,
+  );
+  const [largest] = readings;
+  if (!largest) return null;
+  const timetables = readings.filter(
+    ({ slots, unknownDayNames }) => slots.length + unknownDayNames.length > 0,
+  );
+  const parts = selectParts(timetables);
+  const reading = parts.length > 1 ? combineParts(largest, parts) : largest;
+  const message = `This sheet also has lessons, but does not continue the sheet "${largest.sheet}", so it was left out.`;
+  const sheetWarnings = timetables
+    .filter((timetable) => !parts.includes(timetable))
+    .map(({ sheet }) => ({ row: 1, value: sheet, message }));
+  return {
+    ...reading,
+    sheetNames: sheets.map(({ name }) => name),
+    warnings: [...sheetWarnings, ...reading.warnings],
+  };
+}
