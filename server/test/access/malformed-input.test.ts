@@ -1,6 +1,8 @@
 import { routes } from '@lesson-tracker/domain/routes/table';
 import { expect, test } from 'vitest';
 
+import { listClasses, updateClass } from '../support/schedule-fixture';
+import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import { createAccessFixture } from './access-fixture';
 import { createSnapshot, useServerWithoutWorkers } from './restorable-server';
 import { getRouteCase } from './route-cases';
@@ -83,3 +85,14 @@ test.each(Object.entries(routes).filter(([, route]) => route.params ?? route.que
     expect(failures).toEqual([]);
   },
 );
+
+test('an edit that would move a later class of its series past the year 9999 gives 400', async () => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  await createClassFixture(admin, teacher, { repeatWeekCount: 2 });
+  const [firstClass, laterClass] = await listClasses(admin);
+  const getTimes = (date) => ({ startAt: `${date}T09:00:00Z`, endAt: `${date}T10:00:00Z` });
+  await updateClass(admin, laterClass, getTimes('9998-01-01'));
+  await expect(
+    updateClass(admin, firstClass, { ...getTimes('2030-01-01'), scope: 'following' }),
+  ).rejects.toMatchObject({ status: 400, message: expect.stringContaining('later class') });
+});

@@ -3,11 +3,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { removeRepeatedResources, replaceStaff } from '@lesson-tracker/domain/rules/classes';
 import type { ClassFields, updateClassBodySchema } from '@lesson-tracker/domain/schemas/classes';
+import { createTimestampSchema } from '@lesson-tracker/domain/schemas/common';
 import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
 
 import { type LockedClass, requireClassPermission } from '../../access';
 import type { MemberContext } from '../../context';
+import { parseInput } from '../../http/validation';
 import { loadPlanDueAtRule } from '../plans/deadline';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { loadHolidayRule } from '../timetables/holidays';
@@ -17,6 +19,8 @@ import { lockMatchingClasses, lockScheduledClasses, matchFollowingClasses } from
 import { requireAssignableStaff } from './staff';
 
 type TimeRange = Pick<ClassFields, 'startAt' | 'endAt'>;
+
+const laterStartSchema = createTimestampSchema('The start of each later class');
 
 function getChangedFields(current: ClassFields, fields: ClassFields): Partial<ClassFields> {
   return Object.fromEntries(
@@ -35,7 +39,10 @@ function moveLaterClass(later: TimeRange, origin: TimeRange, moved: TimeRange, t
     .add(getStart(origin).toPlainDate().until(getStart(moved).toPlainDate()))
     .toZonedDateTime({ timeZone, plainTime: getStart(moved).toPlainTime() }).epochMilliseconds;
   const durationMs = Date.parse(moved.endAt) - Date.parse(moved.startAt);
-  return { startAt: new Date(startMs).toISOString(), endAt: new Date(startMs + durationMs).toISOString() };
+  return {
+    startAt: parseInput(laterStartSchema, new Date(startMs).toISOString()),
+    endAt: new Date(startMs + durationMs).toISOString(),
+  };
 }
 
 /**
