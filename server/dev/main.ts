@@ -66,7 +66,7 @@ await runEntryPoint(async () => {
   startNodeProcess(
     [require.resolve('expo/bin/cli'), 'start', '--port', String(bundlerPort)],
     CLIENT_DIRECTORY,
-    { EXPO_PUBLIC_SERVER_URL: config.publicUrl, ...environment },
+    { EXPO_PUBLIC_SERVER_URL: config.publicUrl, EXPO_PACKAGER_PROXY_URL: config.publicUrl, ...environment },
     'ignore',
   );
   prefetchWebBundle(targets.bundlerUrl).catch(console.error);
