@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import writeExcelFile from 'write-excel-file/universal';
 
 import { createClassFixture, createSchoolFixture } from '../../server/test/support/school-fixture';
 import {
   createTimetableCsv,
   importTimetable,
   listAllClasses,
+  previewTimetable,
   TEST_TERM,
 } from '../../server/test/support/timetable-fixture';
 import { createPickedFile } from './support/fake-device';
@@ -83,6 +85,51 @@ test('a grid: leaves out a duty code, and asks for subjects and period times', a
     startAt: '2027-01-11T09:05:00.000Z',
     endAt: '2027-01-11T11:10:00.000Z',
   });
+});
+
+test('an aSc file with two terms asks for one, also after an earlier import chose the other', async () => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const xml = `<timetable>
+    <periods><period period="1" starttime="9:00" endtime="10:00"/></periods>
+    <termsdefs><termsdef name="Autumn" terms="10"/><termsdef name="Winter" terms="01"/></termsdefs>
+    <teachers><teacher id="T" name="Okafor"/></teachers><subjects><subject id="S" name="Art"/></subjects>
+    <lessons><lesson id="L" teacherids="T" subjectid="S"/></lessons>
+    <cards>
+      <card lessonid="L" period="1" days="10" terms="10"/><card lessonid="L" period="1" days="01" terms="01"/>
+    </cards>
+  </timetable>`;
+  await importTimetable(admin, xml, { readerOptions: { termName: 'Autumn' } });
+  const { filePicker } = await renderApp(server, admin, '/school/timetable');
+  filePicker.pickDocuments.mockResolvedValueOnce([createPickedFile('asc.xml', Buffer.from(xml))]);
+  await pressButton('Import a new file');
+  await pressButton('Choose file');
+  await chooseOption('Term in the file: Autumn', /Winter/);
+  await pressButton('Continue');
+  await continueFrom('Which term is it for?');
+  await finishImport();
+
+  expect((await listAllClasses(teacher))[0]).toMatchObject({ startAt: '2027-01-12T09:00:00.000Z' });
+});
+
+test("a workbook's sheet is changed from the preview", async () => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const sheets = ['Art', 'Music'].map((subject) => ({
+    sheet: `With ${subject}`,
+    data: [
+      ['Teacher', 'Day', 'Start', 'End', 'Subject'],
+      ['Okafor', 'Monday', '09:00', '10:00', subject],
+    ],
+  }));
+  const workbook = await writeExcelFile(sheets).toBlob();
+  await previewTimetable(admin, await workbook.arrayBuffer());
+  await renderApp(server, admin, '/school/timetable');
+  await pressButton(/Part of the file/);
+  await chooseOption('Sheet: All that fit together', /With Music/);
+  await pressButton('Continue');
+  await continueFrom('Which of these are lessons?');
+  await finishImport();
+
+  expect((await listAllClasses(teacher))[0]).toMatchObject({ subject: 'Music' });
 });
 
 test('a holiday names the classes that it cancels, and its removal reports an overlap', async () => {
