@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
 import type { Images } from '../dependencies';
+import { createTemporaryFile } from './temporary-files';
 
 export const images: Images = {
   async compressImage(file) {
@@ -23,6 +24,8 @@ export const images: Images = {
     );
     // The compressor returns the original when that is smaller.
     if (content.size === 0 || content.size >= original.size) return file;
+    // Sign-out deletes it from there.
+    await content.move(createTemporaryFile(content.name));
     return { ...file, mimeType: isPng ? file.mimeType : JPEG_MIME_TYPE, content };
   },
   createImageUri: (content) => (content as File).uri,

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { createLocalCoordinator } from '../data/upload-queue/local-coordinator';
 import type { QueueCoordinator, UploadStorage } from '../data/upload-queue/ports';
+import { deleteTemporaryFiles } from './temporary-files';
 
 const coordinatorsByAccountKey = new Map<string, QueueCoordinator>();
 
@@ -14,11 +15,18 @@ function listRevisions(directory: Directory): File[] {
     .sort((first, second) => parseInt(second.name) - parseInt(first.name));
 }
 
+/** expo-file-system has no fsync, so a power loss can leave the newest revision empty. */
+function findCurrentRevision(revisions: File[]): File | undefined {
+  return revisions.find(({ size }) => size > 0);
+}
+
 /** A recursive deletion can stop halfway, so `directory` first leaves the queue in one move. */
 async function deleteDirectory(directory: Directory): Promise<void> {
   if (!directory.exists) return;
-  const deletedDirectory = new Directory(Paths.cache, randomUUID());
-  await directory.move(deletedDirectory);
+  // A move to the cache can be a copy on Android, which would fail on a full disk.
+  const deletedDirectory = new Directory(Paths.document, 'deleted-uploads');
+  deletedDirectory.create({ idempotent: true });
+  await directory.move(new Directory(deletedDirectory, randomUUID()));
   deletedDirectory.delete();
 }
 
@@ -44,9 +52,7 @@ export function openUploadStorage(accountKey: string): UploadStorage {
     async readEntries() {
       const entries = [];
       for (const directory of getDirectory().exists ? getDirectory().list() : []) {
-        // expo-file-system has no fsync, so a power loss can leave the newest revision empty.
-        const revision =
-          directory instanceof Directory && listRevisions(directory).find(({ size }) => size > 0);
+        const revision = directory instanceof Directory && findCurrentRevision(listRevisions(directory));
         if (revision) entries.push({ id: directory.name, json: await revision.text() });
       }
       return entries;
@@ -54,12 +60,13 @@ export function openUploadStorage(accountKey: string): UploadStorage {
     // Moving with `overwrite` deletes the destination first, so each revision gets a new name.
     async writeEntry(entryId, json) {
       const directory = createEntryDirectory(entryId);
-      const [latestRevision, ...olderRevisions] = listRevisions(directory);
-      for (const revision of olderRevisions) revision.delete();
+      const revisions = listRevisions(directory);
+      const currentRevision = findCurrentRevision(revisions);
+      for (const revision of revisions) if (revision !== currentRevision) revision.delete();
       const temporaryFile = new File(directory, 'revision.tmp');
       temporaryFile.create({ overwrite: true });
       temporaryFile.write(json);
-      await temporaryFile.move(new File(directory, `${parseInt(latestRevision?.name ?? '0') + 1}.json`));
+      await temporaryFile.move(new File(directory, `${parseInt(currentRevision?.name ?? '0') + 1}.json`));
     },
     deleteEntry: (entryId) => deleteDirectory(getDirectory(entryId)),
     readFile(entryId, fileId) {
@@ -75,6 +82,6 @@ export function openUploadStorage(accountKey: string): UploadStorage {
       if (file.exists) file.delete();
       return Promise.resolve();
     },
-    deleteAll: () => deleteDirectory(getDirectory()),
+    deleteAll: () => deleteDirectory(getDirectory()).finally(deleteTemporaryFiles),
   };
 }

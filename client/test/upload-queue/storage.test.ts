@@ -7,6 +7,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { PHOTO_BYTES } from '../../../server/test/support/evidence-fixture';
 import { createClassFixture, createSchoolFixture } from '../../../server/test/support/school-fixture';
 import { getPlanFileNames } from '../../../server/test/support/submission-fixture';
+import { createTemporaryFile } from '../../src/adapters/temporary-files';
 import { openUploadStorage } from '../../src/adapters/upload-storage';
 import storedQueue from '../fixtures/upload-queue-v1.json';
 import { File, Paths } from '../support/fake-file-system';
@@ -93,6 +94,28 @@ test('reads the previous revision when a power loss left the newest one empty', 
   expect(await harness.queue.loadEntries()).toMatchObject([
     { stage: 'draft', files: [{ fileName: '1.png' }, { fileName: '2.png' }] },
   ]);
+});
+
+test('keeps the previous revision when the write that follows a power loss fails', async () => {
+  const entryId = await harness.submitFiles('plan', [classSession], [createCachedFile('1.png')]);
+  writeFileSync(listStoredPaths('.json').at(-1), '');
+  vi.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(harness.queue.submitDraft(entryId)).rejects.toThrow('ENOSPC');
+
+  expect(await harness.queue.loadEntries()).toMatchObject([{ files: [{ fileName: '1.png' }] }]);
+});
+
+test('deletes the cached copies of picked and opened files with the queue', async () => {
+  mkdirSync(join(Paths.cache, 'ImagePicker'));
+  await harness.submitFiles('plan', [classSession], [createCachedFile('ImagePicker/capture.png')]);
+  createTemporaryFile('Fractions.pdf').write('PDF bytes');
+  createCachedFile('icon-font.ttf');
+
+  await harness.queue.deleteAllEntries();
+
+  expect(readdirSync(Paths.cache)).toEqual(['icon-font.ttf']);
+  expect(readdirSync(Paths.document, { recursive: true })).toEqual(['uploads']);
 });
 
 test('refuses a truncated file instead of retrying it', async () => {
