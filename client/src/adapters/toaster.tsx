@@ -1,4 +1,4 @@
-import { toast } from 'burnt';
+import { alert, toast } from 'burnt';
 import { Toaster as BurntToaster } from 'burnt/web';
 import type { ReactNode } from 'react';
 
@@ -7,7 +7,8 @@ import type { Toaster } from '../dependencies';
 // Android shows only `title`. `duration` is in seconds.
 export const toaster: Toaster = {
   showSuccess: (title) => void toast({ title, preset: 'done', duration: 2 }),
-  showError: (title) => void toast({ title, preset: 'error', duration: 6 }),
+  // An iOS toast truncates to one short line, and its alert wraps. Elsewhere an alert is a toast.
+  showError: (title) => void alert({ title, preset: 'error', duration: 6 }),
 };
 
 /** Renders toasts on the web, where they must not block the controls under them, and nothing on phones. */
