@@ -197,6 +197,52 @@ test('a commit that fails after the PUT leaves the status unchanged until Retry'
   expect(device.putFile).toHaveBeenCalledTimes(1);
 });
 
+test('Retry of a refused plan asks before it replaces one that was sent later', async () => {
+  await queuePlanOffline();
+  await admin.sendRequest('POST', `/api/classes/${classSession.id}/cancel`, {});
+  device.network.setConnected(true);
+  await restartApp('/uploads');
+  await screen.findByText('This class was cancelled.');
+  await admin.api.restoreClass({ params: { id: classSession.id } });
+  await submitPlanFixture(teacher, [classSession]);
+
+  await pressButton('Retry');
+  await screen.findByText('Replace the current plan?');
+  await pressButton('Cancel');
+  expect(await getPlanFileNames(teacher, classSession)).toHaveLength(1);
+  await pressButton('Retry');
+  await pressButton('Replace plan');
+
+  await waitForSuccess('Plan submitted');
+  expect((await getPlanFileNames(teacher, classSession))[1]).toEqual(['Fractions.pdf']);
+});
+
+test('a shared plan names the cancelled class that it skipped', async () => {
+  const otherClass = await createClassFixture(admin, teacher, {
+    startAt: '2027-01-13T09:00:00.000Z',
+    group: '7B',
+  });
+  await openClass('/plan');
+  await chooseFile();
+  await pressButton(/7B/, 'checkbox');
+  device.putFile.mockImplementationOnce(async (request) => {
+    await admin.sendRequest('POST', `/api/classes/${otherClass.id}/cancel`, {});
+    return device.putFile(request);
+  });
+  await pressButton('Submit plan for 2 classes');
+  await waitFor(() =>
+    expect(device.toaster.showError).toHaveBeenCalledWith(
+      'Plan submitted, but not for every class. See Uploads.',
+    ),
+  );
+
+  await restartApp('/uploads');
+
+  await screen.findByText('Plan for Mathematics · 7B');
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  expect(await getPlanFileNames(teacher, classSession)).toEqual([['Fractions.pdf']]);
+});
+
 test('the plan of a cancelled class can be saved as a copy and used for another class', async () => {
   const otherClass = await createClassFixture(admin, teacher, {
     startAt: '2027-01-13T09:00:00.000Z',

@@ -170,6 +170,25 @@ test.each([0, 1])('sends a shared plan to its other class when class %i is cance
 
   expect(await getPlanFileNames(teacher, classes[1 - index])).toEqual([['shared.png']]);
   expect(harness.countSteps('putFile')).toBe(1);
+  expect(await harness.queue.loadEntries()).toMatchObject([
+    { classes: [{ id: classes[index].id }], refusal: { code: 'classes_skipped' } },
+  ]);
+});
+
+test('keeps a shared plan for its skipped class over a restart, and sends it once the class is restored', async () => {
+  const entryId = await submitPlan([firstClass, secondClass], 'shared.png');
+  await cancelClass(firstClass);
+  harness.injectFault('submitPlan', (runStep) => runStep().then(harness.restartApp));
+  await harness.drainQueue();
+  await harness.drainQueue();
+
+  await admin.api.restoreClass({ params: { id: firstClass.id } });
+  await harness.queue.retryEntry(entryId);
+  await harness.drainQueue();
+
+  for (const classSession of [firstClass, secondClass])
+    expect(await getPlanFileNames(teacher, classSession)).toEqual([['shared.png']]);
+  expect(harness.storage.files.size).toBe(0);
 });
 
 test('identifies the page that the server refused, and sends the rest once it is removed', async () => {

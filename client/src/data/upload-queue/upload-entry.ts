@@ -38,6 +38,8 @@ const uploadEntrySchema = z.object({
   purpose: z.enum(UPLOAD_PURPOSES),
   /** A draft belongs to the first. Evidence has only one. */
   classes: z.tuple([entryClassSchema], entryClassSchema),
+  /** The classes of a shared plan that were cancelled, deleted or reassigned while it was queued. */
+  skippedClasses: z.array(entryClassSchema),
   files: z.array(entryFileSchema),
   /** An earlier plan that is submitted instead of `files`. */
   reusedDocument: z.object({ id: z.string(), title: z.string() }).nullable(),
@@ -78,6 +80,9 @@ export function isQueued({ stage, refusal }: UploadEntry): boolean {
 export function needsResourceCheck({ refusal }: UploadEntry): boolean {
   return refusal?.code === 'resource_check_required';
 }
+
+/** The refusal code of what remains of a shared plan that the server has committed for its other classes. */
+export const SKIPPED_CLASSES_CODE = 'classes_skipped';
 
 export function hasClass({ classes }: UploadEntry, classId: string): boolean {
   return classes.some(({ id }) => id === classId);

@@ -10,6 +10,7 @@ import {
   isQueued,
   parseEntry,
   serializeEntry,
+  SKIPPED_CLASSES_CODE,
   type UploadEntry,
 } from './upload-entry';
 
@@ -124,23 +125,44 @@ export class UploadQueue {
     });
   }
 
-  /** Turns a refused entry or a draft into a draft of `classSession`. The server has seen none of its new ids. */
+  /** Turns a refused entry or a draft into a draft of `classSession`. */
   reopenEntry(entryId: string, classSession: EntryClass): Promise<void> {
+    this.resetActivity(entryId);
     return this.updateEntry(entryId, (entry) =>
       isQueued(entry)
         ? {}
         : {
-            submissionId: this.createUuid(),
+            ...this.createResubmission(entry),
             classes: classSession.id === entry.classes[0].id ? entry.classes : [classSession],
-            files: entry.files.map((file) => ({ ...file, uploadId: this.createUuid() })),
             stage: 'draft',
             refusal: null,
           },
     );
   }
 
+  /** Deletes a committed entry. One with `skippedClasses` stays, with its files, as refused for those classes. */
+  completeEntry(entry: UploadEntry): Promise<void> {
+    const [firstClass, ...otherClasses] = entry.skippedClasses;
+    if (firstClass === undefined) return this.deleteEntry(entry.id);
+    const cause =
+      otherClasses.length === 0
+        ? 'This class was cancelled or is no longer yours.'
+        : 'These classes were cancelled or are no longer yours.';
+    return this.updateEntry(entry.id, () => ({
+      ...this.createResubmission(entry),
+      classes: [firstClass, ...otherClasses],
+      stage: 'queued',
+      refusal: {
+        code: SKIPPED_CLASSES_CODE,
+        message: `${cause} The plan was submitted for the rest.`,
+        fileId: null,
+      },
+    }));
+  }
+
   /** Clears the entry's refusal and ends its backoff. */
   async retryEntry(entryId: string): Promise<void> {
+    this.resetActivity(entryId);
     this.storage.postMessage({ type: 'retry', entryId });
     await this.updateEntry(entryId, () => ({ refusal: null }));
   }
@@ -161,6 +183,19 @@ export class UploadQueue {
     return this.changeEntries(() => this.storage.deleteAll());
   }
 
+  private resetActivity(entryId: string): void {
+    this.storage.postMessage({ type: 'activity', entryId, activity: { type: 'idle' } });
+  }
+
+  /** Returns the changes that give `entry` ids that the server has not seen. */
+  private createResubmission({ files }: UploadEntry): Partial<UploadEntry> {
+    return {
+      submissionId: this.createUuid(),
+      skippedClasses: [],
+      files: files.map((file) => ({ ...file, uploadId: this.createUuid() })),
+    };
+  }
+
   private createDraft(entries: UploadEntry[], { purpose, classSession }: DraftTarget): UploadEntry {
     return {
       formatVersion: ENTRY_FORMAT_VERSION,
@@ -169,6 +204,7 @@ export class UploadQueue {
       sequenceNumber: getNextSequenceNumber(entries),
       purpose,
       classes: [classSession],
+      skippedClasses: [],
       files: [],
       reusedDocument: null,
       stage: 'draft',

@@ -5,7 +5,7 @@ import { getUserMessage, isAccessError, isTransientError } from '../errors';
 import type { Store } from '../store';
 import type { EntryActivity, QueueClock } from './ports';
 import { sendEntry, type Transport } from './send-entry';
-import { hasClass, isQueued, type UploadEntry } from './upload-entry';
+import { type EntryClass, hasClass, isQueued, type UploadEntry } from './upload-entry';
 import type { UploadQueue } from './upload-queue';
 
 const MIN_BACKOFF_MS = 2000;
@@ -130,7 +130,7 @@ export class UploadWorker {
       if (this.isUnauthenticated || signal.aborted) return { type: 'idle' };
       if (!isRefusal(error)) throw error;
       const { code, message, details } = error;
-      if (await this.removeUnavailableClasses(entry)) return { type: 'idle' };
+      if (await this.skipUnavailableClasses(entry)) return { type: 'idle' };
       const refusal = { code, message, fileId: typeof details.fileId === 'string' ? details.fileId : null };
       await queue.updateEntry(entry.id, () => ({ refusal }));
       onSettled({ ...entry, refusal });
@@ -139,18 +139,22 @@ export class UploadWorker {
       this.activeAttempt = undefined;
     }
     this.postActivity(entry, { type: 'sent' });
-    await queue.deleteEntry(entry.id);
+    await queue.completeEntry(entry);
     onSettled(entry);
     return { type: 'sent' };
   }
 
   /** Lets a plan reach its other classes when some were cancelled, deleted or reassigned. Returns whether any were. */
-  private async removeUnavailableClasses({ id: entryId, classes }: UploadEntry): Promise<boolean> {
+  private async skipUnavailableClasses({
+    id: entryId,
+    classes,
+    skippedClasses,
+  }: UploadEntry): Promise<boolean> {
     const { api, queue, userId } = this.options;
     if (classes.length === 1) return false;
     const { member, ...account } = await api.getAccount();
     if (member === null || account.userId !== userId) return false;
-    const availableClasses = [];
+    const availableClasses: EntryClass[] = [];
     for (const entryClass of classes) {
       try {
         const classSession = await api.getClass({ params: { id: entryClass.id } });
@@ -164,6 +168,10 @@ export class UploadWorker {
     if (firstClass === undefined || availableClasses.length === classes.length) return false;
     await queue.updateEntry(entryId, () => ({
       classes: [firstClass, ...otherClasses],
+      skippedClasses: [
+        ...skippedClasses,
+        ...classes.filter((entryClass) => !availableClasses.includes(entryClass)),
+      ],
       stage: 'transferring',
     }));
     return true;

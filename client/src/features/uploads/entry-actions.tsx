@@ -17,6 +17,7 @@ import { layout } from '../../ui/theme';
 import { AnotherClassDialog } from './another-class-dialog';
 import { formatEntryContent } from './format';
 import { useQueueChange, useQueueContents, useUploadQueue } from './queue-context';
+import { RetryButton } from './retry-button';
 
 interface DiscardButtonProps {
   entryId: string;
@@ -106,7 +107,7 @@ export function EntryActions({ entry }: { entry: UploadEntry }): ReactNode {
       )}
       {canEdit && <Button mode="contained-tonal" label="Edit" onPress={() => reopenEntry(classes[0])} />}
       {refusal ? (
-        <Button label="Retry" onPress={() => changeQueue((queue) => queue.retryEntry(entry.id))} />
+        <RetryButton entry={entry} />
       ) : (
         <Button mode="contained-tonal" label="Continue draft" onPress={() => openForm(classes[0].id)} />
       )}

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../data/session-context';
-import { isQueued, needsResourceCheck, type UploadEntry } from '../../data/upload-queue/upload-entry';
+import {
+  isQueued,
+  needsResourceCheck,
+  SKIPPED_CLASSES_CODE,
+  type UploadEntry,
+} from '../../data/upload-queue/upload-entry';
 import { type StatusAppearance, StatusChip } from '../../ui/status';
 import { useEntryActivity } from './queue-context';
 
@@ -17,6 +22,8 @@ function getAppearance(entry: UploadEntry, progress: number | undefined): Status
   if (entry.stage === 'draft') return { label: 'Draft', icon: 'pencil-outline', tone: 'neutral' };
   if (needsResourceCheck(entry))
     return { label: 'Needs resource check', icon: 'alert-outline', tone: 'warning' };
+  if (entry.refusal?.code === SKIPPED_CLASSES_CODE)
+    return { label: 'Not sent', icon: 'alert-outline', tone: 'warning' };
   if (entry.refusal) return { label: 'Upload failed', icon: 'alert-circle-outline', tone: 'danger' };
   if (progress === undefined)
     return { label: 'Waiting to upload', icon: 'cloud-clock-outline', tone: 'neutral' };

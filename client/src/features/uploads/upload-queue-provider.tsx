@@ -33,6 +33,8 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
       void invalidateTopic(queryClient, 'classes');
       if (needsResourceCheck(entry)) toaster.showError('Confirm resources to send your evidence');
       else if (entry.refusal) toaster.showError('Upload failed. It is kept in Uploads.');
+      else if (entry.skippedClasses.length > 0)
+        toaster.showError('Plan submitted, but not for every class. See Uploads.');
       else toaster.showSuccess(entry.purpose === 'plan' ? 'Plan submitted' : 'Evidence sent');
     });
     const stopWorker = worker.start();
