@@ -63,6 +63,32 @@ test('each decision opens the next class, and the teacher sees the note', async 
   expect((await telemetry).postDataJSON().name).toBe('review_done');
 });
 
+test('ignores a second press of Accept that arrives as the next class opens', async ({ server, openApp }) => {
+  const { admin, classes } = await createReceivedClasses(server, 2);
+  const page = await openApp(admin, '/admin/evidence', DESKTOP);
+  await expect(getButton(page, 'Accept')).toBeEnabled();
+
+  await page.evaluate(async () => {
+    const findElement = (selector, pattern) =>
+      [...document.querySelectorAll(selector)].find(({ textContent }) => pattern.test(textContent));
+    const pressAccept = () => findElement('button', /^Accept$/).click();
+    await new Promise((resolve) => {
+      new MutationObserver(() => findElement('h2', /G1$/) && resolve()).observe(document.body, {
+        childList: true,
+        characterData: true,
+        subtree: true,
+      });
+      pressAccept();
+    });
+    pressAccept();
+  });
+
+  await expect(getButton(page, 'Accept')).toBeEnabled();
+  expect(await admin.api.getClass({ params: { id: classes[1].id } })).toMatchObject({
+    evidenceStatus: 'Received',
+  });
+});
+
 test('a submission that arrives during a review cannot be accepted unseen', async ({ server, openApp }) => {
   const { school, admin, teacher, classes } = await createReceivedClasses(server, 1);
   const secondAdmin = await createAdminFixture(server, school, admin);

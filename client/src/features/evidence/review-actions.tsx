@@ -15,6 +15,7 @@ import { FormDialog } from '../../ui/form/containers';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/status';
+import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { useMembersQuery } from '../schools/queries';
 import { useIsWide } from '../../ui/theme';
 import { EvidenceBadge } from './evidence-badge';
@@ -77,6 +78,7 @@ export function ReviewActions({
   if (pinnedSubmissionId === undefined && !isFetching) setPinnedSubmissionId(latestSubmissionId);
   const seenSubmissionId = pinnedSubmissionId ?? latestSubmissionId;
   const [isRequestingMore, setIsRequestingMore] = useState(false);
+  const { isGuarded, restartGuard } = useDoubleTapGuard();
 
   async function sendReview(review: EvidenceReview): Promise<void> {
     const [failure] = (await mutation.reviewEvidence(review)).failures;
@@ -95,6 +97,7 @@ export function ReviewActions({
   }
 
   function showLatestSubmission(): void {
+    restartGuard();
     router.setParams({ view: undefined });
     setPinnedSubmissionId(latestSubmissionId);
   }
@@ -114,7 +117,7 @@ export function ReviewActions({
         <OnlineButton
           mode="contained"
           label="Accept"
-          isPending={mutation.isPending}
+          isPending={isGuarded || mutation.isPending}
           onPress={acceptEvidence}
           style={buttonStyle}
         />

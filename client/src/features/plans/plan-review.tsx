@@ -10,6 +10,7 @@ import { Button, type IconButtonProps, OnlineButton } from '../../ui/button';
 import { Notice } from '../../ui/status';
 import { layout, useIsWide } from '../../ui/theme';
 import { KeyboardShortcuts } from '../../ui/keyboard-shortcuts';
+import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { FileViewer } from '../files/file-viewer';
 import { usePrefetchFiles } from '../files/queries';
 import { formatPlanTitle } from './format';
@@ -18,9 +19,6 @@ import { PreviousVersion } from './previous-version';
 import { type PlanDecision, useReviewMutation } from './queries';
 import { QueryDialog } from './query-dialog';
 import { ReviewFrame } from './review-frame';
-
-/** A plan cannot be approved for this long after it opens, so the second tap of a double tap decides nothing. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface PlanReviewProps {
   plan: WaitingPlan;
@@ -51,7 +49,8 @@ export function PlanReview({
   const isOnline = useIsOnline();
   const buttonStyle = useIsWide() ? styles.wideButton : styles.narrowButton;
   const mutation = useReviewMutation(plan);
-  const [phase, setPhase] = useState<'opening' | 'open' | 'decided'>('opening');
+  const { isGuarded, restartGuard } = useDoubleTapGuard();
+  const [isDecided, setIsDecided] = useState(false);
   const [isQuerying, setIsQuerying] = useState(false);
   const [isPreviousShown, setIsPreviousShown] = useState(false);
   const [conflictMessage, setConflictMessage] = useState<string>();
@@ -61,17 +60,11 @@ export function PlanReview({
     if (nextPlan) prefetchFiles(nextPlan.files);
   }, [prefetchFiles, nextPlan]);
 
-  useEffect(() => {
-    if (phase !== 'opening') return;
-    const timer = setTimeout(() => setPhase('open'), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
-
   // An effect, so that a response that arrives after the reviewer has moved on opens nothing.
   const leavePlan = useEffectEvent(() => onOpenPlan(nextPlan));
   useEffect(() => {
-    if (phase === 'decided') leavePlan();
-  }, [phase]);
+    if (isDecided) leavePlan();
+  }, [isDecided]);
 
   async function decidePlan(decision: PlanDecision): Promise<void> {
     try {
@@ -79,7 +72,7 @@ export function PlanReview({
       toaster.showSuccess(
         `${decision.decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`,
       );
-      setPhase('decided');
+      setIsDecided(true);
     } catch (error) {
       if (!(error instanceof DomainError && error.status === 409)) throw error;
       setConflictMessage(error.message);
@@ -88,7 +81,7 @@ export function PlanReview({
     setIsQuerying(false);
   }
 
-  const isBusy = phase !== 'open' || mutation.isPending;
+  const isBusy = isGuarded || isDecided || mutation.isPending;
   function approvePlan(): void {
     if (isBusy || !isOnline) return;
     decidePlan({ decision: 'approve', text: null }).catch((error: unknown) =>
@@ -99,7 +92,7 @@ export function PlanReview({
   function togglePreviousVersion(): void {
     setIsPreviousShown(!isPreviousShown);
     // Approve appears where the button that returns to the new version was.
-    setPhase('opening');
+    restartGuard();
   }
 
   const openQueryDialog = (): void => setIsQuerying(isOnline && !mutation.isPending);
