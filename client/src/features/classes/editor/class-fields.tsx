@@ -132,7 +132,7 @@ export function ClassFormFields({ form, children }: { form: ClassForm; children?
             style={styles.field}
           />
           <DateTimeField form={form} name="endAt" mode="time" label="End" style={styles.field} />
-        </View>{' '}
+        </View>
       </View>
       {children}
       <ResourceListField form={form} suggestions={suggestions?.resources} />
