@@ -1,6 +1,5 @@
 import { JPEG_MIME_TYPE, MAX_IMAGE_SIDE_PIXELS } from '@lesson-tracker/domain/rules/files';
 
-import { readCaptureTime } from '../data/upload-queue/capture-time';
 import type { Images } from '../dependencies';
 
 export const images: Images = {
@@ -18,8 +17,7 @@ export const images: Images = {
     context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
     bitmap.close();
     const content = await canvas.convertToBlob({ type: JPEG_MIME_TYPE, quality: 0.85 });
-    const takenAt = readCaptureTime(await file.content.arrayBuffer()) ?? file.takenAt;
-    return { fileName: file.fileName, mimeType: JPEG_MIME_TYPE, content, takenAt };
+    return { ...file, mimeType: JPEG_MIME_TYPE, content };
   },
   createImageUri: (content) => URL.createObjectURL(content),
   releaseImageUri: (uri) => URL.revokeObjectURL(uri),

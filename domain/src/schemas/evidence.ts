@@ -51,13 +51,27 @@ export type EvidenceRecords = z.infer<typeof evidenceRecordsSchema>;
 
 const captionSchema = createOptionalTextSchema('Caption', MAX_CAPTION_LENGTH);
 
+const captureInstantSchema = createTimestampSchema('takenAt');
+const localCaptureTimeSchema = z
+  .string()
+  .describe("A date and time without an offset, in the school's time zone")
+  .transform((text) => `${text}Z`)
+  .pipe(captureInstantSchema)
+  .transform((text) => text.slice(0, -1));
+
+/** A timestamp, which is normalized to UTC, or a local time, which stays without an offset. */
+export const captureTimeSchema = z.union(
+  [captureInstantSchema, localCaptureTimeSchema],
+  'takenAt must be a valid date and time.',
+);
+
 export const submitEvidenceBodySchema = z.object({
   photos: z
     .array(
       z.object({
         uploadId: idSchema,
         caption: captionSchema,
-        takenAt: createTimestampSchema('takenAt').nullish(),
+        takenAt: captureTimeSchema.nullish(),
       }),
       `Send between 1 and ${MAX_EVIDENCE_PHOTO_COUNT} photos.`,
     )

@@ -16,8 +16,8 @@ import { useTestServer } from '../support/use-test-server';
 const server = await useTestServer();
 const PAST_START = '2027-01-08T09:00:00.000Z';
 
-async function createEvidenceClass(startAt = PAST_START) {
-  const fixture = await createSchoolFixture(server);
+async function createEvidenceClass(startAt = PAST_START, timeZone = 'UTC') {
+  const fixture = await createSchoolFixture(server, { timeZone });
   const { admin, teacher } = fixture;
   const classSession = await createClassFixture(admin, teacher, { startAt });
   return {
@@ -82,6 +82,19 @@ describe('submission', () => {
     ]);
   });
 
+  test("reads a takenAt without an offset in the school's time zone", async () => {
+    const { teacher, classSession, getClass, sendEvidence } = await createEvidenceClass(
+      PAST_START,
+      'Africa/Nairobi',
+    );
+    await confirmResourcesFixture(teacher, classSession);
+    const uploadId = await uploadPhotoFixture(teacher, classSession);
+
+    await sendEvidence({ photos: [{ uploadId, takenAt: '2027-01-08T12:02:00' }] });
+
+    expect((await getClass()).evidencePhotos).toMatchObject([{ takenAt: '2027-01-08T09:02:00.000Z' }]);
+  });
+
   test('refuses an invalid list of photos', async () => {
     const { sendEvidence } = await createEvidenceClass();
     const photos = Array.from({ length: 6 }, () => ({ uploadId: randomUUID() }));
@@ -90,6 +103,8 @@ describe('submission', () => {
       [photos, 'Send between 1 and 5 photos.'],
       [[photos[0], photos[0]], 'The list of photos has the same one twice.'],
       [[{ ...photos[0], caption: 'x'.repeat(141) }], 'Caption can have up to 140 characters.'],
+      [[{ ...photos[0], takenAt: '2027-02-30T12:02:00' }], 'takenAt must be a valid date and time.'],
+      [[{ ...photos[0], takenAt: '0000-01-01T00:00:00' }], 'takenAt must be a valid date and time.'],
     ]) {
       expect(await sendEvidence({ photos: invalidPhotos })).toMatchObject({ status: 400, body: { message } });
     }

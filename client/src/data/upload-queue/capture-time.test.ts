@@ -24,7 +24,8 @@ test('returns the capture time or undefined wherever a JPEG is truncated', () =>
   expect(new Set(results)).toEqual(new Set([undefined, '2027-01-05T07:02:00.000Z']));
 });
 
-test("uses the device's time zone without an offset, and ignores an unset date", () => {
-  expect(parseExifTime('2027:01:05 10:02:00', undefined)).toBe(new Date(2027, 0, 5, 10, 2).toISOString());
+test('returns a local time without an offset, and ignores an unset date', () => {
+  expect(parseExifTime('2027:01:05 10:02:00', undefined)).toBe('2027-01-05T10:02:00.000');
+  expect(parseExifTime('0000:01:01 00:00:00', undefined)).toBeUndefined();
   expect(parseExifTime('0000:00:00 00:00:00', '+03:00')).toBeUndefined();
 });

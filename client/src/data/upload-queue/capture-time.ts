@@ -1,9 +1,10 @@
-/** Converts EXIF's `2027:01:05 10:02:00` and `+03:00`. Without `offset`, the device's time zone applies. */
+import { captureTimeSchema } from '@lesson-tracker/domain/schemas/evidence';
+
+/** Converts EXIF's `2027:01:05 10:02:00` and `+03:00`. Without `offset`, the result is a local time. */
 export function parseExifTime(dateTime: unknown, offset: unknown): string | undefined {
   if (typeof dateTime !== 'string') return undefined;
   const suffix = typeof offset === 'string' && /^[+-]\d\d:\d\d$/.test(offset) ? offset : '';
-  const time = new Date(dateTime.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + suffix);
-  return Number.isNaN(time.getTime()) ? undefined : time.toISOString();
+  return captureTimeSchema.safeParse(dateTime.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + suffix).data;
 }
 
 const JPEG_MARKERS = { startOfImage: 0xffd8, app1: 0xffe1, startOfScan: 0xffda };

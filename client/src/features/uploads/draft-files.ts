@@ -5,10 +5,10 @@ import {
   MAX_FILE_NAME_LENGTH,
   type UploadPurpose,
 } from '@lesson-tracker/domain/rules/files';
-import { createTimestampSchema } from '@lesson-tracker/domain/schemas/common';
-import { MAX_EVIDENCE_PHOTO_COUNT } from '@lesson-tracker/domain/schemas/evidence';
+import { captureTimeSchema, MAX_EVIDENCE_PHOTO_COUNT } from '@lesson-tracker/domain/schemas/evidence';
 import { MAX_PLAN_PAGE_COUNT } from '@lesson-tracker/domain/schemas/plans';
 
+import { readCaptureTime } from '../../data/upload-queue/capture-time';
 import { type DraftTarget, findDraft } from '../../data/upload-queue/upload-entry';
 import type { UploadQueue } from '../../data/upload-queue/upload-queue';
 import type { Images, PickedFile } from '../../dependencies';
@@ -22,6 +22,17 @@ const LIMIT_MESSAGES: Record<UploadPurpose, string> = {
   plan: `A plan is one PDF, one DOCX or up to ${MAX_PLAN_PAGE_COUNT} photos.`,
   evidence: `You can send up to ${MAX_EVIDENCE_PHOTO_COUNT} photos.`,
 };
+
+async function prepareImage(images: Images, file: PickedFile): Promise<PickedFile> {
+  // Compression can drop EXIF, and Android's picker reports the time without its offset.
+  const takenAt = readCaptureTime(await file.content.arrayBuffer()) ?? file.takenAt;
+  return {
+    // The server converts what the device cannot decode, such as HEIC in Chromium.
+    ...(await images.compressImage(file).catch(() => file)),
+    // A camera whose clock is unset must not cause a refusal.
+    takenAt: captureTimeSchema.safeParse(takenAt).data,
+  };
+}
 
 /**
  * Checks, compresses and stores `files`. Throws a `DomainError`, and adds nothing, when they break a file rule.
@@ -48,16 +59,11 @@ export async function addDraftFiles(
     throw new DomainError('invalid_input', { message: LIMIT_MESSAGES[purpose] });
 
   for (const [index, file] of checkedFiles.entries()) {
-    // The server converts what the device cannot decode, such as HEIC in Chromium.
-    const { takenAt, ...result } = isImageMimeType(file.mimeType)
-      ? await images.compressImage(file).catch(() => file)
-      : file;
     try {
-      // A camera whose clock is unset must not cause a refusal.
-      await queue.addDraftFile(target, {
-        ...result,
-        takenAt: createTimestampSchema('takenAt').safeParse(takenAt).data,
-      });
+      await queue.addDraftFile(
+        target,
+        isImageMimeType(file.mimeType) ? await prepareImage(images, file) : file,
+      );
     } catch {
       return files.slice(index);
     }

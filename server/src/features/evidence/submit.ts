@@ -1,6 +1,7 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { getEvidenceSubmissionRefusal } from '@lesson-tracker/domain/rules/evidence';
 import type { submitEvidenceBodySchema } from '@lesson-tracker/domain/schemas/evidence';
+import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
 
 import { requireLockedClass } from '../../access';
@@ -8,6 +9,7 @@ import type { MemberContext } from '../../context';
 import { publishClassChanges } from '../../events';
 import { commitUploads, deriveSubmissionId } from '../files/commit';
 import { notifyAboutClasses } from '../notifications/notify';
+import { getSchoolTimeZone } from '../schools/time-zone';
 
 async function checkSubmissionExists(
   { database }: MemberContext,
@@ -21,6 +23,12 @@ async function checkSubmissionExists(
     .where('submissionId', '=', submissionId)
     .executeTakeFirst();
   return submission !== undefined;
+}
+
+/** Interprets a `takenAt` that has no offset in `timeZone`. */
+function resolveCaptureTime(takenAt: string | null | undefined, timeZone: string): string | null | undefined {
+  if (!takenAt || takenAt.endsWith('Z')) return takenAt;
+  return Temporal.PlainDateTime.from(takenAt).toZonedDateTime(timeZone).toInstant().toString();
 }
 
 export async function submitEvidence(
@@ -37,6 +45,7 @@ export async function submitEvidence(
   const refusal = getEvidenceSubmissionRefusal(classSession, now);
   if (refusal) throw new DomainError(refusal);
 
+  const timeZone = await getSchoolTimeZone(database, actor.schoolId);
   const files = await commitUploads(context, { purpose: 'evidence', classIds: [classId], uploadIds });
   const sharedFields = { schoolId: actor.schoolId, classId, uploadedAt: now.toISOString() };
   const submission = await database
@@ -53,7 +62,7 @@ export async function submitEvidence(
         fileId: file.id,
         evidenceSubmissionId: submission.id,
         caption: photos[index]?.caption,
-        takenAt: photos[index]?.takenAt ?? file.takenAt,
+        takenAt: resolveCaptureTime(photos[index]?.takenAt, timeZone) ?? file.takenAt,
       })),
     )
     .execute();
