@@ -2,6 +2,7 @@ import readExcelFile from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 
 import { unpackZip } from '../../src/features/files/conversion/zip-archive';
+import { splitTextRuns } from '../../src/features/reports/exports/rendering/pdf-fonts';
 import { confirmResourcesFixture } from '../support/evidence-fixture';
 import { readCsv, readPdf } from '../support/export-readers';
 import { sendFileRequest } from '../support/file-fixture';
@@ -170,6 +171,43 @@ describe('register', () => {
     expect(text.match(/Week of 10 January 2027, continued/g)).toHaveLength(pageCount - 1);
     expect(text.match(/and 15 more/g)).toHaveLength(6);
     expect((await readRegister(fixture.admin, fixture.teacher)).text).toContain('No classes on these dates.');
+  });
+
+  test('keeps the letters of other scripts, and the order of right-to-left words and their numbers', async () => {
+    const fixture = await createSchoolFixture(server);
+    const displayName = '王小明 陳 山﨑 さくら 김민준 አበበ สมชาย';
+    const room = 'דוד בן גוריון';
+    const otherNames = 'سلمہ प्रिया রহমান கமல் రమణ નયન ਅਮਨ ಕಮಲ അമല කමල ନୟନ សុខ မင်း';
+    const teacher = await createMemberFixture(server, fixture.school, { displayName });
+    const params = await createClassFixture(fixture.admin, teacher, {
+      startAt: '2027-01-12T10:00:00Z',
+      room,
+    });
+    await teacher.api.recordNotTaught({ params, body: { reason: otherNames } });
+
+    const { text } = await readRegister(fixture.admin, teacher);
+
+    // A missing glyph has no text. Shaping reorders vowel signs, so `otherNames` are compared by letter.
+    for (const expected of [displayName, room, ...otherNames.match(/\p{L}/gu)])
+      expect(text).toContain(expected);
+    expect(splitTextRuns('الصف ١٢', 400)).toMatchObject([{ text: 'الصف ٢١', isRightToLeft: true }]);
+  });
+
+  test('names the class that a make-up class replaces only while that one is missed', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const missedClass = await createClassFixture(admin, teacher, { startAt: '2027-01-12T10:00:00Z' });
+    const body = { reason: 'Exams' };
+    await admin.api.recordNotTaught({ params: missedClass, body });
+    const makeUpClass = await admin.api.scheduleMakeUpClass({
+      params: missedClass,
+      body: { ...missedClass, startAt: '2027-01-13T10:00:00Z', endAt: '2027-01-13T11:00:00Z' },
+    });
+    expect((await readRegister(admin, teacher)).text).toContain('Make-up for Tue 12 Jan');
+
+    await admin.api.recordNotTaught({ params: makeUpClass, body });
+    await admin.api.undoNotTaught({ params: missedClass });
+
+    expect((await readRegister(admin, teacher)).text).not.toContain('Make-up for');
   });
 
   test.each([

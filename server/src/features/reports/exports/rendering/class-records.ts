@@ -90,7 +90,8 @@ const RECORD_COLUMNS = [
     'removedPhotoCount',
   ),
   sql<string | null>`(
-    select start_at from class_sessions as missed where id = class_sessions.make_up_for_class_id)`.as(
+    select start_at from class_sessions as missed
+    where id = class_sessions.make_up_for_class_id and not_taught_reason is not null)`.as(
     'missedClassStartAt',
   ),
 ] as const;

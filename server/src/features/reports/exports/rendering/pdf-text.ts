@@ -1,10 +1,4 @@
-import { createRequire } from 'node:module';
-
-const require = createRequire(import.meta.url);
-
-// PDF's standard fonts lack letters such as Ọ and ễ.
-export const REGULAR_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+import { splitTextRuns } from './pdf-fonts';
 
 export const PDF_COLORS = {
   primary: '#00625F',
@@ -16,21 +10,25 @@ export const PDF_COLORS = {
 };
 
 const TEXT_STYLES = {
-  title: { font: BOLD_FONT_PATH, size: 20, color: PDF_COLORS.text },
-  subtitle: { font: REGULAR_FONT_PATH, size: 10, color: PDF_COLORS.secondaryText },
-  figure: { font: BOLD_FONT_PATH, size: 12, color: PDF_COLORS.text },
-  heading: { font: BOLD_FONT_PATH, size: 9, color: PDF_COLORS.primary },
-  strong: { font: BOLD_FONT_PATH, size: 8.5, color: PDF_COLORS.text },
-  overdue: { font: BOLD_FONT_PATH, size: 8.5, color: PDF_COLORS.danger },
-  body: { font: REGULAR_FONT_PATH, size: 8.5, color: PDF_COLORS.text },
-  detail: { font: REGULAR_FONT_PATH, size: 7.5, color: PDF_COLORS.secondaryText },
-};
+  title: { weight: 700, size: 20, color: PDF_COLORS.text },
+  subtitle: { weight: 400, size: 10, color: PDF_COLORS.secondaryText },
+  figure: { weight: 700, size: 12, color: PDF_COLORS.text },
+  heading: { weight: 700, size: 9, color: PDF_COLORS.primary },
+  strong: { weight: 700, size: 8.5, color: PDF_COLORS.text },
+  overdue: { weight: 700, size: 8.5, color: PDF_COLORS.danger },
+  body: { weight: 400, size: 8.5, color: PDF_COLORS.text },
+  detail: { weight: 400, size: 7.5, color: PDF_COLORS.secondaryText },
+} as const;
 
-const LINE_GAP = 1.5;
-const RIGHT_TO_LEFT_WORD = String.raw`(?:(?=\p{L})[\p{sc=Arabic}\p{sc=Hebrew}]\p{M}*)+`;
-const RIGHT_TO_LEFT_RUN_PATTERN = new RegExp(`${RIGHT_TO_LEFT_WORD}(?: ${RIGHT_TO_LEFT_WORD})*`, 'gu');
+// In multiples of the font size. They are the same for every font, so that runs share a baseline.
+const ASCENT = 0.93;
+const LINE_HEIGHT = 1.34;
 
-export type Paragraph = readonly [style: keyof typeof TEXT_STYLES, text: string];
+const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+
+type TextStyle = keyof typeof TEXT_STYLES;
+
+export type Paragraph = readonly [style: TextStyle, text: string];
 
 interface TextBox {
   x: number;
@@ -39,18 +37,55 @@ interface TextBox {
   align?: 'right';
 }
 
-/** pdfkit shapes the text between spaces and sets it left to right, so a right-to-left run becomes one word. */
-function prepareText(text: string): string {
-  return text
-    .normalize()
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(RIGHT_TO_LEFT_RUN_PATTERN, (run) => ` \u00a0${run.replaceAll(' ', '\u00a0')} `)
-    .replace(/^ +| +$| (?= )/g, '');
+function measureWidth(document: PDFKit.PDFDocument, style: TextStyle, text: string): number {
+  const { weight, size } = TEXT_STYLES[style];
+  return splitTextRuns(text, weight).reduce(
+    (width, run) => width + document.font(run.fontPath, size).widthOfString(run.text),
+    0,
+  );
 }
 
-function applyStyle(document: PDFKit.PDFDocument, style: Paragraph[0]): PDFKit.PDFDocument {
-  const { font, size, color } = TEXT_STYLES[style];
-  return document.font(font).fontSize(size).fillColor(color);
+/** Breaks lines at spaces, and within a word that exceeds `width`. pdfkit measures wrapped text in one font only. */
+function wrapParagraph(document: PDFKit.PDFDocument, [style, text]: Paragraph, width: number): string[] {
+  const isTooWide = (part: string): boolean => measureWidth(document, style, part.trimEnd()) > width;
+  const normalizedText = text
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  if (!isTooWide(normalizedText)) return [normalizedText];
+  const parts = normalizedText
+    .split(/(?<= )/)
+    .flatMap((word) =>
+      isTooWide(word) ? Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment) : word,
+    );
+  const lines: string[] = [];
+  let line = '';
+  for (const part of parts) {
+    if (line !== '' && isTooWide(line + part)) {
+      lines.push(line);
+      line = '';
+    }
+    line += part;
+  }
+  return [...lines, line];
+}
+
+function getLineHeight(style: TextStyle): number {
+  return TEXT_STYLES[style].size * LINE_HEIGHT;
+}
+
+function drawLine(document: PDFKit.PDFDocument, style: TextStyle, line: string, box: TextBox): void {
+  const { weight, size, color } = TEXT_STYLES[style];
+  document.x = box.align === 'right' ? box.x + box.width - measureWidth(document, style, line) : box.x;
+  document.fillColor(color);
+  for (const { text, fontPath, isRightToLeft } of splitTextRuns(line.trimEnd(), weight)) {
+    document.font(fontPath, size).text(text, document.x, box.y + size * ASCENT, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+      // Without a list of features, pdfkit shapes each word separately and orders the words left to right.
+      features: isRightToLeft ? [] : undefined,
+    });
+  }
 }
 
 export function measureParagraphs(
@@ -59,8 +94,8 @@ export function measureParagraphs(
   width: number,
 ): number {
   return paragraphs.reduce(
-    (height, [style, text]) =>
-      height + applyStyle(document, style).heightOfString(prepareText(text), { width, lineGap: LINE_GAP }),
+    (height, paragraph) =>
+      height + wrapParagraph(document, paragraph, width).length * getLineHeight(paragraph[0]),
     0,
   );
 }
@@ -69,15 +104,15 @@ export function measureParagraphs(
 export function drawParagraphs(
   document: PDFKit.PDFDocument,
   paragraphs: readonly Paragraph[],
-  { x, y, ...options }: TextBox,
+  box: TextBox,
 ): number {
-  document.y = y;
-  for (const [style, text] of paragraphs) {
-    applyStyle(document, style).text(prepareText(text), x, document.y, {
-      ...options,
-      lineGap: LINE_GAP,
-      height: Infinity,
-    });
+  let { y } = box;
+  for (const paragraph of paragraphs) {
+    const [style] = paragraph;
+    for (const line of wrapParagraph(document, paragraph, box.width)) {
+      drawLine(document, style, line, { ...box, y });
+      y += getLineHeight(style);
+    }
   }
-  return document.y;
+  return y;
 }

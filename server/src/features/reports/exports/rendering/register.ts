@@ -8,7 +8,8 @@ import { getPreviewPath, THUMBNAIL_NAME } from '../../../files/storage-paths';
 import { getScopeDates } from '../names';
 import type { ClassRecord } from './class-records';
 import { FIGURE_COLUMNS } from './figure-columns';
-import { drawParagraphs, measureParagraphs, type Paragraph, PDF_COLORS, REGULAR_FONT_PATH } from './pdf-text';
+import { DEFAULT_FONT_PATHS } from './pdf-fonts';
+import { drawParagraphs, measureParagraphs, type Paragraph, PDF_COLORS } from './pdf-text';
 import {
   describeClass,
   describeEvidence,
@@ -179,7 +180,7 @@ export async function renderRegister(
   const document = new PdfDocument({
     size: 'A4',
     margin: 0,
-    font: REGULAR_FONT_PATH,
+    font: DEFAULT_FONT_PATHS[400],
     lang: 'en',
     bufferPages: true,
     info: { Title: `Lesson register: ${teacherName}, ${dateRange}`, Author: schoolName, CreationDate: now },
