@@ -2,6 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { Worker } from 'node:worker_threads';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
+import pLimit from 'p-limit';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 const MAX_QUEUED_TASK_COUNT = 200;
@@ -89,8 +90,7 @@ export function createProcessPool<Tasks extends TaskTable<Tasks>>(
   const { workerPath, maxMemoryBytes, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = options;
   const shutdown = new AbortController();
   const idleTimersByProcess = new Map<ChildProcess, NodeJS.Timeout>();
-  const queuedTasks: (() => void)[] = [];
-  let taskCount = 0;
+  const limitConcurrency = pLimit(options.maxProcessCount);
 
   function acquireProcess(): ChildProcess {
     shutdown.signal.throwIfAborted();
@@ -110,20 +110,14 @@ export function createProcessPool<Tasks extends TaskTable<Tasks>>(
   }
 
   async function runQueuedTask(request: TaskRequest): Promise<TaskResponse> {
-    if (queuedTasks.length >= MAX_QUEUED_TASK_COUNT)
-      throw new Error(`The queue has ${queuedTasks.length} tasks`);
-    taskCount += 1;
-    try {
-      if (taskCount > options.maxProcessCount)
-        await new Promise<void>((resolve) => queuedTasks.push(resolve));
+    if (limitConcurrency.pendingCount >= MAX_QUEUED_TASK_COUNT)
+      throw new Error(`The queue has ${limitConcurrency.pendingCount} tasks`);
+    return limitConcurrency(async () => {
       const child = acquireProcess();
       const response = await requestTask(child, request, options);
       idleTimersByProcess.set(child, setTimeout(() => child.kill('SIGKILL'), idleTimeoutMs).unref());
       return response;
-    } finally {
-      taskCount -= 1;
-      queuedTasks.shift()?.();
-    }
+    });
   }
 
   return {
@@ -140,7 +134,7 @@ export function createProcessPool<Tasks extends TaskTable<Tasks>>(
   };
 }
 
-async function answerTask(runTask: (input: never) => unknown, input: unknown): Promise<TaskResponse> {
+async function executeTask(runTask: (input: never) => unknown, input: unknown): Promise<TaskResponse> {
   try {
     return { result: await runTask(input as never) };
   } catch (error) {
@@ -155,7 +149,7 @@ export function serveTasks<Tasks extends TaskTable<Tasks>>(tasks: Tasks): void {
   const workerData = { maxMemoryBytes: Number(process.argv[2]), parentPid: process.ppid };
   new Worker(WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData }).unref();
   process.on('message', ({ name, input }: TaskRequest) => {
-    void answerTask(tasks[name as keyof Tasks], input).then((response) =>
+    void executeTask(tasks[name as keyof Tasks], input).then((response) =>
       process.send?.({ response, memoryBytes: process.memoryUsage.rss() } satisfies TaskMessage),
     );
   });
