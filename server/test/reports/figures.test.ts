@@ -5,6 +5,9 @@ import { isWorkOpen } from '@lesson-tracker/domain/rules/to-do';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
+import { createContext } from '../../src/context';
+import { loadReport } from '../../src/features/reports/figures';
+import { resolveReportScope } from '../../src/features/reports/scope';
 import { createGeneratedTermSql, GENERATED_TERM_RANGE } from '../support/generated-term';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import {
@@ -244,6 +247,25 @@ describe('permissions', () => {
       expect(JSON.stringify(body)).not.toMatch(new RegExp(`${amina.staffId}|Count":[1-9]`));
     }
   });
+});
+
+test('slow whole-school reports hold three connections and leave the others to other requests', async () => {
+  const context = createContext(server.services, { ...admin, role: 'admin' });
+  const scope = await resolveReportScope(context, TERM_RANGE);
+  const reportCount = 2 * server.services.config.databasePoolSize;
+  const waiterQuery = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+
+  const reports = await server.database.transaction().execute(async (transaction) => {
+    const countWaiters = async () => (await waiterQuery.execute(transaction)).rows.length;
+    await sql`lock table feedback_messages`.execute(transaction);
+    const blockedReports = Array.from({ length: reportCount }, () => loadReport(context, scope));
+    await expect.poll(countWaiters, { timeout: 20_000 }).toBeGreaterThanOrEqual(3);
+    await amina.api.getAccount();
+    expect(await countWaiters()).toBe(3);
+    return blockedReports;
+  });
+
+  for (const { totals } of await Promise.all(reports)) expect(totals).toEqual(getExpectedFigures({}));
 });
 
 test('the summary of a generated term matches the domain rules applied to each class', async () => {

@@ -23,7 +23,7 @@ const TEACHER_PROBLEMS = ALL_PROBLEMS.filter(
   (problem) => problem !== READINESS_DEFINITIONS.requestNotProvisioned,
 );
 
-function setScopeDays(scope: ReportScope, firstDate: Temporal.PlainDate, dayCount: number): ReportScope {
+function limitScopeToDays(scope: ReportScope, firstDate: Temporal.PlainDate, dayCount: number): ReportScope {
   const from = getDayStart(firstDate, scope.timeZone);
   return { ...scope, from, to: getDayStart(firstDate.add({ days: dayCount }), scope.timeZone) };
 }
@@ -49,7 +49,7 @@ async function loadDayReadiness(
       sql<DayReadiness['problemCounts']>`json_build_object(${sql.join(problemCounts)})`.as('problemCounts'),
       sql<string[] | null>`${sql.join(teacherIdLists, sql` || `)}`.as('teacherIds'),
     ])
-    .where(matchScope(setScopeDays(scope, date, 1)))
+    .where(matchScope(limitScopeToDays(scope, date, 1)))
     .executeTakeFirstOrThrow();
   return { date: date.toString(), ...counts, teacherIds: [...new Set(teacherIds)] };
 }
@@ -63,7 +63,7 @@ export async function loadReadiness(context: MemberContext): Promise<Readiness> 
     loadDayReadiness(context, scope, date.add({ days: 1 })),
     fetchReportClassPage(
       context,
-      setScopeDays(scope, date, 2),
+      limitScopeToDays(scope, date, 2),
       sql`end_at > ${now} and ${matchDefinitions(scope, ALL_PROBLEMS)}`,
       { limit: NEXT_CLASS_COUNT },
     ),

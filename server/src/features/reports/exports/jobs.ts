@@ -6,9 +6,9 @@ import { matchAnyId } from '../../../database/expressions';
 import { enqueueJob, type Job } from '../../../job';
 import { EXPORTS_DIRECTORY, parseOwnerId } from '../../files/storage-paths';
 import { getBuildDirectory } from './names';
-import { DAY_MS } from './record-scope';
 import type { ExportRenderer } from './renderer';
 
+const FILE_LIFETIME_MS = 24 * 3_600_000;
 const MAX_FAILURE_COUNT = 3;
 const HEARTBEAT_TIMEOUT_MS = 2 * 60_000;
 const BUSY_RETRY_DELAY_MS = 1000;
@@ -20,7 +20,7 @@ export const NEW_BUILD = { buildId: sql<string>`gen_random_uuid()`, progressPerc
 const busyRenderers = new WeakSet<ExportRenderer>();
 
 export function getExpiryTime(now: Date): string {
-  return new Date(now.getTime() + DAY_MS).toISOString();
+  return new Date(now.getTime() + FILE_LIFETIME_MS).toISOString();
 }
 
 export function enqueueBuild(context: Context, buildId: string, delayMs: number = 0): Promise<void> {

@@ -4,7 +4,7 @@ import type { ReportFilter } from '@lesson-tracker/domain/schemas/reports';
 import type { MemberContext } from '../../../context';
 import { type ReportScope, resolveReportScope } from '../scope';
 
-export const DAY_MS = 24 * 3_600_000;
+const DAY_MS = 24 * 3_600_000;
 const MAX_RANGE_DAY_COUNT = 400;
 
 /** Resolves the scope of an export that lists each class, and the name of its teacher if it has one. */
