@@ -97,7 +97,7 @@ export function describeResources(record: ClassRecord, { now }: ExportSource): P
       names.length > 0 && `${check ? 'Available' : 'Required'}: ${truncateList(names).join(', ')}`,
       ...truncateList(
         requests.map(
-          ({ state, item, quantity }) => `${state}: ${item}${quantity > 1 ? ` × ${quantity}` : ''}`,
+          ({ state, item, quantity }) => `${state}: ${item}${quantity > 1 ? ` ×${quantity}` : ''}`,
         ),
       ),
     ),
