@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 
 import { Icon } from './icon';
 import type { StatusAppearance } from './status';
-import { layout, TOUCH_TARGET_SIZE, useAppTheme } from './theme';
+import { layout, MAX_BAR_FONT_SCALE, TOUCH_TARGET_SIZE, useAppTheme } from './theme';
 import { Touchable } from './touchable';
 
 interface LinkBannerProps extends StatusAppearance {
@@ -20,10 +20,10 @@ export function LinkBanner({ label, icon, tone, description, href }: LinkBannerP
     <Touchable onPress={() => router.push(href)} style={[layout.row, styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={20} color={color} />
       <View style={[layout.fill, layout.wrappingRow, styles.text]}>
-        <Text variant="labelLarge" style={{ color }}>
+        <Text variant="labelLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={{ color }}>
           {label}
         </Text>
-        <Text variant="bodySmall" style={{ color }}>
+        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={{ color }}>
           {description}
         </Text>
       </View>

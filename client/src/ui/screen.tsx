@@ -9,7 +9,7 @@ import { Icon } from './icon';
 import { navigateBack } from './navigation';
 import { Notice } from './status';
 import { Heading } from './text';
-import { layout, useAppTheme, useIsWide } from './theme';
+import { layout, MAX_BAR_FONT_SCALE, useAppTheme, useIsWide } from './theme';
 
 export interface ScreenProps {
   title: string;
@@ -49,11 +49,16 @@ function ScreenHeader({ title, subtitle, navigation = 'back', actions = [] }: Sc
         <IconButton icon="close" label="Close" color={color} onPress={navigateBack} />
       )}
       <View style={[layout.fill, navigation === 'none' && styles.leadingTitle]}>
-        <Heading level={1} numberOfLines={2} style={{ color }}>
+        <Heading level={1} numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={{ color }}>
           {title}
         </Heading>
         {subtitle !== undefined && (
-          <Text variant="bodySmall" numberOfLines={2} style={{ color: secondaryColor }}>
+          <Text
+            variant="bodySmall"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={{ color: secondaryColor }}
+          >
             {subtitle}
           </Text>
         )}

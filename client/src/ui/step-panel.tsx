@@ -39,7 +39,22 @@ export function StepPanel({ stepNumber, title, isComplete, status, children }: S
   );
 }
 
+/** A step's buttons. `hasTextButtons` aligns their labels, not their edges, with the step's content. */
+export function StepActions({
+  hasTextButtons,
+  children,
+}: {
+  hasTextButtons: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={[layout.wrappingRow, styles.actions, hasTextButtons && styles.textActions]}>{children}</View>
+  );
+}
+
 const styles = StyleSheet.create({
   marker: { minWidth: 28, minHeight: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  actions: { alignItems: 'flex-start' },
+  textActions: { gap: 0, marginHorizontal: -12, marginVertical: -8 },
   title: { flexGrow: 1 },
 });

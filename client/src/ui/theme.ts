@@ -3,6 +3,8 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } 
 
 export const CORNER_RADIUS = 8;
 export const TOUCH_TARGET_SIZE = 48;
+/** Text in a bar that does not scroll grows only this much, so that content keeps its room. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 const WIDE_LAYOUT_MIN_WIDTH = 900;
 
 export type Tone = 'neutral' | 'info' | 'warning' | 'success' | 'danger';
@@ -94,6 +96,11 @@ export function useAppTheme(): AppTheme {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Scales `width`, which holds text, by the device's text size. */
+export function useTextWidth(width: number): number {
+  return width * useWindowDimensions().fontScale;
 }
 
 export const layout = StyleSheet.create({

@@ -1,14 +1,14 @@
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useMember } from '../../data/session-context';
 import { formatDay, formatTime } from '../../ui/format';
 import { type StatusAppearance, StatusChip } from '../../ui/status';
 import { SecondaryText } from '../../ui/text';
-import { layout, useAppTheme } from '../../ui/theme';
+import { layout, useAppTheme, useTextWidth } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { EvidenceBadge } from '../evidence/evidence-badge';
 import { PlanStatusChip } from '../plans/plan-status';
@@ -24,8 +24,6 @@ export const NOT_TAUGHT_APPEARANCE: StatusAppearance = {
   tone: 'warning',
 };
 export const CANCELLED_TEXT_STYLE: TextStyle = { textDecorationLine: 'line-through' };
-
-const MIN_DESCRIPTION_WIDTH = 140;
 
 interface ClassRowProps {
   classSession: ClassSession;
@@ -53,7 +51,7 @@ function ClassBadges({ classSession }: ClassRowProps): ReactNode {
 export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): ReactNode {
   const { id, startAt, endAt, room, cancelled } = classSession;
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const minDescriptionWidth = useTextWidth(140);
   const textStyle = cancelled && CANCELLED_TEXT_STYLE;
   const details = joinDetails(
     showsDate && formatDay(startAt),
@@ -74,7 +72,7 @@ export function ClassRow({ classSession, showsDate, chips }: ClassRowProps): Rea
         </View>
         <View style={styles.content}>
           <View style={styles.summary}>
-            <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
+            <View style={[styles.description, { flexBasis: minDescriptionWidth }]}>
               <Text variant="titleMedium" style={textStyle}>
                 {formatClassName(classSession)}
               </Text>
@@ -106,7 +104,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, minWidth: 0, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 280, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   description: { flexGrow: 1, flexShrink: 1 },
-  planChips: { gap: 4, minWidth: 92 },
+  planChips: { gap: 4 },
   badges: { alignSelf: 'flex-start', width: 296 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%' },
 });

@@ -80,4 +80,4 @@ export function QueueFilterBar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: 16, paddingVertical: 8 } });
+const styles = StyleSheet.create({ bar: { paddingHorizontal: 16, paddingVertical: 4 } });

@@ -17,7 +17,7 @@ import { useFilesQuery } from './queries';
 interface FileViewerProps {
   /** One PDF, one DOCX, or images in page order. */
   files: readonly StoredFile[];
-  /** Names a single image, in place of its page number. */
+  /** Names a single image, in place of its page number. Such an image opens whole, not fitted to the width. */
   label?: string;
 }
 

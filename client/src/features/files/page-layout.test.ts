@@ -17,6 +17,12 @@ test('a page fits the width, also when rotated', () => {
   ]);
 });
 
+test('with fitsHeight, a tall page fits the viewport whole', () => {
+  expect(layOutPages([0.5], { ...createView(0), fitsHeight: true }).frames).toEqual([
+    { left: 34, top: 8, width: 292, height: 584 },
+  ]);
+});
+
 test('only the pages around the viewport are loaded', () => {
   const view = createView(150 * 696);
   const { frames } = layOutPages(ASPECT_RATIOS, view);

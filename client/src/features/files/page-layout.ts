@@ -23,6 +23,8 @@ export interface ViewState {
   viewport: Size;
   /** At 1, a page fits the viewport's width. */
   zoom: number;
+  /** At zoom 1, a page also fits the viewport's height. */
+  fitsHeight?: boolean;
   quarterTurns: number;
   offset: Point;
 }
@@ -34,15 +36,17 @@ export function clampZoom(zoom: number): number {
 /** Lays the pages out in one centred column of equal width. */
 export function layOutPages(
   aspectRatios: readonly number[],
-  { viewport, zoom, quarterTurns }: ViewState,
+  { viewport, zoom, quarterTurns, fitsHeight }: ViewState,
 ): { frames: PageFrame[]; contentSize: Size } {
   const gap = PAGE_GAP * zoom;
-  const columnWidth = Math.min(viewport.width, MAX_FITTED_WIDTH) * zoom;
+  const rotatedRatios = aspectRatios.map((ratio) => (quarterTurns % 2 === 0 ? ratio : 1 / ratio));
+  const maxWidth = fitsHeight
+    ? Math.floor((viewport.height - 2 * PAGE_GAP) * Math.min(...rotatedRatios)) + 2 * PAGE_GAP
+    : MAX_FITTED_WIDTH;
+  const columnWidth = Math.min(viewport.width, maxWidth) * zoom;
   const contentWidth = Math.max(columnWidth, viewport.width);
   const width = Math.max(columnWidth - 2 * gap, 0);
-  const heights = aspectRatios.map((aspectRatio) =>
-    quarterTurns % 2 === 0 ? width / aspectRatio : width * aspectRatio,
-  );
+  const heights = rotatedRatios.map((ratio) => width / ratio);
   const columnHeight = heights.reduce((sum, height) => sum + height + gap, gap);
   const contentHeight = Math.max(columnHeight, viewport.height);
   let top = (contentHeight - columnHeight) / 2 + gap;

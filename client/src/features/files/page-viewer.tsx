@@ -34,6 +34,7 @@ export function PageViewer({ pages, label, renewUrls }: PageViewerProps): ReactN
   const initialView: ViewState = {
     viewport: useWindowDimensions(),
     zoom: 1,
+    fitsHeight: label !== undefined,
     quarterTurns: 0,
     offset: TOP_LEFT,
   };

@@ -19,7 +19,7 @@ const surfaceStyle: CSSProperties = {
   overflow: 'auto',
   overflowAnchor: 'none',
   outlineOffset: -2,
-  scrollbarGutter: 'stable',
+  scrollbarGutter: 'stable both-edges',
   touchAction: 'pan-x pan-y',
 };
 

@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Panel } from '../../ui/panel';
 import { SecondaryText } from '../../ui/text';
-import { layout, useAppTheme } from '../../ui/theme';
+import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { usePushPermissionQuery } from './queries';
 import { useOpenNotification } from './use-open-notification';
@@ -90,9 +90,10 @@ export function PushAlerts(): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    top: 8,
-    left: 8,
-    right: 8,
+    top: 4,
+    // The top bar's Back or Close button stays usable.
+    left: TOUCH_TARGET_SIZE + 4,
+    right: 4,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -4,13 +4,13 @@ import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
 import type { PlanRecords } from '@lesson-tracker/domain/schemas/plans';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useMember } from '../../data/session-context';
 import { Button, OnlineButton } from '../../ui/button';
 import { formatCount, formatDayAndTime } from '../../ui/format';
 import { ListRow, RowPanel } from '../../ui/panel';
-import { StepPanel } from '../../ui/step-panel';
+import { StepActions, StepPanel } from '../../ui/step-panel';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { ClassUploads } from '../uploads/class-uploads';
@@ -75,6 +75,7 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
   const member = useMember();
   const isFeedbackFirst = useLocalSearchParams().section === 'feedback';
   const [isReplying, setIsReplying] = useState(false);
+  const isApproved = planStatus === 'Approved';
   const isTeacher = hasClassPermission(member, classDetail, 'plan');
   const canReply = isTeacher && canApplyPlanAction(classDetail, 'reply');
   const hasUploadAction =
@@ -87,14 +88,14 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
   const summary = [
     planVersions.length === 0 && 'No plan yet.',
     canReply && 'Upload a new version for approval.',
-    !cancelled && !canReply && `Due ${formatDayAndTime(planDueAt)}.`,
+    !cancelled && !canReply && !isApproved && `Due ${formatDayAndTime(planDueAt)}.`,
   ].filter(Boolean);
 
   return (
     <StepPanel
       stepNumber={1}
       title="Plan"
-      isComplete={planStatus === 'Approved'}
+      isComplete={isApproved}
       status={<PlanStatusChip classSession={classDetail} />}
     >
       {isFeedbackFirst && <Feedback {...classDetail} startsAtLatestReview />}
@@ -103,10 +104,14 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
       {!isFeedbackFirst && <VersionHistory {...classDetail} />}
       {!isFeedbackFirst && <Feedback {...classDetail} />}
       {(canReply || hasUploadAction || hasReviewAction) && (
-        <View style={[layout.wrappingRow, styles.actions]}>
+        <StepActions hasTextButtons={isApproved}>
           {canReply && <OnlineButton label="Reply to Query" onPress={() => setIsReplying(true)} />}
           {hasUploadAction && (
-            <Button label="Upload Plan" onPress={() => router.push(`/classes/${classId}/plan`)} />
+            <Button
+              mode={isApproved ? 'text' : 'outlined'}
+              label="Upload Plan"
+              onPress={() => router.push(`/classes/${classId}/plan`)}
+            />
           )}
           {hasReviewAction && (
             <Button
@@ -114,7 +119,7 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
               onPress={() => router.push({ pathname: '/admin/plans', params: { classId } })}
             />
           )}
-        </View>
+        </StepActions>
       )}
       {isFeedbackFirst && <VersionHistory {...classDetail} />}
       {isReplying && latestQuery && (
@@ -123,5 +128,3 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
     </StepPanel>
   );
 }
-
-const styles = StyleSheet.create({ actions: { alignItems: 'flex-start' } });

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 65,
+    minHeight: 57,
     paddingHorizontal: 16,
     borderBottomWidth: 1,
   },

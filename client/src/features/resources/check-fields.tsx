@@ -12,7 +12,7 @@ import { getFieldError } from '../../ui/form/use-form';
 import { formatCount } from '../../ui/format';
 import { RowPanel } from '../../ui/panel';
 import { SecondaryText } from '../../ui/text';
-import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '../../ui/theme';
+import { layout, TOUCH_TARGET_SIZE, useAppTheme, useTextWidth } from '../../ui/theme';
 import { useSuggestionsQuery } from '../classes/suggestions-query';
 import { type ItemValues, markRemainingAvailable } from './check-values';
 import { createRequestValues, RequestFields } from './request-fields';
@@ -120,10 +120,11 @@ export function CheckPanel({ form, classDetail, header }: CheckPanelProps): Reac
     source: 'new',
     ...createRequestValues(classDetail.startAt),
   };
+  const minHeaderWidth = useTextWidth(140);
   return (
     <RowPanel>
-      <View style={[layout.row, styles.header]}>
-        <View style={layout.fill}>{header}</View>
+      <View style={[layout.wrappingRow, styles.header]}>
+        <View style={[layout.fill, { minWidth: minHeaderWidth }]}>{header}</View>
         {items.length < MAX_CHECK_ITEM_COUNT && (
           <Button
             mode="text"

@@ -6,6 +6,7 @@ import { DateTimeField } from '../../ui/form/date-time-field';
 import { createTimestamp, formatDateValue, formatTimeValue } from '../../ui/form/date-time-value';
 import { TextField } from '../../ui/form/text-field';
 import { type Form, getFieldError } from '../../ui/form/use-form';
+import { useTextWidth } from '../../ui/theme';
 
 export interface RequestValues {
   quantity: string;
@@ -44,7 +45,7 @@ export function RequestFields({ form, namePrefix = '' }: { form: Form; namePrefi
           label="Quantity"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.quantityField}
+          style={[styles.narrowField, { flexBasis: useTextWidth(80) }]}
         />
         <TextField
           form={form}
@@ -68,7 +69,7 @@ export function RequestFields({ form, namePrefix = '' }: { form: Form; namePrefi
           name={`${namePrefix}neededTime`}
           mode="time"
           label="Time"
-          style={styles.timeField}
+          style={[styles.narrowField, { flexBasis: useTextWidth(128) }]}
         />
       </View>
     </View>
@@ -78,7 +79,6 @@ export function RequestFields({ form, namePrefix = '' }: { form: Form; namePrefi
 const styles = StyleSheet.create({
   fields: { gap: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
-  quantityField: { flexGrow: 1, flexBasis: 80 },
-  timeField: { flexGrow: 1, flexBasis: 128 },
+  narrowField: { flexGrow: 1 },
   wideField: { flexGrow: 4, flexBasis: 152 },
 });

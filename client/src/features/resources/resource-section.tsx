@@ -11,7 +11,7 @@ import { formatDayAndTime } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { useConfirm } from '../../ui/prompt';
 import type { StatusAppearance } from '../../ui/status';
-import { StepPanel } from '../../ui/step-panel';
+import { StepActions, StepPanel } from '../../ui/step-panel';
 import { SecondaryText } from '../../ui/text';
 import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { createCheckValues, type ItemValues } from './check-values';
@@ -79,6 +79,7 @@ export function ResourceSection({ classDetail, omittedAction }: ResourceSectionP
   const { id, resourceCheck, resourceConfirmation, resourceRequests } = classDetail;
   const { staffId, role } = useMember();
   const canConfirm = useResourceRefusal(classDetail) === null;
+  const isChecked = resourceCheck !== 'NotDone';
   const isWide = useIsWide();
   const transitions = useRequestTransitions();
   const { items } = createCheckValues(classDetail);
@@ -86,7 +87,7 @@ export function ResourceSection({ classDetail, omittedAction }: ResourceSectionP
     <StepPanel
       stepNumber={2}
       title="Resources"
-      isComplete={resourceCheck !== 'NotDone'}
+      isComplete={isChecked}
       status={<ResourceBadge classSession={classDetail} />}
     >
       <View style={layout.tightStack}>
@@ -115,16 +116,17 @@ export function ResourceSection({ classDetail, omittedAction }: ResourceSectionP
         </View>
       ))}
       {canConfirm && (
-        <View style={layout.wrappingRow}>
+        <StepActions hasTextButtons={isChecked}>
           {TEACHER_ACTIONS.filter(({ label }) => label !== omittedAction).map(({ label, path }) => (
             <OnlineButton
               key={label}
+              mode={isChecked ? 'text' : 'outlined'}
               label={label}
               onPress={() => router.push(`/classes/${id}/${path}`)}
-              style={!isWide && styles.narrowButton}
+              style={!isWide && !isChecked && styles.narrowButton}
             />
           ))}
-        </View>
+        </StepActions>
       )}
       {transitions.dialogs}
     </StepPanel>

@@ -79,6 +79,7 @@ export function TimeGrid({ days, staffId, now }: TimeGridProps): ReactNode {
         <View style={[styles.days, { left: axisWidth }]}>
           {days.map((day) => (
             <View key={day.key} style={[styles.day, borderStyle]}>
+              {isNowShown && day.isToday && <NowLine style={{ top: nowOffset - 1 }} />}
               {assignColumns(day.classes).map(({ range: classSession, columnIndex, columnCount }) => (
                 <View
                   key={classSession.id}
@@ -95,7 +96,6 @@ export function TimeGrid({ days, staffId, now }: TimeGridProps): ReactNode {
                   <ClassBlock classSession={classSession} staffId={staffId} now={now} style={layout.fill} />
                 </View>
               ))}
-              {isNowShown && day.isToday && <NowLine style={{ top: nowOffset - 1 }} />}
             </View>
           ))}
         </View>

@@ -9,13 +9,18 @@ import { Icon, type IconName } from '../../../ui/icon';
 import { Notice } from '../../../ui/status';
 import { layout } from '../../../ui/theme';
 import { MissedLessonSection } from '../../reports/missed-lessons/missed-lesson-section';
-import { formatClassStaff, formatClassTime } from '../format';
+import { formatClassName, formatClassStaff, formatClassTime } from '../format';
 import { AdminActions } from './admin-actions';
+
+/** The screen's title may truncate a longer class name. */
+const MAX_TITLE_LENGTH = 30;
 
 export function ClassSummary({ classDetail }: { classDetail: ClassDetail }): ReactNode {
   const { room, cancelled, notTaughtReason } = classDetail;
   const { staffId } = useMember();
+  const name = formatClassName(classDetail);
   const details: { icon: IconName; text: string | null }[] = [
+    { icon: 'book-open-outline', text: name.length > MAX_TITLE_LENGTH ? name : null },
     { icon: 'clock-outline', text: formatClassTime(classDetail) },
     { icon: 'map-marker-outline', text: room },
     { icon: 'account-outline', text: formatClassStaff(classDetail, staffId) },
