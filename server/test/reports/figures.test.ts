@@ -18,6 +18,7 @@ import {
   TERM_WEEK_KEYS,
 } from '../support/term-answers';
 import { createTermFixture, TERM_RANGE, TERM_TIME_ZONE } from '../support/term-fixture';
+import { createTimetableCsv, importTimetable } from '../support/timetable-fixture';
 import { useTestServer } from '../support/use-test-server';
 
 const server = await useTestServer();
@@ -266,6 +267,19 @@ test('slow whole-school reports hold three connections and leave the others to o
   });
 
   for (const { totals } of await Promise.all(reports)) expect(totals).toEqual(getExpectedFigures({}));
+});
+
+test('a large import updates the statistics that the planner uses for reports', async () => {
+  const school = await createSchoolFixture(server);
+  await sql`alter table class_sessions set (autovacuum_enabled = false)`.execute(server.database);
+  const rows = Array.from({ length: 400 }, (_, index) => `T${index},Friday,09:00,10:00,Maths,G${index}`);
+  const estimateQuery = sql`select reltuples from pg_class where oid = 'class_sessions'::regclass`;
+
+  await importTimetable(school.admin, createTimetableCsv(...rows));
+
+  await expect
+    .poll(async () => (await estimateQuery.execute(server.database)).rows[0].reltuples, { timeout: 20_000 })
+    .toBeGreaterThanOrEqual(3 * rows.length);
 });
 
 test('the summary of a generated term matches the domain rules applied to each class', async () => {

@@ -18,6 +18,8 @@ import { BATCH_WRITERS } from './batch-writers';
 import { matchImportedClasses } from './pipeline/stored-schedule';
 import { saveTerm } from './terms';
 
+const MIN_ANALYZED_CLASS_COUNT = 1000;
+
 interface ImportRun {
   id: string;
   revision: number;
@@ -88,6 +90,10 @@ async function applyImport(context: MemberContext, run: ImportRun): Promise<void
     reportProgress(services, run, Math.floor((100 * (index + 1)) / (batches.length + 1)));
     await BATCH_WRITERS[operation](context, rowsJson, term.id);
   }
+  // Reports are several times slower without statistics of the new rows, and autovacuum collects them only
+  // once a tenth of the table has changed.
+  if (counts.createdCount >= MIN_ANALYZED_CLASS_COUNT)
+    context.runAfterCommit(() => sql`analyze class_sessions`.execute(services.database));
 
   const recipients = { staffIds: affectedStaffIds };
   await notifyMembers(context, { type: 'timetable_changed', schoolId, recipients, refId: term.id });
