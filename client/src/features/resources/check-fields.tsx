@@ -110,6 +110,7 @@ interface CheckPanelProps {
 
 /** The items of one class of `form`. */
 export function CheckPanel({ form, classDetail, header }: CheckPanelProps): ReactNode {
+  const minHeaderWidth = useTextWidth(140);
   const checkIndex = form.values.checks.findIndex(({ classId }) => classId === classDetail.id);
   const items = form.values.checks[checkIndex]?.items;
   if (items === undefined) return null;
@@ -120,7 +121,6 @@ export function CheckPanel({ form, classDetail, header }: CheckPanelProps): Reac
     source: 'new',
     ...createRequestValues(classDetail.startAt),
   };
-  const minHeaderWidth = useTextWidth(140);
   return (
     <RowPanel>
       <View style={[layout.wrappingRow, styles.header]}>
