@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { CompiledQuery } from 'kysely';
 
 import type { Database } from './database';
 
@@ -15,7 +15,7 @@ function isFlag(value: unknown): boolean {
  * values. `buildQuery` receives placeholders for all other values, so it can only pass those on as parameters.
  */
 export function compileQueryOnce<Values extends object, Row>(
-  buildQuery: (database: Database, values: Values) => Compilable<Row>,
+  buildQuery: (database: Database, values: Values) => { compile(database: Database): CompiledQuery<Row> },
 ): (database: Database, values: Values) => Promise<Row[]> {
   const queriesByVariant = new Map<string, CompiledQuery<Row>>();
   return async (database, values) => {
@@ -29,7 +29,7 @@ export function compileQueryOnce<Values extends object, Row>(
         name,
         isFlag(value) ? value : new Placeholder(name),
       ]);
-      query = buildQuery(database, Object.fromEntries(placeholders) as Values).compile();
+      query = buildQuery(database, Object.fromEntries(placeholders) as Values).compile(database);
       queriesByVariant.set(variant, query);
     }
     const parameters = query.parameters.map((parameter) =>

@@ -82,7 +82,8 @@ export function adaptPool(pool: pg.Pool): PostgresPool {
           // Discarding the connection rolls back; a ROLLBACK statement could wait for another timeout.
           if (failure) throw failure;
           try {
-            return await client.query({ name: getStatementName(text, values.length), text, values });
+            const name = getStatementName(text, values.length);
+            return await client.query(name === undefined ? text : { name, text }, values);
           } catch (cause) {
             if (isConnectionFailure(cause)) failure = new DomainError('service_unavailable', { cause });
             throw failure ?? cause;

@@ -1,5 +1,9 @@
 import { getEvidenceStatus } from '@lesson-tracker/domain/rules/evidence';
-import type { classListQuerySchema, ClassSession } from '@lesson-tracker/domain/schemas/classes';
+import {
+  type classListQuerySchema,
+  type ClassSession,
+  classSessionSchema,
+} from '@lesson-tracker/domain/schemas/classes';
 import {
   createTimestampSchema,
   idSchema,
@@ -15,6 +19,7 @@ import { matchStaffClasses, matchVisibleClasses } from '../../access';
 import type { Context, MemberContext } from '../../context';
 import { compileQueryOnce } from '../../database/compiled-query';
 import type { Database, Tables } from '../../database/database';
+import { selectRowsAsJson } from '../../database/json-rows';
 import { createPage, parseCursor } from '../../database/pagination';
 
 export type ClassQuery = SelectQueryBuilder<Tables, 'classSessions', ClassSession>;
@@ -105,14 +110,15 @@ const loadRangeRows = compileQueryOnce((database, values: RangeValues) => {
     .where(matchVisibleClasses({ role: isAdmin ? 'admin' : 'teacher', schoolId, staffId }))
     .where('startAt', '>=', from)
     .where('startAt', '<', to);
-  return limitToPage(teacherId ? query.where(matchStaffClasses(teacherId)) : query, values);
+  const pageQuery = limitToPage(teacherId ? query.where(matchStaffClasses(teacherId)) : query, values);
+  return selectRowsAsJson(pageQuery, classSessionSchema.keyof().options);
 });
 
 export function listClassesInRange(context: MemberContext, filter: RangeFilter): Promise<Page<ClassSession>> {
   const { role, schoolId, staffId } = context.actor;
   const { from, to, teacherId } = filter;
-  return loadClassPage(context, filter, (bounds) =>
-    loadRangeRows(context.database, {
+  return loadClassPage(context, filter, async (bounds) => {
+    const [result] = await loadRangeRows(context.database, {
       isAdmin: role === 'admin',
       schoolId,
       staffId,
@@ -120,6 +126,7 @@ export function listClassesInRange(context: MemberContext, filter: RangeFilter):
       to,
       teacherId,
       ...bounds,
-    }),
-  );
+    });
+    return result?.items ?? [];
+  });
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { type PushRow, selectPushRecipient, sendPushMessages } from './push';
+import { getSessionCutoff, type PushRow, selectPushRecipient, sendPushMessages } from './push';
 
 /**
  * Sends each administrator one push message for the deferred notifications that are still unread. The update
@@ -21,7 +21,7 @@ export async function sendDigests(context: Context): Promise<void> {
         case when sum(type_count) > 1 then json_object_agg(type, type_count) end as counts_by_type
       from type_counts group by user_id
     )
-    select id, user_id, type, ref_id, details, counts_by_type, ${selectPushRecipient(context.now)}
+    select id, user_id, type, ref_id, details, counts_by_type, ${selectPushRecipient(getSessionCutoff(context.now))}
     from digests join notifications using (user_id, sequence_number)`.execute(context.database);
   sendPushMessages(context, rows);
 }

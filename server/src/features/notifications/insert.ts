@@ -3,8 +3,9 @@ import type { NotificationDetails, NotificationType } from '@lesson-tracker/doma
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { compileQueryOnce } from '../../database/compiled-query';
 import { publishEvent } from '../../events';
-import { type PushRow, selectPushRecipient, sendPushMessages } from './push';
+import { getSessionCutoff, type PushRow, selectPushRecipient, sendPushMessages } from './push';
 
 interface NotificationEntry {
   /** Null addresses each administrator who has chosen the type's kind of work and the entry's subject. */
@@ -20,6 +21,36 @@ interface NotificationBatch {
   neededBy?: string;
 }
 
+interface InsertValues extends Pick<NotificationBatch, 'schoolId' | 'type'> {
+  entriesJson: string;
+  workKind: string | null;
+  actorUserId: string | null;
+  isDigestItem: boolean;
+  now: string;
+  sessionCutoff: string;
+}
+
+const insertRows = compileQueryOnce(
+  (_database, values: InsertValues) => sql<PushRow & { isDigestPending: boolean }>`
+    with recipient_entries as (
+      select user_id, role, notify, "refId", details
+      from json_to_recordset(${values.entriesJson}) as entry("staffId" uuid, "refId" uuid, details jsonb)
+      join members on school_id = ${values.schoolId} and (staff_id = "staffId" or "staffId" is null and role = 'admin'
+        and (${values.workKind} = any(notified_kinds)) is not false
+        and (details->>'subject' = any(notified_subjects)) is not false)
+      where user_id is distinct from ${values.actorUserId}
+      for key share of members
+    )
+    insert into notifications (user_id, type, ref_id, details, is_digest_pending, created_at)
+    select distinct on (user_id) user_id, ${values.type}::text, "refId",
+      jsonb_strip_nulls(details || jsonb_build_object(
+        'classCount', sum((details->'classCount')::integer) over (partition by user_id))),
+      ${values.isDigestItem} and role = 'admin' and notify, ${values.now}::timestamptz
+    from recipient_entries
+    order by user_id, details->>'startAt'
+    returning id, user_id, type, ref_id, details, is_digest_pending, ${selectPushRecipient(values.sessionCutoff)}`,
+);
+
 /**
  * Writes one notification per recipient: the earliest of their entries, with the sum of their `classCount`.
  * This is on the path of every write, so one statement also returns all that push needs.
@@ -29,26 +60,16 @@ export async function insertNotifications(
   { schoolId, type, entries, neededBy }: NotificationBatch,
 ): Promise<void> {
   const { database, actor, now } = context;
-  const { rows } = await sql<PushRow & { isDigestPending: boolean }>`
-    with recipient_entries as (
-      select user_id, role, notify, "refId", details
-      from json_to_recordset(${JSON.stringify(entries)}) as entry("staffId" uuid, "refId" uuid, details jsonb)
-      join members on school_id = ${schoolId} and (staff_id = "staffId" or "staffId" is null and role = 'admin'
-        and (${WORK_KINDS_BY_TYPE[type] ?? null} = any(notified_kinds)) is not false
-        and (details->>'subject' = any(notified_subjects)) is not false)
-      where user_id is distinct from ${actor?.userId ?? null}
-      for key share of members
-    )
-    insert into notifications (user_id, type, ref_id, details, is_digest_pending, created_at)
-    select distinct on (user_id) user_id, ${type}::text, "refId",
-      jsonb_strip_nulls(details || jsonb_build_object(
-        'classCount', sum((details->'classCount')::integer) over (partition by user_id))),
-      ${isDigestItem(type, neededBy, now)} and role = 'admin' and notify, ${now}::timestamptz
-    from recipient_entries
-    order by user_id, details->>'startAt'
-    returning id, user_id, type, ref_id, details, is_digest_pending, ${selectPushRecipient(now)}`.execute(
-    database,
-  );
+  const rows = await insertRows(database, {
+    schoolId,
+    type,
+    entriesJson: JSON.stringify(entries),
+    workKind: WORK_KINDS_BY_TYPE[type] ?? null,
+    actorUserId: actor?.userId ?? null,
+    isDigestItem: isDigestItem(type, neededBy, now),
+    now: now.toISOString(),
+    sessionCutoff: getSessionCutoff(now),
+  });
   if (rows.length === 0) return;
   publishEvent(context, { userIds: rows.map((row) => row.userId) }, { type: 'notifications_changed' });
   sendPushMessages(

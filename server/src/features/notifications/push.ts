@@ -34,15 +34,19 @@ function getTimeFormatter(timeZone: string): TimeFormatter {
   return (timestamp) => format.format(new Date(timestamp));
 }
 
+/** Returns the `lastUsedAt` at or before which a session has expired. */
+export function getSessionCutoff(now: Date): string {
+  return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS).toISOString();
+}
+
 /** The `recipient` column of a `PushRow`, in a query that has `notifications.user_id`. */
-export function selectPushRecipient(now: Date): RawBuilder<unknown> {
+export function selectPushRecipient(sessionCutoff: string): RawBuilder<unknown> {
   return sql`(
     select json_build_object('timeZone', time_zone, 'subscriptions', array(
       select json_build_object('sessionId', session_id, 'target', target)
       from push_subscriptions
       where user_id = members.user_id
-        and (select last_used_at from auth_sessions where id = session_id)
-          > ${new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS)}))
+        and (select last_used_at from auth_sessions where id = session_id) > ${sessionCutoff}))
     from members join schools on schools.id = school_id
     where members.user_id = notifications.user_id and notify) as recipient`;
 }

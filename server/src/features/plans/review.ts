@@ -1,10 +1,11 @@
 import { DomainError, type ErrorCode } from '@lesson-tracker/domain/errors';
 import { getNextPlanStatus } from '@lesson-tracker/domain/rules/plans';
-import type { PlanReview } from '@lesson-tracker/domain/schemas/plans';
+import type { FeedbackMessage, PlanReview } from '@lesson-tracker/domain/schemas/plans';
 import { sql } from 'kysely';
 
 import { requireReviewPermission } from '../../access';
 import type { MemberContext } from '../../context';
+import { compileQueryOnce } from '../../database/compiled-query';
 import { matchAnyId, matchFewIds } from '../../database/expressions';
 import { publishClassChanges } from '../../events';
 import { type NotifiedClass, notifyAboutClasses } from '../notifications/notify';
@@ -19,6 +20,42 @@ interface ReviewedClass extends NotifiedClass {
   isLatestVersion: boolean;
   isWaiting: boolean;
 }
+
+interface ReviewValues {
+  planVersionIds: string[];
+  schoolId: string;
+  staffId: string;
+  planStatus: ReturnType<typeof getNextPlanStatus>;
+  messageKind: FeedbackMessage['kind'];
+  text: string;
+  now: string;
+}
+
+const lockAndReviewClasses = compileQueryOnce(
+  (
+    _database,
+    { planVersionIds, schoolId, staffId, planStatus, messageKind, text, now }: ReviewValues,
+  ) => sql<ReviewedClass>`
+    with locked as (
+      select class.id, class.school_id, teacher_id, substitute_teacher_id, subject, "group", start_at,
+        plan_versions.id as plan_version_id, version = latest_plan_version as is_latest_version,
+        plan_status = 'Submitted' and not cancelled as is_waiting
+      from plan_versions join class_sessions class on class.id = class_id
+      where plan_versions.id = ${matchFewIds(planVersionIds)} and plan_versions.school_id = ${schoolId}
+      order by class.id
+      for no key update of class
+    ), reviewable as (
+      select * from locked where is_latest_version and is_waiting
+    ), updated as (
+      update class_sessions set plan_status = ${planStatus}, updated_at = ${now}
+      from reviewable where class_sessions.id = reviewable.id
+    ), inserted as (
+      insert into feedback_messages (school_id, class_id, author_id, kind, text, plan_version_id, created_at)
+      select school_id, id, ${staffId}, ${messageKind}, ${text}, plan_version_id, ${now}
+      from reviewable
+    )
+    select * from locked`,
+);
 
 async function getConflictCode(
   { database }: MemberContext,
@@ -47,26 +84,15 @@ export async function reviewPlans(
 ): Promise<void> {
   const { database, actor, now } = context;
   const { messageKind, notificationType } = DECISION_RECORDS[decision];
-  const { rows: classes } = await sql<ReviewedClass>`
-    with locked as (
-      select class.id, class.school_id, teacher_id, substitute_teacher_id, subject, "group", start_at,
-        plan_versions.id as plan_version_id, version = latest_plan_version as is_latest_version,
-        plan_status = 'Submitted' and not cancelled as is_waiting
-      from plan_versions join class_sessions class on class.id = class_id
-      where plan_versions.id = ${matchFewIds(planVersionIds)} and plan_versions.school_id = ${actor.schoolId}
-      order by class.id
-      for no key update of class
-    ), reviewable as (
-      select * from locked where is_latest_version and is_waiting
-    ), updated as (
-      update class_sessions set plan_status = ${getNextPlanStatus('Submitted', decision)}, updated_at = ${now}
-      from reviewable where class_sessions.id = reviewable.id
-    ), inserted as (
-      insert into feedback_messages (school_id, class_id, author_id, kind, text, plan_version_id, created_at)
-      select school_id, id, ${actor.staffId}, ${messageKind}, ${text ?? ''}, plan_version_id, ${now}
-      from reviewable
-    )
-    select * from locked`.execute(database);
+  const classes = await lockAndReviewClasses(database, {
+    planVersionIds,
+    schoolId: actor.schoolId,
+    staffId: actor.staffId,
+    planStatus: getNextPlanStatus('Submitted', decision),
+    messageKind,
+    text: text ?? '',
+    now: now.toISOString(),
+  });
 
   if (classes.length < planVersionIds.length) throw new DomainError('forbidden');
   await requireReviewPermission(context, classes);
