@@ -24,12 +24,10 @@ import {
 const CUSTOM_OPTION = { value: 'custom', label: 'Other dates' };
 
 /** Unlike a term, a report's range has no maximum length. */
-const datesSchema = z
-  .object(dateRangeSchema.shape)
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    error: 'Last day cannot be before the first day.',
-  });
+const datesSchema = z.object(dateRangeSchema.shape).refine(({ startDate, endDate }) => startDate <= endDate, {
+  path: ['endDate'],
+  error: 'Last day cannot be before the first day.',
+});
 
 function setRange({ from, to }: ReportRange): void {
   router.setParams({ from, to });
