@@ -6,7 +6,8 @@ import type { Context, MemberContext } from '../../context';
 import { fetchClassPage, selectClasses } from '../classes/queries';
 import { getClassSetDefinitions, READINESS_DEFINITIONS } from './definitions';
 import { loadItemCondition } from './missing-items';
-import { matchDefinitions, matchScope, type ReportScope, resolveReportScope } from './scope';
+import type { ReportScope } from './report-scope';
+import { matchDefinitions, matchScope, resolveReportScope } from './scope';
 
 const READINESS_PROBLEMS = sql`array_remove(array[${sql.join(
   Object.entries(READINESS_DEFINITIONS).map(

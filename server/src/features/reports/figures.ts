@@ -16,7 +16,8 @@ import {
   PROVISION_DURATIONS,
   REVIEW_DURATIONS,
 } from './definitions';
-import { listReportWeeks, matchScope, type ReportScope, STAFF_ID_BY_DUTY } from './scope';
+import type { ReportScope } from './report-scope';
+import { listReportWeeks, matchScope, STAFF_ID_BY_DUTY } from './scope';
 
 export interface Report {
   totals: Figures;

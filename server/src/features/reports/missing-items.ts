@@ -4,7 +4,8 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { matchRequest, REQUESTED_DEFINITION } from './definitions';
-import { matchDefinitions, matchScope, type ReportScope } from './scope';
+import type { ReportScope } from './report-scope';
+import { matchDefinitions, matchScope } from './scope';
 
 const MISSING_ITEM_COUNT = 10;
 

@@ -4,7 +4,7 @@ import type { Overview, Rate, RateName } from '@lesson-tracker/domain/schemas/re
 import type { Context } from '../../context';
 import { loadReport } from './figures';
 import { listMissingItems } from './missing-items';
-import type { ReportScope } from './scope';
+import type { ReportScope } from './report-scope';
 
 export async function loadOverview(context: Context, scope: ReportScope): Promise<Overview> {
   // In sequence, so that one overview holds one database connection.

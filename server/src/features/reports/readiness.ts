@@ -5,12 +5,12 @@ import type { Temporal } from 'temporal-polyfill';
 import type { Context, MemberContext } from '../../context';
 import { fetchReportClassPage } from './class-lists';
 import { IS_HELD, READINESS_DEFINITIONS } from './definitions';
+import type { ReportScope } from './report-scope';
 import {
   getDayStart,
   getSchoolDate,
   matchDefinitions,
   matchScope,
-  type ReportScope,
   resolveReportScope,
   STAFF_ID_BY_DUTY,
 } from './scope';

@@ -12,12 +12,7 @@ import { matchQueueFilter } from '../classes/queue-filter';
 import { TEACHING_STAFF_ID } from '../classes/staff';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { type ClassSetDefinition, type Duty, matchAny } from './definitions';
-
-/** A permitted filter whose `from` and `to` are timestamps. It is plain JSON, so a job can store it. */
-export interface ReportScope extends ReportFilter {
-  schoolId: string;
-  timeZone: string;
-}
+import type { ReportScope } from './report-scope';
 
 export const STAFF_ID_BY_DUTY: Record<Duty, RawBuilder<string>> = {
   plan: sql`teacher_id`,

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../../database/database';
-import { matchScope, type ReportScope } from '../scope';
+import type { ReportScope } from '../report-scope';
+import { matchScope } from '../scope';
 
 /** Counts the classes of `scope`, and their plan files and photos. A shared plan counts for each class. */
 export function countClassFiles(

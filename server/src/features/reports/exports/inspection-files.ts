@@ -7,7 +7,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { LockedClass } from '../../../access';
 import type { MemberContext } from '../../../context';
 import { matchAnyId } from '../../../database/expressions';
-import type { ReportScope } from '../scope';
+import type { ReportScope } from '../report-scope';
 import { countClassFiles } from './file-count';
 import { enqueueBuild, enqueueCleanup, getExpiryTime, NEW_BUILD } from './jobs';
 import { formatExportName, getArchivePath, getScopeDates } from './names';

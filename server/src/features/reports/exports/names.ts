@@ -1,7 +1,8 @@
 import type { DateRange } from '@lesson-tracker/domain/schemas/terms';
 
 import { EXPORTS_DIRECTORY } from '../../files/storage-paths';
-import { getSchoolDate, type ReportScope } from '../scope';
+import type { ReportScope } from '../report-scope';
+import { getSchoolDate } from '../scope';
 
 type ScopeRange = Pick<ReportScope, 'from' | 'to' | 'timeZone'>;
 

@@ -2,7 +2,8 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import type { ReportFilter } from '@lesson-tracker/domain/schemas/reports';
 
 import type { MemberContext } from '../../../context';
-import { type ReportScope, resolveReportScope } from '../scope';
+import type { ReportScope } from '../report-scope';
+import { resolveReportScope } from '../scope';
 
 const DAY_MS = 24 * 3_600_000;
 const MAX_RANGE_DAY_COUNT = 400;

@@ -1,4 +1,4 @@
-import type { ReportScope } from '../scope';
+import type { ReportScope } from '../report-scope';
 
 export interface ExportRequest {
   scope: ReportScope;
