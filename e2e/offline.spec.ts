@@ -132,7 +132,7 @@ test('a write times out after 15 s, and Retry does not apply it twice', async ({
     // The first response is lost.
     if (joinCodes.push((await response.json()).joinCode) > 1) await route.fulfill({ response });
   });
-  await getControl(page, /Regenerate|New code/).click();
+  await getControl(page, 'Regenerate code').click();
   const confirmButton = page.getByRole('dialog').getByRole('button').last();
   await expect(confirmButton).toBeVisible();
   await page.clock.pauseAt('2027-01-11T07:04:00Z');
@@ -140,7 +140,9 @@ test('a write times out after 15 s, and Retry does not apply it twice', async ({
   await expect.poll(() => joinCodes).toHaveLength(1);
 
   await page.clock.runFor(14_900);
-  await expect(page.getByRole('progressbar', { includeHidden: true })).toBeVisible();
+  await expect(
+    getControl(page, 'Regenerate code').getByRole('progressbar', { includeHidden: true }),
+  ).toBeVisible();
   await expect(getControl(page, 'Retry')).toBeHidden();
   await page.clock.runFor(100);
   await expect(getVisibleText(page, 'The server is taking too long to answer.')).toBeVisible();
