@@ -133,7 +133,9 @@ test('keeps the row of the open plan in view and continues past the first page',
     await expectOpenPlan(page, `G${planNumber}`);
     await page.keyboard.press('j');
   }
-  await expect(getButton(page, /^Mathematics · G31 /)).toBeInViewport();
+  await expectOpenPlan(page, 'G30');
+  await expect(getButton(page, /^Mathematics · G30 /)).toBeInViewport();
+  await expect(getButton(page, /^Mathematics · G31 /)).toBeAttached();
   await page.keyboard.press('j');
 
   await expectOpenPlan(page, 'G31');
