@@ -223,9 +223,9 @@ test('removing a photo deletes a finished file and builds it again without the p
 
 test('removing a photo during the build discards that build', async () => {
   const { admin, removePhoto } = await createPhotoFixture();
-  const pause = pauseNextBuild();
+  const buildBarrier = pauseNextBuild();
   const params = await admin.api.createInspectionFile({ body: TERM_RANGE });
-  const { buildId, resumeBuild } = await pause;
+  const { buildId, resumeBuild } = await buildBarrier;
   await expect(admin.api.getInspectionFileDownload({ params })).rejects.toMatchObject({ status: 409 });
 
   await removePhoto();

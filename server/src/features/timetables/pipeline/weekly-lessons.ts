@@ -136,8 +136,9 @@ function resolveConflicts(
     const id = createConflictId(second, firstSide);
     const allowedResolutions: ConflictResolution[] = ['keep_first', 'keep_second'];
     if (isValidDuration(first.startTime, second.endTime)) allowedResolutions.push('combine');
-    const answer = answers.resolutions?.[id] ?? (answers.combinesConflicts ? 'combine' : 'keep_first');
-    const resolution = allowedResolutions.includes(answer) ? answer : 'keep_first';
+    const requestedResolution =
+      answers.resolutions?.[id] ?? (answers.combinesConflicts ? 'combine' : 'keep_first');
+    const resolution = allowedResolutions.includes(requestedResolution) ? requestedResolution : 'keep_first';
     conflicts.set(id, {
       id,
       teacherName: second.teacherName,
