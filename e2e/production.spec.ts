@@ -228,7 +228,7 @@ async function runAcceptanceChecks({ openApp }) {
       createFile('photo_gps_rotated.jpg'),
       createFile('plan_transparent.png'),
     ]);
-    await expectLoadedImages(page.locator('img[src^="blob:"]'), 2);
+    await expectLoadedImages(page.getByRole('button', { name: /^View photo \d/ }).locator('img'), 2);
     await getControl(page, 'Send evidence').click();
     await expectText(/received/i);
     await adminPage.goto(`/admin/evidence?classId=${runningClass.id}`);
