@@ -122,6 +122,38 @@ test("the school's schedule filters by teacher, and its month view downloads onl
   expect(Math.max(...requestedDayCounts)).toBeLessThanOrEqual(7);
 });
 
+test("the school's week follows added, changed and deleted classes by downloading only those", async ({
+  server,
+  openApp,
+}) => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const classSession = await createClassFixture(admin, teacher, { startAt: '2027-01-12T11:00:00Z' });
+  const page = await openApp(admin, '/admin/schedule?view=week');
+  const rows = getControl(page, / · 7A/);
+  await expect(rows).toContainText(['Pending']);
+  // The whole week is refetched once, when the socket opens.
+  await expect(async () => {
+    const response = page.waitForResponse(/classIds=/, { timeout: 5000 });
+    await submitPlanFixture(teacher, [classSession]);
+    await response;
+  }).toPass();
+  await expect(rows).toContainText(['Submitted']);
+  await page.route(
+    ({ pathname, searchParams }) => pathname === '/api/classes' && !searchParams.has('classIds'),
+    (route) => route.abort(),
+  );
+
+  await createClassFixture(admin, teacher, { startAt: '2027-01-12T09:00:00Z', subject: 'Physics' });
+  await expect(rows).toContainText(['Physics', 'Mathematics']);
+  const { id } = await createClassFixture(admin, teacher, {
+    startAt: '2027-01-12T10:00:00Z',
+    subject: 'Art',
+  });
+  await expect(rows).toContainText(['Physics', 'Art', 'Mathematics']);
+  await admin.api.deleteClass({ params: { id } });
+  await expect(rows).toHaveText([/Physics/, /Mathematics/]);
+});
+
 test('a teacher creates a calendar link and turns it off', async ({ server, openApp }) => {
   const { admin, teacher } = await createSchoolFixture(server);
   await createClassFixture(admin, teacher);

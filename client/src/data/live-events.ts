@@ -29,14 +29,20 @@ export function useLiveEventListener(listener: LiveEventListener): void {
   }, [listeners, listener]);
 }
 
+/** Returns undefined unless each of `events` names its classes. */
+function listChangedIds(events: LiveEvent[]): string[] | undefined {
+  return events.every((event) => event.type === 'class_changed')
+    ? events.flatMap(({ classIds }) => classIds)
+    : undefined;
+}
+
 /** Refetches what each event changed; a burst of events causes few refetches. Returns the function that stops it. */
 export function startCacheInvalidator(
   session: Session,
   queryClient: QueryClient,
   listeners: Set<LiveEventListener>,
 ): () => void {
-  const staleTopics = new Set<QueryTopic>();
-  const refetchingTopics = new Set<QueryTopic>();
+  const pendingEventsByTopic = new Map<QueryTopic, LiveEvent[]>();
   const timers = new Set<ReturnType<typeof setTimeout>>();
 
   /** Never resolves after the invalidator has stopped. */
@@ -48,19 +54,20 @@ export function startCacheInvalidator(
     });
   }
 
-  async function refetchTopic(topic: QueryTopic): Promise<void> {
-    staleTopics.add(topic);
-    if (refetchingTopics.has(topic)) return;
-    refetchingTopics.add(topic);
-    while (staleTopics.delete(topic)) {
+  async function refetchTopic(topic: QueryTopic, event: LiveEvent): Promise<void> {
+    const pendingEvents = pendingEventsByTopic.get(topic) ?? [];
+    pendingEvents.push(event);
+    if (pendingEventsByTopic.has(topic)) return;
+    pendingEventsByTopic.set(topic, pendingEvents);
+    while (pendingEvents.length > 0) {
       const member = session.account.getValue()?.member;
       // An administrator's first class adds the teacher's screens.
       if (topic === 'classes' && member?.role === 'admin' && !member.hasClasses)
         void session.refreshAccount();
-      await invalidateTopic(queryClient, topic);
+      await invalidateTopic(queryClient, topic, listChangedIds(pendingEvents.splice(0)));
       await waitForDelay(MIN_REFETCH_INTERVAL_MS);
     }
-    refetchingTopics.delete(topic);
+    pendingEventsByTopic.delete(topic);
   }
 
   function refetchAll(): void {
@@ -68,9 +75,10 @@ export function startCacheInvalidator(
     void invalidateTopic(queryClient);
   }
 
-  function handleEvent({ type }: LiveEvent): void {
+  function handleEvent(event: LiveEvent): void {
+    const { type } = event;
     const topic = TOPICS_BY_EVENT_TYPE[type];
-    if (topic) void refetchTopic(topic);
+    if (topic) void refetchTopic(topic, event);
     else if (type === 'subscribed' || type === 'account_changed') refetchAll();
     else if (type === 'resync') void waitForDelay(Math.random() * MAX_RESYNC_DELAY_MS).then(refetchAll);
   }

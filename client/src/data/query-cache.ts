@@ -1,9 +1,9 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
+import { copyChangeLog, FULL_FETCH_INTERVAL_MS, recordChanges } from './change-logs';
 import { mergeTaggedData } from './entity-tags';
 import { isAccessError, isTransientError } from './errors';
 
-const REFETCH_INTERVAL_MS = 5 * 60_000;
 const MAX_RETRY_COUNT = 2;
 
 /**
@@ -25,12 +25,12 @@ export function createQueryClient(): QueryClient {
     }),
     defaultOptions: {
       queries: {
-        staleTime: REFETCH_INTERVAL_MS,
+        staleTime: FULL_FETCH_INTERVAL_MS,
         // Cached data must outlive its screen to be available offline.
         gcTime: Infinity,
-        refetchInterval: REFETCH_INTERVAL_MS,
+        refetchInterval: FULL_FETCH_INTERVAL_MS,
         refetchOnWindowFocus: 'always',
-        structuralSharing: mergeTaggedData,
+        structuralSharing: (oldData, newData) => copyChangeLog(newData, mergeTaggedData(oldData, newData)),
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
       },
       // A write fails while offline; it must not wait and apply later.
@@ -40,10 +40,18 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** Marks the queries of `topic`, or all queries, as stale and refetches those on screen. */
-export async function invalidateTopic(queryClient: QueryClient, topic?: QueryTopic): Promise<void> {
+/**
+ * Marks the queries of `topic`, or all queries, as stale and refetches those on screen. Pass `changedIds` only
+ * when no other record has changed.
+ */
+export async function invalidateTopic(
+  queryClient: QueryClient,
+  topic?: QueryTopic,
+  changedIds?: readonly string[],
+): Promise<void> {
   const filters = { queryKey: topic ? [topic] : [] };
   // TanStack Query loses an invalidation that arrives during a query's first fetch.
   await queryClient.cancelQueries(filters);
+  for (const [, data] of queryClient.getQueriesData(filters)) recordChanges(data, changedIds);
   await queryClient.invalidateQueries(filters);
 }

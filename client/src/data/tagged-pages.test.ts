@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { NotModifiedError } from './errors';
-import { fetchChangedPages } from './tagged-pages';
+import { fetchChangedPages, keepPageTags } from './tagged-pages';
 
 const PAGE_SIZE = 2;
 
@@ -33,3 +33,16 @@ test.each([
   const { items: cachedItems } = await fetchLetters('bcdfg');
   expect(await fetchLetters(text, cachedItems)).toEqual({ items: [...text], downloadedPages });
 });
+
+test.each([
+  ['bcefg', 'bcefg', ['ef']],
+  ['bcefg', 'bcdfg', ['df']],
+  ['bcfg', 'bcdfg', ['df', 'g']],
+  ['bcdfgh', 'bcdfg', []],
+])(
+  'the list bcdfg, edited to %s and refetched as %s, downloads the pages %j',
+  async (editedText, text, downloadedPages) => {
+    const editedItems = keepPageTags((await fetchLetters('bcdfg')).items, [...editedText]);
+    expect(await fetchLetters(text, editedItems)).toEqual({ items: [...text], downloadedPages });
+  },
+);

@@ -39,3 +39,15 @@ export async function fetchChangedPages<Item>(
   });
   return attachEntityTag(items, JSON.stringify(pageTags));
 }
+
+/** Gives `editedItems` the tags of those pages of `cachedItems` that it has unchanged at the same indexes. */
+export function keepPageTags<Item>(cachedItems: Item[], editedItems: Item[]): Item[] {
+  const remainingItems = [...editedItems];
+  const pageTags = splitCachedPages(cachedItems).map((page): PageTag => {
+    const items = remainingItems.splice(0, page.items.length);
+    const isUnchanged = page.items.every((item, index) => item === items[index]);
+    const entityTag = isUnchanged ? getEntityTag(page) : undefined;
+    return { entityTag, itemCount: items.length, nextCursor: page.nextCursor };
+  });
+  return attachEntityTag(editedItems, JSON.stringify(pageTags));
+}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {
+  createIdListSchema,
   createOptionalTextSchema,
   createTextSchema,
   createTimestampSchema,
@@ -104,6 +105,12 @@ export const classListQuerySchema = pageQuerySchema.extend({
   to: createTimestampSchema('To'),
   /** Selects the classes that this person teaches or substitutes in. */
   teacherId: idSchema.optional(),
+  /** Separated by commas. Selects only these classes. */
+  classIds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(createIdListSchema('classes'))
+    .optional(),
 });
 
 export const suggestionsSchema = z.object({

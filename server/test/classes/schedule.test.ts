@@ -110,6 +110,21 @@ describe('create', () => {
   });
 });
 
+test('classIds selects only those of its classes that are in the range and visible to the caller', async () => {
+  const { school, admin, teacher } = await createSchoolFixture(server);
+  const selectedClass = await createClassFixture(admin, teacher, { startAt: '2027-01-12T09:00:00Z' });
+  await createClassFixture(admin, teacher, { startAt: '2027-01-13T09:00:00Z' });
+  const laterClass = await createClassFixture(admin, teacher, { startAt: '2027-02-02T09:00:00Z' });
+  const otherTeacherClass = await createClassFixture(admin, await createMemberFixture(server, school));
+  const classIds = [selectedClass.id, laterClass.id, otherTeacherClass.id].join();
+
+  const { items } = await teacher.api.listClasses({
+    query: { from: '2027-01-01T00:00:00Z', to: '2027-02-01T00:00:00Z', classIds },
+  });
+
+  expect(items.map(({ id }) => id)).toEqual([selectedClass.id]);
+});
+
 describe('cancel and restore', () => {
   test('a cancelled class stays listed, frees its time and is restored only while that is free', async () => {
     const { admin, teacher } = await createSchoolFixture(server);

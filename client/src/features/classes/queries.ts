@@ -1,22 +1,25 @@
 import type { DaySummary } from '@lesson-tracker/domain/schemas/calendar';
 import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { type ApiMutation, useApiMutation } from '../../data/mutations';
 import { type InputOf, type ResponseOf, useAllItemsQuery, useApiQuery } from '../../data/queries';
+import { useApi } from '../../data/session-context';
+import { type ClassRange, fetchClassRange } from './class-range';
 import { selectOfflineClasses, useOfflineFallback } from './offline-classes';
 
 const MAX_TIMESTAMP = '9999-01-01T00:00:00.000Z';
 
-export interface ClassRange {
-  from: string;
-  to: string;
-  teacherId?: string;
-}
-
 export function useClassesQuery(range: ClassRange): UseQueryResult<ClassSession[]> {
-  const query = useAllItemsQuery('classes', 'listClasses', { query: range });
+  const api = useApi();
+  const query = useQuery<ClassSession[]>({
+    queryKey: ['classes', 'listClasses', { query: range }, 'all'],
+    queryFn: ({ client, queryKey, signal }) =>
+      fetchClassRange(api, range, client.getQueryData(queryKey), signal),
+    subscribed: useIsFocused(),
+  });
   return useOfflineFallback(query, (offlineClasses) =>
     selectOfflineClasses(offlineClasses, range, query.data),
   );

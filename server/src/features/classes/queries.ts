@@ -19,6 +19,7 @@ import { matchStaffClasses, matchVisibleClasses } from '../../access';
 import type { Context, MemberContext } from '../../context';
 import { compileQueryOnce } from '../../database/compiled-query';
 import type { Database, Tables } from '../../database/database';
+import { matchAnyId } from '../../database/expressions';
 import { selectRowsAsJson } from '../../database/json-rows';
 import { createPage, parseCursor } from '../../database/pagination';
 
@@ -33,7 +34,7 @@ interface PageBounds {
   rowCount: number;
 }
 
-interface RangeValues extends PageBounds, Pick<RangeFilter, 'from' | 'to' | 'teacherId'> {
+interface RangeValues extends PageBounds, Pick<RangeFilter, 'from' | 'to' | 'teacherId' | 'classIds'> {
   isAdmin: boolean;
   schoolId: string;
   staffId: string;
@@ -105,18 +106,19 @@ export function fetchClassPage(
 }
 
 const loadRangeRows = compileQueryOnce((database, values: RangeValues) => {
-  const { isAdmin, schoolId, staffId, from, to, teacherId } = values;
-  const query = selectClasses(database)
+  const { isAdmin, schoolId, staffId, from, to, teacherId, classIds } = values;
+  let query = selectClasses(database)
     .where(matchVisibleClasses({ role: isAdmin ? 'admin' : 'teacher', schoolId, staffId }))
     .where('startAt', '>=', from)
     .where('startAt', '<', to);
-  const pageQuery = limitToPage(teacherId ? query.where(matchStaffClasses(teacherId)) : query, values);
-  return selectRowsAsJson(pageQuery, classSessionSchema.keyof().options);
+  if (teacherId) query = query.where(matchStaffClasses(teacherId));
+  if (classIds) query = query.where('id', '=', matchAnyId(classIds));
+  return selectRowsAsJson(limitToPage(query, values), classSessionSchema.keyof().options);
 });
 
 export function listClassesInRange(context: MemberContext, filter: RangeFilter): Promise<Page<ClassSession>> {
   const { role, schoolId, staffId } = context.actor;
-  const { from, to, teacherId } = filter;
+  const { from, to, teacherId, classIds } = filter;
   return loadClassPage(context, filter, async (bounds) => {
     const [result] = await loadRangeRows(context.database, {
       isAdmin: role === 'admin',
@@ -125,6 +127,7 @@ export function listClassesInRange(context: MemberContext, filter: RangeFilter):
       from,
       to,
       teacherId,
+      classIds,
       ...bounds,
     });
     return result?.items ?? [];
