@@ -17,6 +17,8 @@ export interface ButtonProps {
   isDestructive?: boolean;
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
+  /** Ignores presses and keeps the look of an enabled `contained` button; see `useDoubleTapGuard`. */
+  isGuarded?: boolean;
   /** Disables the button and is shown below it. */
   disabledReason?: string | null;
   style?: StyleProp<ViewStyle>;
@@ -35,19 +37,24 @@ export function Button({
   accessibilityLabel,
   isDestructive,
   isPending,
+  isGuarded,
   disabledReason,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
+  const isDisabled = Boolean(disabledReason) || isPending;
+  const colorOverrides = isDestructive
+    ? { primary: colors.error, onPrimary: colors.onError }
+    : isGuarded && !isDisabled && { surfaceDisabled: colors.primary, onSurfaceDisabled: colors.onPrimary };
   return (
     <View style={[styles.container, style]}>
       <PaperButton
         mode={mode}
         icon={isPending ? renderSpinner : icon}
         accessibilityLabel={accessibilityLabel}
-        disabled={Boolean(disabledReason) || isPending}
+        disabled={isDisabled || isGuarded}
         onPress={() => void onPress()}
-        theme={isDestructive ? { colors: { primary: colors.error, onPrimary: colors.onError } } : undefined}
+        theme={colorOverrides ? { colors: colorOverrides } : undefined}
         style={styles.button}
         contentStyle={mode === 'outlined' ? styles.outlinedContent : styles.content}
         labelStyle={mode !== 'text' && (icon || isPending ? styles.labelAfterIcon : styles.label)}

@@ -117,7 +117,8 @@ export function ReviewActions({
         <OnlineButton
           mode="contained"
           label="Accept"
-          isPending={isGuarded || mutation.isPending}
+          isPending={mutation.isPending}
+          isGuarded={isGuarded}
           onPress={acceptEvidence}
           style={buttonStyle}
         />
