@@ -9,8 +9,8 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
 const DEVELOPMENT_DATABASE_NAME = 'lesson_tracker_dev';
 
 /** Returns DATABASE_URL or, by default, the development database on the server that `psql` reaches. */
-export function getLocalDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+export function getLocalDatabaseUrl(environment: NodeJS.ProcessEnv = process.env): string {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = environment;
   if (DATABASE_URL) {
     if (!URL.canParse(DATABASE_URL))
       throw new StartupError('DATABASE_URL is invalid: expected a postgres:// URL');
@@ -29,6 +29,15 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
+function createConnectionError({ user }: pg.Client, cause: NodeJS.ErrnoException): StartupError {
+  if (process.env.DATABASE_URL) return createDatabaseStartupError(cause);
+  return new StartupError(
+    `Cannot connect to the local PostgreSQL as "${user}" (${cause.message || cause.code}). ` +
+      `Start it and create that role as README.md shows, or set DATABASE_URL=postgres://user:password@host/${DEVELOPMENT_DATABASE_NAME}`,
+    { cause },
+  );
+}
+
 /** Runs one statement on a new connection. A failure becomes a `StartupError` that names DATABASE_URL. */
 export async function runStatement<Row extends pg.QueryResultRow>(
   databaseUrl: string,
@@ -37,10 +46,10 @@ export async function runStatement<Row extends pg.QueryResultRow>(
 ): Promise<Row[]> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   try {
-    await client.connect();
+    await client.connect().catch((error: Error) => Promise.reject(createConnectionError(client, error)));
     return (await client.query<Row>(text, values)).rows;
   } catch (error) {
-    throw createDatabaseStartupError(error as Error);
+    throw error instanceof StartupError ? error : createDatabaseStartupError(error as Error);
   } finally {
     await client.end();
   }

@@ -8,28 +8,12 @@ import { runEntryPoint } from '../src/startup-error';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/accounts';
 import { seedDemoSchool } from './demo/seed';
 import { markDatabaseSeeded, prepareDevelopmentDatabase } from './development-database';
+import { getDevelopmentEnvironment } from './development-environment';
 import { findFreePort } from './free-port';
-import { getLocalDatabaseUrl } from './local-postgres';
-import { prefetchWebBundle, startProxy, waitForUrl } from './proxy';
+import { prefetchWebBundle, startProxy } from './proxy';
 
 const CLIENT_DIRECTORY = join(PROJECT_DIRECTORY, 'client');
 const require = createRequire(import.meta.url);
-
-function getDevelopmentEnvironment(): NodeJS.ProcessEnv {
-  loadEnvironmentFile();
-  return {
-    PUBLIC_URL: `http://localhost:${process.env.PORT || 3000}`,
-    SIGNING_SECRET: 'development-signing-secret-not-for-production',
-    STORAGE_DIRECTORY: join(PROJECT_DIRECTORY, '.data', 'files'),
-    SMTP_URL: 'smtp://localhost',
-    MAIL_FROM: 'lessons@localhost',
-    LOG_LEVEL: 'warn',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    ...process.env,
-    DATABASE_URL: getLocalDatabaseUrl(),
-  };
-}
 
 /** Starts Node in its own process group, which is killed when this process exits. */
 function startNodeProcess(
@@ -57,21 +41,24 @@ function startNodeProcess(
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 
 await runEntryPoint(async () => {
-  const environment = getDevelopmentEnvironment();
+  loadEnvironmentFile();
+  const environment = getDevelopmentEnvironment(process.env);
   const config = parseConfig(environment);
-  const { isSeeded } = await prepareDevelopmentDatabase(config.databaseUrl);
   const [apiPort, bundlerPort] = await Promise.all([findFreePort(), findFreePort()]);
-  const targets = { apiUrl: `http://127.0.0.1:${apiPort}`, bundlerUrl: `http://localhost:${bundlerPort}` };
+  const targets = { apiUrl: `http://127.0.0.1:${apiPort}`, bundlerUrl: `http://127.0.0.1:${bundlerPort}` };
+  // Listening first stops a second `npm run dev` before it resets a database that the first is seeding.
+  const proxy = await startProxy(config, targets);
+  const { isSeeded } = await prepareDevelopmentDatabase(config.databaseUrl);
 
   startNodeProcess(
-    [require.resolve('expo/bin/cli'), 'start', '--port', String(bundlerPort)],
+    [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(bundlerPort)],
     CLIENT_DIRECTORY,
     { EXPO_PUBLIC_SERVER_URL: config.publicUrl, EXPO_PACKAGER_PROXY_URL: config.publicUrl, ...environment },
     'ignore',
   );
   prefetchWebBundle(targets.bundlerUrl).catch(console.error);
   if (!isSeeded) {
-    console.log('Creating the demo school (first start only)...');
+    console.log('Creating the demo school (first start only; this can take a minute)...');
     await seedDemoSchool(config);
     await markDatabaseSeeded(config.databaseUrl);
   }
@@ -82,8 +69,7 @@ await runEntryPoint(async () => {
     'inherit',
   );
 
-  await Promise.all([waitForUrl(`${targets.apiUrl}/healthz`), waitForUrl(`${targets.bundlerUrl}/status`)]);
-  await startProxy(config, targets);
+  await proxy.readiness;
   console.log(`\nOpen ${config.publicUrl}\n\nDemo accounts, all with the password ${DEMO_PASSWORD}:`);
   for (const { role, email, displayName } of DEMO_ACCOUNTS)
     console.log(`  ${role.padEnd(14)} ${email.padEnd(30)} ${displayName}`);

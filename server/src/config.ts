@@ -143,9 +143,13 @@ export function loadEnvironmentFile(): void {
   if (existsSync(path)) process.loadEnvFile(path);
 }
 
+export function omitEmptyVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+}
+
 /** Parses the settings; an empty variable counts as not set. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const settings = omitEmptyVariables(environment);
   const result = environmentSchema.safeParse(settings);
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {

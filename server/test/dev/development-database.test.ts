@@ -7,7 +7,7 @@ import { findFreePort } from '../../dev/free-port';
 import { runStatement } from '../../dev/local-postgres';
 import { createTestDatabase } from '../support/test-database';
 
-const ONE_LINE_ERROR_PATTERN = /^Cannot use PostgreSQL at DATABASE_URL: .+$/;
+const ONE_LINE_ERROR_PATTERN = /^Cannot .*PostgreSQL.* DATABASE_URL.+$/;
 
 async function useEmptyDatabase() {
   const database = await createTestDatabase();
