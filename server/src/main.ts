@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 
+import { requireWritableDirectory } from './adapters/disk-file-storage';
 import { createPushSender } from './adapters/push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
@@ -14,6 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 30_000;
 await runEntryPoint(async () => {
   loadEnvironmentFile();
   const config = parseConfig(process.env);
+  if (config.storage.kind === 'disk') await requireWritableDirectory(config.storage.directory);
   const server = await startServer(config, {
     dependencies: {
       clock: systemClock,

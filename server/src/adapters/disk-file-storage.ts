@@ -49,15 +49,24 @@ async function replaceFile(targetPath: string, createFile: (path: string) => Pro
   await flushToDisk(directory);
 }
 
+function throwInvalidDirectory(cause: Error): never {
+  throw new StartupError(`STORAGE_DIRECTORY is invalid: ${cause.message}`, { cause });
+}
+
+/** Throws if `storageDirectory` exists and is not writable. Verification needs only read access. */
+export async function requireWritableDirectory(storageDirectory: string): Promise<void> {
+  await access(storageDirectory, constants.W_OK).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throwInvalidDirectory(error);
+  });
+}
+
 /** Stores files under `storageDirectory`. Its signed URLs point to this server's own routes. */
 export async function createDiskFileStorage(
   storageDirectory: string,
   { publicUrl, signingSecret }: Pick<Config, 'publicUrl' | 'signingSecret'>,
 ): Promise<FileStorage> {
   const rootDirectory = resolve(storageDirectory);
-  await mkdir(rootDirectory, { recursive: true, mode: 0o700 }).catch((error: Error) => {
-    throw new StartupError(`STORAGE_DIRECTORY is invalid: ${error.message}`);
-  });
+  await mkdir(rootDirectory, { recursive: true, mode: 0o700 }).catch(throwInvalidDirectory);
 
   function resolvePath(path: string): string {
     const absolutePath = resolve(rootDirectory, path);
