@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
-/** Starts a real SMTP server on loopback, without TLS. It refuses the next `refusalCount` connections with 421. */
+/** Starts a real SMTP server on loopback, by default without TLS. It refuses the next `refusalCount` connections with 421. */
 export async function startSmtpServer(options = {}) {
   const state = { messages: [], refusalCount: 0 };
   const server = new SMTPServer({
@@ -22,6 +22,8 @@ export async function startSmtpServer(options = {}) {
     ...options,
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // A client that refuses the certificate, or is killed, causes an error event.
+  server.on('error', () => undefined);
   return Object.assign(state, {
     url: `smtp://127.0.0.1:${server.server.address().port}`,
     close: () => new Promise((resolve) => server.close(resolve)),
