@@ -89,7 +89,7 @@ test('approves 20 plans covering 100 classes within 22 taps on a phone', async (
   }
 
   await expect(getVisibleText(page, 'Nothing waiting.')).toBeVisible();
-  expect(await listPlanStatuses(admin)).toEqual(Array(100).fill('Approved'));
+  await expect.poll(() => listPlanStatuses(admin)).toEqual(Array(100).fill('Approved'));
 });
 
 test('reviews by keyboard, keeps the open plan over a reload and needs no refetch for the next', async ({
@@ -119,7 +119,7 @@ test('reviews by keyboard, keeps the open plan over a reload and needs no refetc
   await expect(getButton(page, 'Approve')).toBeEnabled();
   await page.keyboard.press('a');
   await expect(getVisibleText(page, 'Nothing waiting.')).toBeVisible();
-  expect(await listPlanStatuses(admin)).toEqual(['Approved', 'Query', 'Query']);
+  await expect.poll(() => listPlanStatuses(admin)).toEqual(['Approved', 'Query', 'Query']);
 });
 
 test('keeps the row of the open plan in view and continues past the first page', async ({
@@ -161,7 +161,69 @@ test('ignores a second press that arrives as the next plan opens', async ({ serv
   });
 
   await expect(getButton(page, 'Approve')).toBeEnabled();
-  expect(await listPlanStatuses(admin)).toEqual(['Approved', 'Submitted']);
+  await expectOpenPlan(page, 'G2');
+  await expect.poll(() => listPlanStatuses(admin)).toEqual(['Approved', 'Submitted']);
+});
+
+test('opens the next plan before the response, and reports a refused approval over typed text', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, teacher, plans } = await createQueueFixture(server, 2);
+  const page = await openApp(admin, '/', DESKTOP);
+  const pausedRoutes = [];
+  await page.route('**/api/plan-reviews', (route) => void pausedRoutes.push(route));
+
+  await getButton(page, 'Approve').click();
+  await expectOpenPlan(page, 'G2');
+  await expect(getButton(page, /^Mathematics · G1 /)).toHaveCount(0);
+  await getButton(page, 'Send Query').click();
+  await page.getByLabel('Query text').fill('Add objectives');
+  await submitPlanFixture(teacher, plans[0].classes);
+  await expect.poll(() => pausedRoutes.length).toBe(1);
+  await pausedRoutes[0].continue();
+  await page.unrouteAll();
+
+  const notice = page.getByText(
+    'Not approved: Mathematics · G1, by Amina Okafor. A newer version was uploaded',
+  );
+  await expect(notice).toBeVisible();
+  await expect(page.getByLabel('Query text')).toHaveValue('Add objectives');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Open plan').click();
+  await expectOpenPlan(page, 'G1');
+  await expect(notice).toHaveCount(0);
+  expect(await listPlanStatuses(admin)).toEqual(['Submitted', 'Submitted']);
+});
+
+test('keeps failed approvals in view on a phone, and Retry repeats them with their keys', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createQueueFixture(server, 3);
+  const page = await openApp(admin, '/', PHONE);
+  const idempotencyKeys = [];
+  await page.route('**/api/plan-reviews', (route) =>
+    idempotencyKeys.push(route.request().headers()['idempotency-key']) <= 2
+      ? route.fulfill({ status: 503, json: {} })
+      : route.continue(),
+  );
+
+  await getButton(page, /^Mathematics · G1 /).tap();
+  await getButton(page, 'Approve').tap();
+  await expectOpenPlan(page, 'G2');
+  await expect(getVisibleText(page, /^May not be approved: Mathematics · G1, by/)).toBeVisible();
+  await getButton(page, 'Approve').tap();
+  await expectOpenPlan(page, 'G3');
+  await getButton(page, 'Back').tap();
+  await expect(getVisibleText(page, /1 other approval also failed/)).toBeVisible();
+  await expect(getButton(page, /^Mathematics · G/)).toHaveCount(3);
+  await getButton(page, 'Retry').tap();
+
+  await expect.poll(() => listPlanStatuses(admin)).toEqual(['Approved', 'Approved', 'Submitted']);
+  await expect(getButton(page, /^Mathematics · G/)).toHaveCount(1);
+  expect(idempotencyKeys.slice(2).sort()).toEqual(idempotencyKeys.slice(0, 2).sort());
 });
 
 test('keeps the open version and typed text when version 2 arrives, and refuses the decision', async ({

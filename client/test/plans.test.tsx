@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPlanPdf, submitPlanFixture } from '../../server/test/support/plan-fixture';
 import { createClassFixture, createSchoolFixture } from '../../server/test/support/school-fixture';
@@ -59,5 +59,5 @@ test('refuses to approve version 1 after version 2 has arrived', async () => {
   await screen.findByRole('button', { name: 'Previous version' });
   await pressButton('Approve');
   await screen.findByText('Nothing waiting.');
-  expect((await getClassDetail()).planStatus).toBe('Approved');
+  await waitFor(async () => expect((await getClassDetail()).planStatus).toBe('Approved'));
 });

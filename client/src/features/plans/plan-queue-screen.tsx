@@ -1,25 +1,44 @@
 import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
+import type { QueueFilter } from '@lesson-tracker/domain/schemas/queues';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useRef } from 'react';
-import type { FlatList } from 'react-native';
+import { type FlatList, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useStore } from '../../data/store';
 import { useCurrentData } from '../../data/use-current-data';
 import { navigateBack } from '../../ui/navigation';
 import { PagedList } from '../../ui/paged-list';
 import { SplitView } from '../../ui/split-view';
-import { EmptyState } from '../../ui/states';
+import { EmptyState, LoadingState } from '../../ui/states';
 import { useIsWide } from '../../ui/theme';
 import { QueueFilterBar, useQueueFilter } from '../classes/queue-filter';
+import { usePrefetchFiles } from '../files/queries';
 import { AdminHome } from '../shell/admin-home';
+import { ApprovalFailureNotice } from './approval-failure-notice';
+import { useUnsavedApprovalStore } from './decisions';
 import { OpenPlan } from './open-plan';
 import { WaitingPlanRow } from './plan-summary';
 import { useWaitingPlansQuery } from './queries';
-import { includesClass } from './waiting-plans';
+import { getPlanKey, includesClass } from './waiting-plans';
 
 /** The next page loads when the open plan is among this many at the end of the loaded ones. */
 const PRELOAD_PLAN_COUNT = 3;
+
+/** The queue without the plans whose approval is being sent. */
+function useUndecidedPlansQuery(
+  filter: QueueFilter,
+  isEnabled: boolean,
+): UseInfiniteQueryResult<WaitingPlan[]> {
+  const query = useWaitingPlansQuery(filter, isEnabled);
+  const approvedKeys = useStore(useUnsavedApprovalStore())
+    .filter(({ errorMessage }) => errorMessage === undefined)
+    .map(({ plan }) => getPlanKey(plan));
+  if (approvedKeys.length === 0 || query.data === undefined) return query;
+  return { ...query, data: query.data.filter((plan) => !approvedKeys.includes(getPlanKey(plan))) };
+}
 
 /** Plans to Review, and Plan Review of the plan that the `classId` parameter waits with. */
 export function PlanQueueScreen(): ReactNode {
@@ -27,7 +46,7 @@ export function PlanQueueScreen(): ReactNode {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const isWide = useIsWide();
   const { filter, isLoaded, isActive: isFiltered } = useQueueFilter();
-  const query = useWaitingPlansQuery(filter, isLoaded);
+  const query = useUndecidedPlansQuery(filter, isLoaded);
   const loadedPlans = useCurrentData(query);
   const plans = isLoaded && loadedPlans ? loadedPlans : [];
 
@@ -35,6 +54,12 @@ export function PlanQueueScreen(): ReactNode {
   useEffect(() => {
     if (defaultClassId) navigation.setParams({ classId: defaultClassId });
   }, [navigation, defaultClassId]);
+
+  const prefetchFiles = usePrefetchFiles();
+  const firstPlanFiles = classId ? undefined : plans[0]?.files;
+  useEffect(() => {
+    if (firstPlanFiles) prefetchFiles(firstPlanFiles);
+  }, [prefetchFiles, firstPlanFiles]);
 
   const filterKey = isLoaded ? JSON.stringify(filter) : undefined;
   const previousFilterKey = useRef(filterKey);
@@ -48,7 +73,7 @@ export function PlanQueueScreen(): ReactNode {
     query.hasNextPage &&
     query.isSuccess &&
     !query.isFetching &&
-    plans.slice(-PRELOAD_PLAN_COUNT).some((plan) => includesClass(plan, classId));
+    (plans.length === 0 || plans.slice(-PRELOAD_PLAN_COUNT).some((plan) => includesClass(plan, classId)));
   useEffect(() => {
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage]);
@@ -92,22 +117,29 @@ export function PlanQueueScreen(): ReactNode {
           />
         )}
         emptyState={
-          <EmptyState
-            icon="inbox-outline"
-            title="Nothing waiting."
-            hint={
-              isFiltered
-                ? 'Clear the filters to see every plan.'
-                : 'Plans appear here as teachers submit them.'
-            }
-          />
+          query.hasNextPage ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              icon="inbox-outline"
+              title="Nothing waiting."
+              hint={
+                isFiltered
+                  ? 'Clear the filters to see every plan.'
+                  : 'Plans appear here as teachers submit them.'
+              }
+            />
+          )
         }
       />
     </>
   );
   return (
     <AdminHome tab="plans">
+      <ApprovalFailureNotice onOpenPlan={openPlan} style={styles.notice} />
       <SplitView list={list} detail={review} />
     </AdminHome>
   );
 }
+
+const styles = StyleSheet.create({ notice: { padding: 8 } });

@@ -13,10 +13,12 @@ import { KeyboardShortcuts } from '../../ui/keyboard-shortcuts';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { FileViewer } from '../files/file-viewer';
 import { usePrefetchFiles } from '../files/queries';
+import { ApprovalFailureNotice } from './approval-failure-notice';
+import { APPROVAL, usePlanDecisions } from './decisions';
 import { formatPlanTitle } from './format';
 import { PlanClassesButton } from './plan-summary';
 import { PreviousVersion } from './previous-version';
-import { type PlanDecision, useReviewMutation } from './queries';
+import type { PlanDecision } from './queries';
 import { QueryDialog } from './query-dialog';
 import { ReviewFrame } from './review-frame';
 
@@ -47,8 +49,9 @@ export function PlanReview({
 }: PlanReviewProps): ReactNode {
   const { toaster } = useDependencies();
   const isOnline = useIsOnline();
-  const buttonStyle = useIsWide() ? styles.wideButton : styles.narrowButton;
-  const mutation = useReviewMutation(plan);
+  const isWide = useIsWide();
+  const buttonStyle = isWide ? styles.wideButton : styles.narrowButton;
+  const { isPending, sendDecision, approveInBackground } = usePlanDecisions(plan);
   const { isGuarded, restartGuard } = useDoubleTapGuard();
   const [isDecided, setIsDecided] = useState(false);
   const [isQuerying, setIsQuerying] = useState(false);
@@ -68,10 +71,7 @@ export function PlanReview({
 
   async function decidePlan(decision: PlanDecision): Promise<void> {
     try {
-      await mutation.sendDecision(decision);
-      toaster.showSuccess(
-        `${decision.decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`,
-      );
+      await sendDecision(decision);
       setIsDecided(true);
     } catch (error) {
       if (!(error instanceof DomainError && error.status === 409)) throw error;
@@ -81,12 +81,18 @@ export function PlanReview({
     setIsQuerying(false);
   }
 
-  const isBusy = isGuarded || isDecided || mutation.isPending;
+  const isBusy = isDecided || isPending;
+  const noticeMessage = conflictMessage ?? (isBusy ? undefined : changeMessage);
   function approvePlan(): void {
-    if (isBusy || !isOnline) return;
-    decidePlan({ decision: 'approve', text: null }).catch((error: unknown) =>
-      toaster.showError(getUserMessage(error)),
-    );
+    if (isGuarded || isBusy || !isOnline) return;
+    if (noticeMessage === undefined) {
+      restartGuard();
+      void approveInBackground();
+      onOpenPlan(nextPlan);
+    } else {
+      // The server will probably refuse a plan that has changed, so it stays open until the response.
+      decidePlan(APPROVAL).catch((error: unknown) => toaster.showError(getUserMessage(error)));
+    }
   }
 
   function togglePreviousVersion(): void {
@@ -95,7 +101,7 @@ export function PlanReview({
     restartGuard();
   }
 
-  const openQueryDialog = (): void => setIsQuerying(isOnline && !mutation.isPending);
+  const openQueryDialog = (): void => setIsQuerying(isOnline && !isPending);
   const revisedClasses = plan.classes.filter(({ version }) => version > 1);
   const [firstRevisedClass] = revisedClasses;
   const openNextPlan = nextPlan && (() => onOpenPlan(nextPlan));
@@ -110,10 +116,10 @@ export function PlanReview({
     { key: 'K', label: 'back', onPress: previousPlan && (() => onOpenPlan(previousPlan)) },
     { key: 'V', label: 'switch version', onPress: firstRevisedClass && togglePreviousVersion },
   ];
-  const noticeMessage = conflictMessage ?? (isBusy ? undefined : changeMessage);
 
   const footer = (
     <>
+      {!isWide && <ApprovalFailureNotice onOpenPlan={onOpenPlan} />}
       {noticeMessage !== undefined && (
         <Notice
           tone={conflictMessage === undefined ? 'warning' : 'danger'}
@@ -137,6 +143,7 @@ export function PlanReview({
               mode="contained"
               label="Approve"
               isPending={isBusy}
+              isGuarded={isGuarded}
               onPress={approvePlan}
               style={buttonStyle}
             />

@@ -12,6 +12,8 @@ import { type ApiMutation, useApiMutation } from '../../data/mutations';
 import { useApiQuery, usePagedQuery } from '../../data/queries';
 import { useApi } from '../../data/session-context';
 import { recordEvent } from '../../data/telemetry';
+import { useDependencies } from '../../dependencies';
+import { formatPlanTitle } from './format';
 import { getPlanKey } from './waiting-plans';
 
 export function useWaitingPlansQuery(
@@ -33,13 +35,17 @@ export function useRecentQueriesQuery(): UseQueryResult<{ texts: string[] }> {
 export type PlanDecision = Omit<PlanReview, 'planVersionIds'>;
 
 /** Decides exactly the versions of `plan`, which then leaves the cached queues before they are refetched. */
-export function useReviewMutation(plan: WaitingPlan): {
+export function useReviewMutation(
+  plan: WaitingPlan,
+  { offersRetry }: { offersRetry: boolean },
+): {
   isPending: boolean;
   sendDecision: (decision: PlanDecision) => Promise<void>;
 } {
   const api = useApi();
+  const { toaster } = useDependencies();
   const queryClient = useQueryClient();
-  const { isPending, mutateAsync } = useApiMutation('reviewPlans', { topics: ['classes'] });
+  const { isPending, mutateAsync } = useApiMutation('reviewPlans', { topics: ['classes'], offersRetry });
   const removePlan = (page: Page<WaitingPlan>): Page<WaitingPlan> => ({
     items: page.items.filter((item) => getPlanKey(item) !== getPlanKey(plan)),
     nextCursor: page.nextCursor,
@@ -50,6 +56,7 @@ export function useReviewMutation(plan: WaitingPlan): {
     async sendDecision({ decision, text }) {
       const planVersionIds = plan.classes.map(({ planVersionId }) => planVersionId);
       await mutateAsync({ body: { planVersionIds, decision, text } });
+      toaster.showSuccess(`${decision === 'approve' ? 'Approved' : 'Query sent'}: ${formatPlanTitle(plan)}`);
       recordEvent(api, { name: 'review_done' });
       queryClient.setQueriesData<InfiniteData<Page<WaitingPlan>>>(
         { queryKey: ['classes', 'listWaitingPlans', {}, 'pages'] },
