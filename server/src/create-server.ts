@@ -18,6 +18,8 @@ import { registerSecurityHeaders } from './http/security-headers';
 import { loadTlsOptions } from './http/tls';
 
 const MAX_JSON_BODY_BYTES = 2 ** 20;
+// Up to this size, a zlib stream costs the main thread more than the compression itself.
+const MAX_SYNCHRONOUS_GZIP_BYTES = 64 * 2 ** 10;
 // Enough to receive 20 MB at 50 kbit/s.
 const REQUEST_TIMEOUT_MS = 3_600_000;
 
@@ -55,6 +57,7 @@ export async function createServer(config: Config, dependencies: Dependencies): 
   await server.register(fastifyCompress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
     zlibOptions: { level: 1 },
   });
   const authenticator = createAuthenticator(services);

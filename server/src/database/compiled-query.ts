@@ -1,5 +1,6 @@
 import type { CompiledQuery } from 'kysely';
 
+import type { PipelinedQuery } from './connection';
 import type { Database } from './database';
 
 class Placeholder {
@@ -13,12 +14,13 @@ function isFlag(value: unknown): boolean {
 /**
  * For the most frequent queries: builds and compiles the SQL once for each combination of boolean and undefined
  * values. `buildQuery` receives placeholders for all other values, so it can only pass those on as parameters.
+ * A call with `receiveRows` is a `PipelinedQuery`.
  */
 export function compileQueryOnce<Values extends object, Row>(
   buildQuery: (database: Database, values: Values) => { compile(database: Database): CompiledQuery<Row> },
-): (database: Database, values: Values) => Promise<Row[]> {
+): (database: Database, values: Values, receiveRows?: (rows: Row[]) => void) => Promise<Row[]> {
   const queriesByVariant = new Map<string, CompiledQuery<Row>>();
-  return async (database, values) => {
+  return async (database, values, receiveRows) => {
     const entries = Object.entries<unknown>(values as Record<string, unknown>);
     const variant = entries
       .map(([name, value]) => (isFlag(value) ? `${name}=${String(value)}` : name))
@@ -35,6 +37,7 @@ export function compileQueryOnce<Values extends object, Row>(
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    return (await database.executeQuery<Row>({ ...query, parameters })).rows;
+    const boundQuery: PipelinedQuery<Row> = { ...query, parameters, receiveRows };
+    return (await database.executeQuery<Row>(boundQuery)).rows;
   };
 }

@@ -1,8 +1,8 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import type pg from 'pg';
 
 import { ColumnNamePlugin } from './column-name-plugin';
-import { adaptPool } from './pool';
+import { createDriver } from './driver';
 import type { AuthTables } from './tables/auth';
 import type { ClassTables } from './tables/classes';
 import type { EvidenceTables } from './tables/evidence';
@@ -34,7 +34,12 @@ export type Database = Kysely<Tables>;
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
-    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
+    dialect: {
+      createDriver: () => createDriver(pool),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (database) => new PostgresIntrospector(database),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
     plugins: [new ColumnNamePlugin()],
   });
 }

@@ -5,9 +5,32 @@ import { createTextSchema } from '@lesson-tracker/domain/schemas/common';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
+import { compileQueryOnce } from '../database/compiled-query';
 import { parseInput } from './validation';
 
 const keySchema = createTextSchema('Idempotency-Key', 1, 200).optional();
+
+interface RecordKey {
+  userId: string;
+  key: string;
+}
+
+const insertRecord = compileQueryOnce(
+  (database, record: RecordKey & { requestHash: string; createdAt: string }) =>
+    database
+      .insertInto('idempotencyRecords')
+      .values(record)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('key'),
+);
+
+const storeResponse = compileQueryOnce(
+  (database, { response, ...recordKey }: RecordKey & { response: string }) =>
+    database
+      .updateTable('idempotencyRecords')
+      .set({ response })
+      .where((builder) => builder.and(recordKey)),
+);
 
 /**
  * Runs `write` unless the request's Idempotency-Key has a stored response, which it then returns. Must run
@@ -25,12 +48,12 @@ export async function runIdempotentWrite(
     .update(JSON.stringify([request.method, request.url, request.body]))
     .digest('base64');
 
-  const { numInsertedOrUpdatedRows: insertedRowCount } = await database
-    .insertInto('idempotencyRecords')
-    .values({ ...recordKey, requestHash, createdAt: now.toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (insertedRowCount === 0n) {
+  const insertedRows = await insertRecord(database, {
+    ...recordKey,
+    requestHash,
+    createdAt: now.toISOString(),
+  });
+  if (insertedRows.length === 0) {
     const record = await database
       .selectFrom('idempotencyRecords')
       .select(['requestHash', 'response'])
@@ -42,11 +65,7 @@ export async function runIdempotentWrite(
 
   const response = await write();
   if (response !== undefined) {
-    await database
-      .updateTable('idempotencyRecords')
-      .set({ response: JSON.stringify(response) })
-      .where((builder) => builder.and(recordKey))
-      .execute();
+    await storeResponse(database, { ...recordKey, response: JSON.stringify(response) }, () => undefined);
   }
   return response;
 }

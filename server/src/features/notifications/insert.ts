@@ -2,7 +2,7 @@ import { isDigestItem, WORK_KINDS_BY_TYPE } from '@lesson-tracker/domain/rules/n
 import type { NotificationDetails, NotificationType } from '@lesson-tracker/domain/schemas/notifications';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import { type Context, createContext } from '../../context';
 import { compileQueryOnce } from '../../database/compiled-query';
 import { publishEvent } from '../../events';
 import { getSessionCutoff, type PushRow, selectPushRecipient, sendPushMessages } from './push';
@@ -30,8 +30,10 @@ interface InsertValues extends Pick<NotificationBatch, 'schoolId' | 'type'> {
   sessionCutoff: string;
 }
 
+type InsertedRow = PushRow & { isDigestPending: boolean };
+
 const insertRows = compileQueryOnce(
-  (_database, values: InsertValues) => sql<PushRow & { isDigestPending: boolean }>`
+  (_database, values: InsertValues) => sql<InsertedRow>`
     with recipient_entries as (
       select user_id, role, notify, "refId", details
       from json_to_recordset(${values.entriesJson}) as entry("staffId" uuid, "refId" uuid, details jsonb)
@@ -48,19 +50,29 @@ const insertRows = compileQueryOnce(
       ${values.isDigestItem} and role = 'admin' and notify, ${values.now}::timestamptz
     from recipient_entries
     order by user_id, details->>'startAt'
-    returning id, user_id, type, ref_id, details, is_digest_pending, ${selectPushRecipient(values.sessionCutoff)}`,
+    returning id, user_id as "userId", type, ref_id as "refId", details, is_digest_pending as "isDigestPending",
+      ${selectPushRecipient(values.sessionCutoff)}`,
 );
+
+function deliverNotifications(context: Context, rows: InsertedRow[]): void {
+  if (rows.length === 0) return;
+  publishEvent(context, { userIds: rows.map((row) => row.userId) }, { type: 'notifications_changed' });
+  sendPushMessages(
+    context,
+    rows.filter((row) => !row.isDigestPending),
+  );
+}
 
 /**
  * Writes one notification per recipient: the earliest of their entries, with the sum of their `classCount`.
- * This is on the path of every write, so one statement also returns all that push needs.
+ * This is on the path of every write, so one pipelined statement also returns all that push needs.
  */
 export async function insertNotifications(
   context: Context,
   { schoolId, type, entries, neededBy }: NotificationBatch,
 ): Promise<void> {
-  const { database, actor, now } = context;
-  const rows = await insertRows(database, {
+  const { services, database, actor, now } = context;
+  const values: InsertValues = {
     schoolId,
     type,
     entriesJson: JSON.stringify(entries),
@@ -69,11 +81,8 @@ export async function insertNotifications(
     isDigestItem: isDigestItem(type, neededBy, now),
     now: now.toISOString(),
     sessionCutoff: getSessionCutoff(now),
-  });
-  if (rows.length === 0) return;
-  publishEvent(context, { userIds: rows.map((row) => row.userId) }, { type: 'notifications_changed' });
-  sendPushMessages(
-    context,
-    rows.filter((row) => !row.isDigestPending),
-  );
+  };
+  let insertedRows: InsertedRow[] = [];
+  await insertRows(database, values, (rows) => (insertedRows = rows));
+  context.runAfterCommit(() => deliverNotifications(createContext(services, actor), insertedRows));
 }
