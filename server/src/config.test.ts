@@ -27,6 +27,7 @@ test.each(Object.keys(REQUIRED_SETTINGS))('names %s when it is not set, alone or
 
 test.each([
   ['DATABASE_URL', 'mysql://user:secret@localhost/lessons'],
+  ['DATABASE_URL', 'postgres://user:sec/ret@localhost/lessons'],
   ['PORT', '65536'],
   ['PORT', '80.5'],
   ['PUBLIC_URL', 'lessons.school.example'],
@@ -48,6 +49,11 @@ test.each(['http://localhost:3000', 'http://127.0.0.1', 'http://[::1]:8080'])(
     expect(parseConfig({ ...REQUIRED_SETTINGS, PUBLIC_URL: url }).publicUrl).toBe(url);
   },
 );
+
+test('accepts a DATABASE_URL with a user and a Unix socket', () => {
+  const url = 'postgres://lessons@/lessons?host=/var/run/postgresql';
+  expect(parseConfig({ ...REQUIRED_SETTINGS, DATABASE_URL: url }).databaseUrl).toBe(url);
+});
 
 test('needs no STORAGE_DIRECTORY with S3_BUCKET', () => {
   const { storage } = parseConfig({ ...REQUIRED_SETTINGS, STORAGE_DIRECTORY: '', S3_BUCKET: 'lessons' });

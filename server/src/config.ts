@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { accessSync, constants, existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import * as z from 'zod';
@@ -20,6 +20,15 @@ const secureOriginSchema = z
   .refine((url) => url.href === `${url.origin}/`, 'expected an origin without a path')
   .transform((url) => url.origin);
 
+const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, { error: 'expected a postgres:// URL', abort: true })
+  // For a Unix socket, PostgreSQL allows a user without a host, which the URL standard does not.
+  .refine(
+    (text) => URL.canParse(text.replace('@/', '@localhost/')),
+    'expected a valid URL with a percent-encoded password',
+  );
+
 const portSchema = z.coerce.number('expected a port number from 1 to 65535').int().min(1).max(65_535);
 
 const subnetSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -34,7 +43,7 @@ const subnetListSchema = z
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    DATABASE_URL: databaseUrlSchema,
     DATABASE_POOL_SIZE: z.coerce.number('expected an integer of at least 5').int().min(5).default(10),
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(3000),
@@ -140,7 +149,14 @@ export type Config = z.output<typeof environmentSchema>;
 /** Adds the variables of the project's `.env` file that the environment does not set. */
 export function loadEnvironmentFile(): void {
   const path = join(PROJECT_DIRECTORY, '.env');
-  if (existsSync(path)) process.loadEnvFile(path);
+  if (!existsSync(path)) return;
+  try {
+    // loadEnvFile reports an unreadable file as a missing one.
+    accessSync(path, constants.R_OK);
+  } catch (cause) {
+    throw new StartupError(`Cannot read the settings: ${(cause as Error).message}`, { cause });
+  }
+  process.loadEnvFile(path);
 }
 
 export function omitEmptyVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {

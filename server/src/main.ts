@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 
 import { requireWritableDirectory } from './adapters/disk-file-storage';
+import { requireUsableDatabase } from './adapters/postgres-requirements';
 import { createPushSender } from './adapters/push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
   loadEnvironmentFile();
   const config = parseConfig(process.env);
   if (config.storage.kind === 'disk') await requireWritableDirectory(config.storage.directory);
+  await requireUsableDatabase(config.databaseUrl);
   const server = await startServer(config, {
     dependencies: {
       clock: systemClock,

@@ -11,7 +11,9 @@ await runEntryPoint(async () => {
   loadEnvironmentFile();
   const config = parseConfig(process.env);
   const pool = createPool(config.databaseUrl, pino({ level: config.logLevel }));
-  await pool.query('select').catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
+  await pool
+    .query('select from stored_files limit 0')
+    .catch((error: Error) => Promise.reject(createDatabaseStartupError(error)));
   const counts = { intact: 0, missing: 0, altered: 0, unreferenced: 0 };
   for await (const { state, path } of verifyStorage(createDatabase(pool), await createFileStorage(config))) {
     counts[state] += 1;

@@ -15,11 +15,11 @@ async function dropDatabase(maintenanceUrl, name) {
 }
 
 /** Creates an empty database on the development server. */
-export async function createTestDatabase() {
+export async function createTestDatabase(sqlOptions = `encoding 'UTF8'`) {
   loadEnvironmentFile();
   const maintenanceUrl = replaceDatabaseName(getLocalDatabaseUrl(), 'postgres');
   const name = `lesson_tracker_test_${randomUUID().replaceAll('-', '')}`;
-  await runStatement(maintenanceUrl, `create database ${name} template template0 encoding 'UTF8'`);
+  await runStatement(maintenanceUrl, `create database ${name} template template0 ${sqlOptions}`);
   return {
     name,
     url: replaceDatabaseName(maintenanceUrl, name),
