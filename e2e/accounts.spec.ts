@@ -73,7 +73,9 @@ test('the link of a regenerated code continues at Join after sign-up', async ({ 
   });
   await getButton(adminPage, 'Regenerate code').click();
   await getButton(adminPage, 'Regenerate').click();
-  await expect(getVisibleText(adminPage, school.joinCode)).toBeHidden();
+  await expect(
+    getVisibleText(adminPage, /^[A-Z2-9]{8}$/).filter({ hasNotText: school.joinCode }),
+  ).toBeVisible();
   await getButton(adminPage, 'Copy code').click();
   await expect(adminPage.getByText('Code copied')).toBeVisible();
   const joinCode = await adminPage.evaluate('navigator.clipboard.readText()');
