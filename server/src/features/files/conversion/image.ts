@@ -18,13 +18,6 @@ function throwUnreadableImage(cause: unknown): never {
   throw new DomainError('unreadable_file', { message: 'This image is damaged and cannot be opened.', cause });
 }
 
-/** sharp has no HEVC decoder. These pixels are already upright and have no EXIF orientation. */
-async function decodeHeic(buffer: Buffer): Promise<Sharp> {
-  const { default: decode } = await import('heic-decode');
-  const { data, width, height } = await decode({ buffer }).catch(throwUnreadableImage);
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
-
 /** Replaces the input with an upright sRGB JPEG without metadata, and outputs its thumbnail. */
 export async function normalizeImage(
   bytes: Buffer,
@@ -39,7 +32,9 @@ export async function normalizeImage(
     });
   }
   // Many phones write JPEG files that decode completely but with warnings.
-  const source = isHeic ? await decodeHeic(bytes) : sharp(bytes, { autoOrient: true, failOn: 'error' });
+  const source = isHeic
+    ? await (await import('./heic')).decodeHeic(bytes).catch(throwUnreadableImage)
+    : sharp(bytes, { autoOrient: true, failOn: 'error' });
   const { data, info } = await source
     .resize(MAX_IMAGE_SIDE_PIXELS, MAX_IMAGE_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
