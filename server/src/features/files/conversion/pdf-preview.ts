@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { DomainError } from '@lesson-tracker/domain/errors';
+import pLimit from 'p-limit';
 import type { Sharp } from 'sharp';
 
 import type { PageRange, PreviewResult } from '../../../dependencies';
@@ -14,6 +15,8 @@ import { writeThumbnail } from './thumbnail';
 // An A4 page gets 170 dpi, at which 6-point text is legible.
 const PAGE_PIXEL_COUNT = 2_800_000;
 const MAX_PAGE_SIDE_PIXELS = 4096;
+// WebP encoding takes most of a page's time, and runs on other threads while the next page is rendered.
+const CONCURRENT_PAGE_COUNT = 2;
 const OPAQUE_WHITE = 0xffffffff;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -52,22 +55,31 @@ export async function renderPdfPreview(
 ): Promise<PreviewResult> {
   const { library, handle, pageCount } = await openPdf(bytes);
   const form = library.PDFiumExt_InitFormFillEnvironment(handle, library.PDFiumExt_OpenFormFillInfo());
-  const pageAspectRatios: number[] = [];
-  const pageTexts: string[] = [];
-  for (let index = startIndex; index < Math.min(endIndex, pageCount); index += 1) {
+
+  async function convertPage(index: number): Promise<{ aspectRatio: number; text: string }> {
     const page = library.FPDF_LoadPage(handle, index);
     if (page === 0) throw new DomainError('unreadable_file');
     library.FORM_OnAfterLoadPage(page, form);
     const aspectRatio = library.FPDF_GetPageWidthF(page) / library.FPDF_GetPageHeightF(page);
     const image = renderPage(library, form, page, aspectRatio);
-    pageAspectRatios.push(aspectRatio);
-    pageTexts.push(readPageText(library, page));
+    const text = readPageText(library, page);
     library.FORM_OnBeforeClosePage(page, form);
     library.FPDF_ClosePage(page);
     await Promise.all([
       index === 0 && writeThumbnail(image.clone(), outputDirectory),
       image.webp({ quality: 60, effort: 2 }).toFile(join(outputDirectory, getPageName(index))),
     ]);
+    return { aspectRatio, text };
   }
-  return { pageCount, pageAspectRatios, textContent: normalizeTextContent(pageTexts.join(' ')) };
+
+  const indexes = [...Array(pageCount).keys()].slice(startIndex, endIndex);
+  const limitConcurrency = pLimit(CONCURRENT_PAGE_COUNT);
+  const pages = await Promise.all(indexes.map((index) => limitConcurrency(convertPage, index))).finally(() =>
+    limitConcurrency.clearQueue(),
+  );
+  return {
+    pageCount,
+    pageAspectRatios: pages.map(({ aspectRatio }) => aspectRatio),
+    textContent: normalizeTextContent(pages.map(({ text }) => text).join(' ')),
+  };
 }
