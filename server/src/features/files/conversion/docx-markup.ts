@@ -12,8 +12,9 @@ export const STYLE_MAP = [
 ];
 
 const ENABLED = String.raw`(?: w:val="(?:1|true|on)")?\s*/>`;
+// In a section's properties, `w:bidi` sets the direction of the page layout and not of a paragraph.
 const RTL_PARAGRAPH_START_PATTERN = new RegExp(
-  `<w:bidi${ENABLED}(?:(?!</w:p>|<w:bidi).)*?<w:t(?: [^>/]*)?>`,
+  `<w:bidi${ENABLED}(?:(?!</w:p>|</w:sectPr>|<w:bidi).)*?<w:t(?: [^>/]*)?>`,
   'gs',
 );
 const RTL_TABLE_START_PATTERN = new RegExp(
@@ -23,6 +24,11 @@ const RTL_TABLE_START_PATTERN = new RegExp(
 const EQUATION_PATTERN = /<m:(oMathPara|oMath)(?: [^>]*)?(?<!\/)>.*?<\/m:\1>/gs;
 const EQUATION_PLACEHOLDER =
   '<w:r><w:rPr><w:rStyle w:val="OmittedContent"/></w:rPr><w:t>[equation]</w:t></w:r>';
+/** The tags of fields, custom markup, direction overrides and ruby, which mammoth drops with their text. */
+const WRAPPER_TAG_PATTERN =
+  /<\/?w:(?:fldSimple|customXml|dir|bdo|ruby|rubyBase)(?:\s(?:[^<>"]|"[^<"]*")*)?>/g;
+const CARRIAGE_RETURN_PATTERN = /(?<=<\/?w:)cr\b/g;
+const POSITIONAL_TAB_PATTERN = /(?<=<\/?w:)ptab\b/g;
 
 const OMISSION_RULES: { kind: OmittedContent; partPattern: RegExp; contentPattern: RegExp }[] = [
   { kind: 'equations', partPattern: BODY_PART_PATTERN, contentPattern: /<(\w+:)?oMath\b|ProgID="Equation/ },
@@ -55,6 +61,9 @@ export function findOmittedContent(parts: DocxParts): OmittedContent[] {
 export function annotateMarkup(xml: string): string {
   return xml
     .replace(EQUATION_PATTERN, EQUATION_PLACEHOLDER)
+    .replace(WRAPPER_TAG_PATTERN, '')
+    .replace(CARRIAGE_RETURN_PATTERN, 'br')
+    .replace(POSITIONAL_TAB_PATTERN, 'tab')
     .replace(RTL_PARAGRAPH_START_PATTERN, '$&\u200f')
     .replace(RTL_TABLE_START_PATTERN, '$&<w:tblStyle w:val="RightToLeft"/>');
 }
