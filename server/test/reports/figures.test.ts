@@ -1,14 +1,5 @@
-import { fetchAllPages } from '@lesson-tracker/domain/routes/api-client';
-import { hasEvidence } from '@lesson-tracker/domain/rules/evidence';
-import { getPlanTimeliness } from '@lesson-tracker/domain/rules/plans';
-import { isWorkOpen } from '@lesson-tracker/domain/rules/to-do';
-import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { createContext } from '../../src/context';
-import { loadReport } from '../../src/features/reports/figures';
-import { resolveReportScope } from '../../src/features/reports/scope';
-import { createGeneratedTermSql, GENERATED_TERM_RANGE } from '../support/generated-term';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import {
   getExpectedClassKeys,
@@ -17,26 +8,16 @@ import {
   TERM_TEACHER_NAMES,
   TERM_WEEK_KEYS,
 } from '../support/term-answers';
-import { createTermFixture, TERM_RANGE, TERM_TIME_ZONE } from '../support/term-fixture';
-import { createTimetableCsv, importTimetable } from '../support/timetable-fixture';
+import { createTermFixture, TERM_RANGE } from '../support/term-fixture';
 import { useTestServer } from '../support/use-test-server';
+import { createClassKeyReaders } from './term-classes';
 
 const server = await useTestServer();
 const term = await createTermFixture(server);
 const { admin, amina, daniel, zoe, classes } = term;
+const { listClassKeys } = createClassKeyReaders(term);
 
 const PHYSICS_KEYS = ['a3', 'd1', 'd2', 'd3', 'd5', 'd6', 'd7'];
-
-function getClassKey({ id }) {
-  return Object.keys(classes).find((key) => classes[key].id === id);
-}
-
-async function listClassKeys(member, query) {
-  const items = await fetchAllPages((cursor) =>
-    member.api.listReportClasses({ query: { ...TERM_RANGE, ...query, cursor, limit: 5 } }),
-  );
-  return items.map(getClassKey).sort();
-}
 
 function createExpectedRow(teacherName, classKeys = undefined) {
   const { staffId, displayName } = term[teacherName];
@@ -179,60 +160,6 @@ describe('overview', () => {
   });
 });
 
-describe('readiness', () => {
-  test("counts and lists the classes of the school's today and tomorrow by problem", async () => {
-    const { today, tomorrow, nextClasses } = await admin.api.getReadiness();
-    expect(today).toMatchObject({ date: '2027-01-11', classCount: 2 });
-    expect(tomorrow).toMatchObject({ date: '2027-01-12', classCount: 2, teacherIds: [amina.staffId] });
-    expect(today.teacherIds.sort()).toEqual([amina.staffId, daniel.staffId].sort());
-    const expectedDays = [
-      [
-        today,
-        '2027-01-12',
-        {
-          notReady: ['a7', 'd5'],
-          noPlan: ['d5'],
-          openQuery: ['a7'],
-          resourcesUnconfirmed: ['d5'],
-          requestNotProvisioned: ['a7'],
-        },
-      ],
-      [
-        tomorrow,
-        '2027-01-13',
-        {
-          notReady: ['a8'],
-          noPlan: ['a8'],
-          openQuery: [],
-          resourcesUnconfirmed: ['a8'],
-          requestNotProvisioned: [],
-        },
-      ],
-    ];
-    for (const [day, to, expectedKeys] of expectedDays) {
-      for (const [figure, keys] of Object.entries(expectedKeys)) {
-        expect(day.problemCounts[figure] ?? day.notReadyCount, figure).toBe(keys.length);
-        expect(await listClassKeys(admin, { from: day.date, to, figure }), figure).toEqual(keys);
-      }
-    }
-    expect(nextClasses.map((item) => [getClassKey(item), item.readinessProblems])).toEqual([
-      ['a7', ['openQuery', 'requestNotProvisioned']],
-      ['a8', ['noPlan', 'resourcesUnconfirmed']],
-    ]);
-  });
-
-  test('shows a teacher only their own classes, and another school none', async () => {
-    const expected = {
-      today: { notReadyCount: 1, teacherIds: [daniel.staffId] },
-      tomorrow: { notReadyCount: 0, teacherIds: [] },
-      nextClasses: [],
-    };
-    expect(await daniel.api.getReadiness()).toMatchObject(expected);
-    const otherAdmin = (await createSchoolFixture(server, { timeZone: TERM_TIME_ZONE })).admin;
-    expect(await otherAdmin.api.getReadiness()).toMatchObject({ today: { classCount: 0 }, nextClasses: [] });
-  });
-});
-
 describe('permissions', () => {
   const paths = ['summary', 'overview', 'classes'].map(
     (name) => `/api/reports/${name}?${new URLSearchParams({ ...TERM_RANGE, figure: 'classCount' })}`,
@@ -248,61 +175,4 @@ describe('permissions', () => {
       expect(JSON.stringify(body)).not.toMatch(new RegExp(`${amina.staffId}|Count":[1-9]`));
     }
   });
-});
-
-test('slow whole-school reports hold three connections and leave the others to other requests', async () => {
-  const context = createContext(server.services, { ...admin, role: 'admin' });
-  const scope = await resolveReportScope(context, TERM_RANGE);
-  const reportCount = 2 * server.services.config.databasePoolSize;
-  const waiterQuery = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
-
-  const reports = await server.database.transaction().execute(async (transaction) => {
-    const countWaiters = async () => (await waiterQuery.execute(transaction)).rows.length;
-    await sql`lock table feedback_messages`.execute(transaction);
-    const blockedReports = Array.from({ length: reportCount }, () => loadReport(context, scope));
-    await expect.poll(countWaiters, { timeout: 20_000 }).toBeGreaterThanOrEqual(3);
-    await amina.api.getAccount();
-    expect(await countWaiters()).toBe(3);
-    return blockedReports;
-  });
-
-  for (const { totals } of await Promise.all(reports)) expect(totals).toEqual(getExpectedFigures({}));
-});
-
-test('a large import updates the statistics that the planner uses for reports', async () => {
-  const school = await createSchoolFixture(server);
-  await sql`alter table class_sessions set (autovacuum_enabled = false)`.execute(server.database);
-  const rows = Array.from({ length: 400 }, (_, index) => `T${index},Friday,09:00,10:00,Maths,G${index}`);
-  const estimateQuery = sql`select reltuples from pg_class where oid = 'class_sessions'::regclass`;
-
-  await importTimetable(school.admin, createTimetableCsv(...rows));
-
-  await expect
-    .poll(async () => (await estimateQuery.execute(server.database)).rows[0].reltuples, { timeout: 20_000 })
-    .toBeGreaterThanOrEqual(3 * rows.length);
-});
-
-test('the summary of a generated term matches the domain rules applied to each class', async () => {
-  const school = await createSchoolFixture(server);
-  await sql.raw(createGeneratedTermSql(school.admin, 6)).execute(server.database);
-  const query = { from: '2026-01-01T00:00:00Z', to: '2028-01-01T00:00:00Z' };
-  const allClasses = await fetchAllPages((cursor) =>
-    school.admin.api.listClasses({ query: { ...query, cursor } }),
-  );
-  const { items } = await school.admin.api.getReportSummary({ query: GENERATED_TERM_RANGE });
-  const now = server.clock.getNow();
-  expect(items).toHaveLength(6);
-  for (const row of items) {
-    const countClasses = (predicate) =>
-      allClasses.filter((item) => item.teacherId === row.teacherId && !item.cancelled && predicate(item))
-        .length;
-    expect(row).toMatchObject({
-      classCount: countClasses(() => true),
-      onTimePlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'on_time'),
-      latePlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'late'),
-      missingPlanCount: countClasses((item) => getPlanTimeliness(item, now) === 'missing'),
-      evidencedLessonCount: countClasses(hasEvidence),
-      missingEvidenceCount: countClasses((item) => isWorkOpen('evidence', item, now)),
-    });
-  }
 });
