@@ -1,4 +1,5 @@
 import { fetchAllPages } from '@lesson-tracker/domain/routes/api-client';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { PHOTO_BYTES } from '../support/evidence-fixture';
@@ -146,4 +147,20 @@ test('lists a reused plan once with the class that matches, and marks a replaced
     { group: '7B', version: 1, isReplaced: false, documentId },
   ]);
   expect(await search(admin, 'first 7a')).toMatchObject([{ group: '7A', version: 1, isReplaced: true }]);
+});
+
+test.each([1, 2, 20])('pages of %i go on from the newest plans to much older ones', async (limit) => {
+  const { admin, teacher, classSession } = await createFileFixture(server);
+  const fileNames = ['Notes 1.png', 'Notes 2.png', 'Notes 3.png', 'Notes 4.png'];
+  await submitPhotoPlan(teacher, [classSession], fileNames[0]);
+  await sql`
+    select nextval(pg_get_serial_sequence('plan_documents', 'sequence_number'))
+    from generate_series(1, 1000)`.execute(server.database);
+  for (const fileName of fileNames.slice(1)) await submitPhotoPlan(teacher, [classSession], fileName);
+
+  const results = await fetchAllPages((cursor) =>
+    admin.api.searchPlans({ query: { text: 'notes', cursor, limit } }),
+  );
+
+  expect(results.map(({ files }) => files[0].fileName)).toEqual(fileNames.toReversed());
 });

@@ -7,6 +7,7 @@ import { matchVisibleClasses } from '../../../access';
 import type { MemberContext } from '../../../context';
 import { createPage, parseCursor } from '../../../database/pagination';
 import { selectDocumentFiles } from '../../plans/documents';
+import { findMatchingDocuments, matchByReading } from './matching-documents';
 import { createSnippet, selectPassage } from './snippet';
 import { createTextQueries } from './text-queries';
 
@@ -21,25 +22,14 @@ export async function searchPlans(
   const sortKey = parseCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER;
   const queries = await createTextQueries(context, text);
   if (queries === null) return { items: [], nextCursor: null };
-  // The subquery hides the words from the planner, which underestimates the cost of reading `terms` and
-  // would skip the GIN index for a common word. Materializing `matches` keeps it off the other index.
-  const isMatch = sql<boolean>`terms @@ (select ${queries.entryQuery}::tsquery)`;
+  const sequenceNumbers = await findMatchingDocuments(context, queries.entryQuery, sortKey, pageSize + 1);
 
   const rows = await context.database
-    .with(
-      (cte) => cte('matches').materialized(),
-      (database) => database.selectFrom('planSearchEntries').select('documentSequenceNumber').where(isMatch),
+    .selectFrom(
+      sql<{
+        sequenceNumber: number;
+      }>`(select unnest((select ${sequenceNumbers}::bigint[])) as sequence_number)`.as('documents'),
     )
-    .with('documents', (database) =>
-      database
-        .selectFrom('matches')
-        .select('documentSequenceNumber as sequenceNumber')
-        .distinct()
-        .where('documentSequenceNumber', '<', sortKey)
-        .orderBy('sequenceNumber', 'desc')
-        .limit(sql.lit(pageSize + 1)),
-    )
-    .selectFrom('documents')
     .crossJoinLateral((builder) =>
       builder
         .selectFrom('planSearchEntries')
@@ -50,8 +40,7 @@ export async function searchPlans(
         .select(['cancelled', 'displayName as teacherName'])
         .select(sql<boolean>`version < latest_plan_version`.as('isReplaced'))
         .whereRef('documentSequenceNumber', '=', 'documents.sequenceNumber')
-        // `is true` is not indexable, which prevents a GIN scan for each document.
-        .where(sql<boolean>`(${isMatch}) is true`)
+        .where(matchByReading(queries.entryQuery))
         .where(matchVisibleClasses(context.actor))
         .orderBy('isReplaced')
         .orderBy('cancelled')
