@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { reviewPlanFixture, submitPlanFixture } from '../support/plan-fixture';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import {
   getExpectedClassKeys,
@@ -73,6 +74,23 @@ describe('summary', () => {
       missingCheckCount: 1,
       missingEvidenceCount: 1,
     });
+  });
+
+  test('counts a class as reviewed once if any of its versions was', async () => {
+    const school = await createSchoolFixture(server);
+    const classSession = await createClassFixture(school.admin, school.teacher);
+    const submitVersion = () => submitPlanFixture(school.teacher, [classSession]);
+    const getReviewedCount = async () =>
+      (await school.admin.api.getReportSummary({ query: TERM_RANGE })).items[0].reviewedPlanCount;
+    await submitVersion();
+    const secondVersions = await submitVersion();
+    expect(await getReviewedCount()).toBe(0);
+    await reviewPlanFixture(school.admin, secondVersions, 'Add objectives');
+    const thirdVersions = await submitVersion();
+    expect(await getReviewedCount()).toBe(1);
+    await reviewPlanFixture(school.admin, thirdVersions);
+    await school.teacher.api.recordNotTaught({ params: classSession, body: { reason: 'Sports day' } });
+    expect(await getReviewedCount()).toBe(1);
   });
 
   test.each([

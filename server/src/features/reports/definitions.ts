@@ -62,7 +62,7 @@ const HAS_EVIDENCE = matchValues(
   evidenceStatusSchema.options.filter((evidenceStatus) => hasEvidence({ evidenceStatus })),
 );
 
-const IS_MISSED: Condition = sql`not_taught_reason is not null`;
+export const IS_MISSED: Condition = sql`not_taught_reason is not null`;
 
 /** The class takes place, or has taken place. */
 export const IS_HELD: Condition = sql`(not cancelled and not_taught_reason is null)`;

@@ -10,14 +10,11 @@ import { type RawBuilder, sql } from 'kysely';
 import pLimit from 'p-limit';
 
 import type { Context } from '../../context';
-import {
-  type CountDefinitions,
-  getCountDefinitions,
-  PROVISION_DURATIONS,
-  REVIEW_DURATIONS,
-} from './definitions';
+import { getCountDefinitions } from './definitions';
+import { MEANS, selectPartialSums } from './partial-sums';
 import type { ReportScope } from './report-scope';
-import { listReportWeeks, matchScope, STAFF_ID_BY_DUTY } from './scope';
+import { listReportWeeks } from './scope';
+import { fetchScopeRows } from './scope-query';
 
 export interface Report {
   totals: Figures;
@@ -38,12 +35,6 @@ interface FiguresRow {
 
 const COUNT_NAMES = countNameSchema.options;
 
-/** `countName` counts the classes that have one of `durations`. */
-const MEANS = [
-  { name: 'meanReviewSeconds', countName: 'reviewedPlanCount', durations: REVIEW_DURATIONS },
-  { name: 'meanProvisionSeconds', countName: 'provisionedClassCount', durations: PROVISION_DURATIONS },
-] as const;
-
 const EMPTY_FIGURES: Figures = {
   ...(Object.fromEntries(COUNT_NAMES.map((name) => [name, 0])) as Record<CountName, number>),
   meanReviewSeconds: null,
@@ -54,44 +45,6 @@ const EMPTY_FIGURES: Figures = {
 const limitSchoolReports = pLimit(3);
 
 const nameCollator = new Intl.Collator('en');
-
-/**
- * Selects sums per teacher, substitute and week. The classes and each kind of duration are summed separately,
- * which lets PostgreSQL join a long range by hashing instead of by an index lookup per class.
- */
-function selectPartialSums(
-  scope: ReportScope,
-  weeks: ReportWeek[],
-  definitions: CountDefinitions,
-): RawBuilder<unknown> {
-  const classCounts = COUNT_NAMES.filter((name) => MEANS.every(({ countName }) => countName !== name)).map(
-    (name) => [name, sql`count(*) filter (where ${definitions[name].condition})::integer`] as const,
-  );
-  const parts: { source: RawBuilder<unknown>; sums: Record<string, RawBuilder<unknown>> }[] = [
-    { source: sql`class_sessions`, sums: Object.fromEntries(classCounts) },
-    ...MEANS.map(({ name, countName, durations }) => ({
-      source: sql`class_sessions cross join lateral (${durations}) as durations`,
-      sums: {
-        [countName]: sql`count(distinct id)::integer`,
-        [`${name}Sum`]: sql`extract(epoch from sum(duration))`,
-        [`${name}Count`]: sql`count(*)::integer`,
-      },
-    })),
-  ];
-  const columnNames = parts.flatMap(({ sums }) => Object.keys(sums));
-  return sql.join(
-    parts.map(
-      ({ source, sums }) => sql`
-        select ${STAFF_ID_BY_DUTY.plan} as plan_staff_id, ${STAFF_ID_BY_DUTY.teach} as teach_staff_id,
-          width_bucket(start_at, ${weeks.map(({ to }) => to)}::timestamptz[]) as week_index,
-          ${sql.join(columnNames.map((name) => sql`${sums[name] ?? sql.lit(0)} as ${sql.ref(name)}`))}
-        from ${source}
-        where ${matchScope(scope)}
-        group by 1, 2, 3`,
-    ),
-    sql` union all `,
-  );
-}
 
 function selectFigures(scope: ReportScope, weeks: ReportWeek[], now: Date): RawBuilder<FiguresRow> {
   const definitions = getCountDefinitions(now);
@@ -119,8 +72,8 @@ export async function loadReport(
   scope: ReportScope,
   weeks: ReportWeek[] = listReportWeeks(scope),
 ): Promise<Report> {
-  const fetchRows = async (): Promise<FiguresRow[]> =>
-    (await selectFigures(scope, weeks, now).execute(database)).rows;
+  const fetchRows = (): Promise<FiguresRow[]> =>
+    fetchScopeRows(database, scope, selectFigures(scope, weeks, now));
   const rows = await (scope.teacherId === undefined ? limitSchoolReports(fetchRows) : fetchRows());
   const figuresByKey = new Map(rows.map((row) => [`${row.teacherId}/${row.weekIndex}`, row.figures]));
   const getFigures = (teacherId: string | null, weekIndex: number | null): Figures =>

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { matchRequest, REQUESTED_DEFINITION } from './definitions';
 import type { ReportScope } from './report-scope';
 import { matchDefinitions, matchScope } from './scope';
+import { fetchScopeRows } from './scope-query';
 
 const MISSING_ITEM_COUNT = 10;
 
@@ -19,9 +20,8 @@ function selectRequests(scope: ReportScope): RawBuilder<unknown> {
 
 /** Items are compared by `getResourceKey`, because `lower()` depends on the database's locale. */
 async function listSpellings({ database }: Context, scope: ReportScope): Promise<string[]> {
-  const { rows } = await sql<{ item: string }>`select distinct item from ${selectRequests(scope)}`.execute(
-    database,
-  );
+  const query = sql<{ item: string }>`select distinct item from ${selectRequests(scope)}`;
+  const rows = await fetchScopeRows(database, scope, query);
   return rows.map(({ item }) => item);
 }
 
@@ -31,13 +31,13 @@ export async function listMissingItems(context: Context, scope: ReportScope): Pr
   const keysBySpelling = Object.fromEntries(
     spellings.map((spelling) => [spelling, getResourceKey(spelling)]),
   );
-  const { rows } = await sql<MissingItem>`
+  const query = sql<MissingItem>`
     select mode() within group (order by item) as item, count(distinct class_id) as class_count
     from ${selectRequests(scope)}
     group by coalesce(${JSON.stringify(keysBySpelling)}::jsonb ->> item, item)
     order by 2 desc, 1
-    limit ${MISSING_ITEM_COUNT}`.execute(context.database);
-  return rows;
+    limit ${MISSING_ITEM_COUNT}`;
+  return fetchScopeRows(context.database, scope, query);
 }
 
 /** Returns a condition on `classSessions`: the class requested `item` in any spelling. */
