@@ -160,6 +160,17 @@ describe('daily reminder', () => {
     expect(await listNotifications(admin, 'reminder')).toEqual([]);
   });
 
+  test("counts Sunday's and Monday's classes as one plan, as the To do list does", async () => {
+    const { admin, teacher } = await createReminderFixture('Asia/Riyadh', 16);
+    for (const startAt of ['2027-01-17T06:00:00Z', '2027-01-18T06:00:00Z'])
+      await createClassFixture(admin, teacher, { startAt });
+
+    server.clock.setTime('2027-01-11T13:00:00.000Z');
+    await server.runJob('send_daily_reminders');
+
+    expect(listPushTexts(teacher).at(-1)).toBe('Reminder: 1 plan to send');
+  });
+
   test.each([
     ['a half-hour zone', 'Asia/Kolkata', 16, ['2027-01-12T10:30', '2027-01-13T10:30']],
     ['a quarter-hour zone', 'Asia/Kathmandu', 0, ['2027-01-12T18:15', '2027-01-13T18:15']],

@@ -1,10 +1,10 @@
 import type { DaySummary, daySummaryQuerySchema } from '@lesson-tracker/domain/schemas/calendar';
 import { sql } from 'kysely';
-import { Temporal } from 'temporal-polyfill';
 import type * as z from 'zod';
 
 import { matchVisibleClasses } from '../../access';
 import type { MemberContext } from '../../context';
+import { getDayStart, getSchoolDate } from '../schools/time-zone';
 import { matchQueueFilter } from './queue-filter';
 
 export async function listDaySummaries(
@@ -12,10 +12,9 @@ export async function listDaySummaries(
   { from, dayCount, timeZone, teacherId }: z.output<typeof daySummaryQuerySchema>,
 ): Promise<DaySummary[]> {
   // The day boundaries are computed here, because a device can name a zone that PostgreSQL does not know.
-  const firstDate = Temporal.Instant.from(from).toZonedDateTimeISO(timeZone).toPlainDate();
-  const getDayStart = (days: number): string =>
-    firstDate.add({ days }).toZonedDateTime(timeZone).toInstant().toString();
-  const dayStarts = Array.from({ length: dayCount }, (_value, index) => getDayStart(index));
+  const firstDate = getSchoolDate(from, timeZone);
+  const getBoundary = (days: number): string => getDayStart(firstDate.add({ days }), timeZone);
+  const dayStarts = Array.from({ length: dayCount }, (_value, index) => getBoundary(index));
   const rows = await database
     .selectFrom('classSessions')
     .select(({ fn }) => [
@@ -24,7 +23,7 @@ export async function listDaySummaries(
       fn.countAll<number>().as('classCount'),
     ])
     .where(matchVisibleClasses(actor))
-    .where(matchQueueFilter({ teacherId, from, to: getDayStart(dayCount) }))
+    .where(matchQueueFilter({ teacherId, from, to: getBoundary(dayCount) }))
     .where('cancelled', 'is', false)
     .groupBy(['dayIndex', 'planStatus'])
     .orderBy('dayIndex')

@@ -1,8 +1,8 @@
 import { type CalendarKeys, getToDoItems } from '@lesson-tracker/domain/rules/to-do';
-import { Temporal } from 'temporal-polyfill';
 
 import { type Context, runTransaction } from '../../context';
 import { listToDoClasses } from '../classes/to-do';
+import { getSchoolDate, getWeekStartDate } from '../schools/time-zone';
 import { insertNotifications } from './insert';
 
 /** A reminder that an outage delays for longer is dropped, so that it does not arrive at night. */
@@ -14,13 +14,9 @@ interface School {
   reminderHour: number;
 }
 
-function getLocalDate(timestamp: string, timeZone: string): Temporal.PlainDate {
-  return Temporal.Instant.from(timestamp).toZonedDateTimeISO(timeZone).toPlainDate();
-}
-
 /** Returns the local date whose reminder is due at `now`. An hour that a clock change skips becomes the next. */
 function findDueDate({ timeZone, reminderHour }: School, now: Date): string | undefined {
-  const today = getLocalDate(now.toISOString(), timeZone);
+  const today = getSchoolDate(now.toISOString(), timeZone);
   const dueDate = [today, today.subtract({ days: 1 })].find((date) => {
     const dueAt = date.toZonedDateTime({ timeZone, plainTime: { hour: reminderHour } });
     const delayMs = now.getTime() - dueAt.epochMilliseconds;
@@ -31,11 +27,8 @@ function findDueDate({ timeZone, reminderHour }: School, now: Date): string | un
 
 function createCalendarKeys(timeZone: string): CalendarKeys {
   return {
-    getDayKey: (timestamp) => getLocalDate(timestamp, timeZone).toString(),
-    getWeekKey(timestamp) {
-      const date = getLocalDate(timestamp, timeZone);
-      return date.subtract({ days: date.dayOfWeek - 1 }).toString();
-    },
+    getDayKey: (timestamp) => getSchoolDate(timestamp, timeZone).toString(),
+    getWeekKey: (timestamp) => getWeekStartDate(timestamp, timeZone).toString(),
   };
 }
 

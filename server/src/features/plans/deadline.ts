@@ -1,10 +1,10 @@
 import type { DeadlineSettings, PlanDeadline } from '@lesson-tracker/domain/schemas/plans';
 import { sql } from 'kysely';
-import { Temporal } from 'temporal-polyfill';
 
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
 import { publishToSchool } from '../../events';
+import { getSchoolDate } from '../schools/time-zone';
 
 const HOUR_MS = 3_600_000;
 
@@ -15,7 +15,7 @@ export function getPlanDueAt(deadline: PlanDeadline, timeZone: string, startAt: 
   if (deadline.kind === 'hours_before') return new Date(startMs - deadline.hourCount * HOUR_MS).toISOString();
 
   const { isoWeekday, firstIsoWeekday, time } = deadline;
-  const classDate = Temporal.Instant.from(startAt).toZonedDateTimeISO(timeZone).toPlainDate();
+  const classDate = getSchoolDate(startAt, timeZone);
   const daysSinceWeekStart = (classDate.dayOfWeek - firstIsoWeekday + 7) % 7;
   const daysBeforeWeekStart = (firstIsoWeekday - isoWeekday + 7) % 7;
   const dueAt = classDate

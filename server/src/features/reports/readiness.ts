@@ -3,17 +3,11 @@ import { sql } from 'kysely';
 import type { Temporal } from 'temporal-polyfill';
 
 import type { Context, MemberContext } from '../../context';
+import { getDayStart, getSchoolDate } from '../schools/time-zone';
 import { fetchReportClassPage } from './class-lists';
 import { IS_HELD, READINESS_DEFINITIONS } from './definitions';
 import type { ReportScope } from './report-scope';
-import {
-  getDayStart,
-  getSchoolDate,
-  matchDefinitions,
-  matchScope,
-  resolveReportScope,
-  STAFF_ID_BY_DUTY,
-} from './scope';
+import { matchDefinitions, matchScope, resolveReportScope, STAFF_ID_BY_DUTY } from './scope';
 
 const NEXT_CLASS_COUNT = 3;
 

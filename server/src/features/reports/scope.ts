@@ -10,7 +10,7 @@ import { Temporal } from 'temporal-polyfill';
 import type { MemberContext } from '../../context';
 import { matchQueueFilter } from '../classes/queue-filter';
 import { TEACHING_STAFF_ID } from '../classes/staff';
-import { getSchoolTimeZone } from '../schools/time-zone';
+import { getDayStart, getSchoolTimeZone, getWeekStartDate } from '../schools/time-zone';
 import { type ClassSetDefinition, type Duty, matchAny } from './definitions';
 import type { ReportScope } from './report-scope';
 
@@ -18,14 +18,6 @@ export const STAFF_ID_BY_DUTY: Record<Duty, RawBuilder<string>> = {
   plan: sql`teacher_id`,
   teach: TEACHING_STAFF_ID,
 };
-
-export function getSchoolDate(timestamp: string, timeZone: string): Temporal.PlainDate {
-  return Temporal.Instant.from(timestamp).toZonedDateTimeISO(timeZone).toPlainDate();
-}
-
-export function getDayStart(date: Temporal.PlainDate, timeZone: string): string {
-  return new Date(date.toZonedDateTime(timeZone).epochMilliseconds).toISOString();
-}
 
 /** Limits a teacher to their own figures, and throws 403 if `filter` names someone else. */
 export async function resolveReportScope(
@@ -62,12 +54,6 @@ export function matchDefinitions(
       teacherId === undefined ? condition : sql`${STAFF_ID_BY_DUTY[duty]} = ${teacherId} and ${condition}`,
     ),
   );
-}
-
-/** Returns the Sunday that starts the week of `timestamp`, as in the app's calendar. */
-export function getWeekStartDate(timestamp: string, timeZone: string): Temporal.PlainDate {
-  const date = getSchoolDate(timestamp, timeZone);
-  return date.subtract({ days: date.dayOfWeek % 7 });
 }
 
 /** Returns the weeks that the range touches, or none if there are more than MAX_REPORT_WEEK_COUNT. */

@@ -1,8 +1,8 @@
 import type { DateRange } from '@lesson-tracker/domain/schemas/terms';
 
 import { EXPORTS_DIRECTORY } from '../../files/storage-paths';
+import { getSchoolDate } from '../../schools/time-zone';
 import type { ReportScope } from '../report-scope';
-import { getSchoolDate } from '../scope';
 
 type ScopeRange = Pick<ReportScope, 'from' | 'to' | 'timeZone'>;
 

@@ -6,7 +6,8 @@ import type { ResourceConfirmation, ResourceRequest } from '@lesson-tracker/doma
 import { type RawBuilder, sql } from 'kysely';
 
 import { selectClasses } from '../../../classes/queries';
-import { getWeekStartDate, matchScope } from '../../scope';
+import { getWeekStartDate } from '../../../schools/time-zone';
+import { matchScope } from '../../scope';
 import type { ExportSource } from './source';
 
 export interface FileRecord {
