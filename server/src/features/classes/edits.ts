@@ -30,14 +30,20 @@ export async function requireValidEdits(context: MemberContext, edits: ClassEdit
   await requireNoOverlap(context, await findOverlaps(context, activeClasses));
 }
 
-/** Stores `edits` with their effects on resource checks and requests. The caller notifies and publishes. */
+/**
+ * Stores `edits` with their effects on resource checks and requests. A class keeps its `planDueAt` when the
+ * new one would make its plan late. The caller notifies and publishes.
+ */
 export async function storeEdits(context: MemberContext, edits: readonly ClassEdit[]): Promise<void> {
   const { database, now } = context;
   await sql`
     update class_sessions set
       teacher_id = "teacherId", substitute_teacher_id = "substituteTeacherId",
       subject = edited.subject, "group" = edited."group", room = edited.room,
-      start_at = "startAt", end_at = "endAt", plan_due_at = "planDueAt", required_resources = "requiredResources",
+      start_at = "startAt", end_at = "endAt",
+      plan_due_at = case when first_plan_uploaded_at > "planDueAt" and first_plan_uploaded_at <= plan_due_at
+        then plan_due_at else "planDueAt" end,
+      required_resources = "requiredResources",
       evidence_status = case when evidence_status = 'Due' and "endAt" > ${now} then 'NotDue' else evidence_status end,
       revision = revision + 1, updated_at = ${now}
     from json_to_recordset(${JSON.stringify(edits.map(({ edited }) => edited))}) as edited(

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../../context';
 import type { Database } from '../../database/database';
 import { publishToSchool } from '../../events';
+import { acquireScheduleLock } from '../classes/overlap';
 import { getSchoolDate } from '../schools/time-zone';
 
 const HOUR_MS = 3_600_000;
@@ -50,6 +51,8 @@ export async function loadPlanDueAtRule(
 export async function updatePlanDueTimes(context: MemberContext): Promise<void> {
   const { database, now } = context;
   const { schoolId } = context.actor;
+  // A running import or edit has read the previous deadline; its classes must be committed first.
+  await acquireScheduleLock(context, schoolId);
   const getDueAt = await loadPlanDueAtRule(database, schoolId);
   const rows = await database
     .selectFrom('classSessions')
