@@ -91,6 +91,20 @@ describe('submitPlan', () => {
     },
   );
 
+  test('stores a plan whose submissionId was used only for another class', async () => {
+    const { admin, teacher } = await createSchoolFixture(server);
+    const classes = await createWeekClasses(admin, teacher, 2);
+
+    for (const classSession of classes) {
+      const uploadIds = [await uploadPlanFile(teacher, classSession)];
+      await teacher.api.submitPlan({
+        body: { classIds: [classSession.id], uploadIds, submissionId: 'week-2' },
+      });
+    }
+
+    expect(await getPlanStatuses(teacher, classes)).toEqual(['Submitted', 'Submitted']);
+  });
+
   test('numbers concurrent submissions consecutively', async () => {
     const { admin, teacher } = await createSchoolFixture(server);
     const classes = await createWeekClasses(admin, teacher, 2);

@@ -16,12 +16,14 @@ type PlanSubmission = z.input<typeof submitPlanBodySchema>;
 
 async function checkSubmissionExists(
   { database, actor }: MemberContext,
+  classIds: string[],
   submissionId: string,
 ): Promise<boolean> {
   const version = await database
     .selectFrom('planVersions')
     .select('id')
     .where('submissionId', '=', submissionId)
+    .where('classId', '=', matchAnyId(classIds))
     .where('uploadedBy', '=', actor.staffId)
     .limit(1)
     .executeTakeFirst();
@@ -51,7 +53,7 @@ export async function submitPlan(context: MemberContext, submission: PlanSubmiss
     submission.submissionId ?? (submission.uploadIds && deriveSubmissionId(classIds, uploadIds));
   // The lock serializes concurrent repeats. A repeat succeeds even if a class has been cancelled or reassigned.
   const classes = await lockPermittedClasses(context, classIds, 'plan');
-  if (submissionId && (await checkSubmissionExists(context, submissionId))) return;
+  if (submissionId && (await checkSubmissionExists(context, classIds, submissionId))) return;
 
   const firstClass = classes.find(({ id }) => id === classIds[0]);
   if (firstClass === undefined || classes.length < classIds.length) throw new DomainError('forbidden');
