@@ -56,6 +56,22 @@ describe('substitution', () => {
     expect((await getClass(admin, first)).substituteTeacherId).toBeNull();
   });
 
+  test('is refused while the class is recorded as not taught, but can be ended', async () => {
+    const { admin, teacher, colleague } = await createStaffFixture();
+    const classSession = await createClassFixture(admin, teacher);
+    await setSubstitute(admin, [classSession], colleague);
+    await teacher.api.recordNotTaught({ params: classSession, body: { reason: 'Ill' } });
+    await setSubstitute(admin, [classSession], null);
+
+    await expect(setSubstitute(admin, [classSession], colleague)).rejects.toMatchObject({
+      code: 'class_not_taught',
+      message: 'Mathematics (7A) is recorded as not taught. Undo that before you arrange cover.',
+    });
+    await admin.api.undoNotTaught({ params: classSession });
+    await setSubstitute(admin, [classSession], colleague);
+    expect((await getClass(colleague, classSession)).substituteTeacherId).toBe(colleague.staffId);
+  });
+
   test('ending it needs the teacher to be free, and each change notifies each person once', async () => {
     const { admin, teacher, colleague } = await createStaffFixture();
     const classes = [

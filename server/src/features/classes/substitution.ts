@@ -5,7 +5,7 @@ import type { substitutionBodySchema } from '@lesson-tracker/domain/schemas/staf
 import { sql } from 'kysely';
 import type * as z from 'zod';
 
-import { matchVisibleClasses } from '../../access';
+import { type LockedClass, matchVisibleClasses } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
 import { applyEdits, requireValidEdits } from './edits';
@@ -42,12 +42,24 @@ export async function listFreeStaff(
     .execute();
 }
 
+/** The substitute could send no evidence for such a class, and it would count as their missed lesson. */
+function requireNoMissedClass(classes: LockedClass[]): void {
+  const missedClass = classes.find(({ notTaughtReason }) => notTaughtReason !== null);
+  if (missedClass === undefined) return;
+  throw new DomainError('class_not_taught', {
+    message: `${missedClass.subject} (${missedClass.group}) is recorded as not taught. Undo that before you arrange cover.`,
+  });
+}
+
 export async function setSubstitute(
   context: MemberContext,
   { classIds, substituteTeacherId }: z.output<typeof substitutionBodySchema>,
 ): Promise<void> {
   const classes = await lockScheduledClasses(context, classIds);
-  if (substituteTeacherId !== null) await requireAssignableStaff(context, substituteTeacherId);
+  if (substituteTeacherId !== null) {
+    await requireAssignableStaff(context, substituteTeacherId);
+    requireNoMissedClass(classes);
+  }
   if (classes.some(({ teacherId }) => teacherId === substituteTeacherId)) {
     throw new DomainError('invalid_input', { message: 'A teacher cannot cover their own class.' });
   }
