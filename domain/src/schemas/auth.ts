@@ -3,13 +3,16 @@ import * as z from 'zod';
 import { createTextSchema, idSchema } from './common';
 import { roleSchema } from './schools';
 
+const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 1024;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
 
-export const emailSchema = createTextSchema('E-mail', 1, 254)
+export const emailSchema = createTextSchema('E-mail', 1, MAX_EMAIL_LENGTH)
   .toLowerCase()
+  // The lower case of İ is two characters.
+  .max(MAX_EMAIL_LENGTH, `E-mail can have up to ${MAX_EMAIL_LENGTH} characters.`)
   .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, 'Enter a valid e-mail address.');
 
 const passwordSchema = z

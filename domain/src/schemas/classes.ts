@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   createIdListSchema,
+  createBoundarySchema,
   createOptionalTextSchema,
   createTextSchema,
   createTimestampSchema,
@@ -64,7 +65,8 @@ const classFieldsSchema = z.object({
       MAX_REQUIRED_RESOURCE_COUNT,
       `A class can have up to ${MAX_REQUIRED_RESOURCE_COUNT} required resources.`,
     )
-    .default([]),
+    .nullish()
+    .transform((names) => names ?? []),
 });
 
 export type ClassFields = z.output<typeof classFieldsSchema>;
@@ -87,7 +89,12 @@ const repeatError = `Repeat must be between 1 and ${MAX_REPEAT_WEEK_COUNT} weeks
 export const createClassBodySchema = classFieldsSchema
   .extend({
     /** Includes the first class. */
-    repeatWeekCount: z.int(repeatError).min(1).max(MAX_REPEAT_WEEK_COUNT).default(1),
+    repeatWeekCount: z
+      .int(repeatError)
+      .min(1)
+      .max(MAX_REPEAT_WEEK_COUNT)
+      .nullish()
+      .transform((weekCount) => weekCount ?? 1),
   })
   .superRefine(checkClassDuration);
 
@@ -101,8 +108,8 @@ export const updateClassBodySchema = classFieldsSchema
   .superRefine(checkClassDuration);
 
 export const classListQuerySchema = pageQuerySchema.extend({
-  from: createTimestampSchema('From'),
-  to: createTimestampSchema('To'),
+  from: createBoundarySchema('From'),
+  to: createBoundarySchema('To'),
   /** Selects the classes that this person teaches or substitutes in. */
   teacherId: idSchema.optional(),
   /** Separated by commas. Selects only these classes. */

@@ -5,6 +5,8 @@ export const MAX_BULK_ITEM_COUNT = 500;
 
 const MIN_TIMESTAMP_MS = Date.UTC(1970, 0, 1);
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
+/** Later than every class of a series that starts at MAX_TIMESTAMP_MS. */
+const MAX_BOUNDARY_MS = Date.UTC(9999, 6, 1);
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
@@ -15,21 +17,41 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** A timestamp in a response. All have the format of `Date.toISOString`, so they compare as strings. */
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 
-/** A timestamp in a request. It may have any offset and omit the seconds, and is normalized to UTC. */
-export function createTimestampSchema(label: string): z.ZodType<string, string> {
-  const error = `${label} must be a valid date and time.`;
+/** Parses a timestamp to Unix milliseconds. It may have any offset and omit the seconds. */
+function createInstantSchema(label: string): z.ZodType<number, string> {
   const options = { offset: true, abort: true };
   return z
-    .union([z.iso.datetime(options), z.iso.datetime({ ...options, precision: -1 })], error)
-    .refine((text) => Date.parse(text) >= MIN_TIMESTAMP_MS && Date.parse(text) <= MAX_TIMESTAMP_MS, error)
-    .transform((text) => new Date(text).toISOString());
+    .union([z.iso.datetime(options), z.iso.datetime({ ...options, precision: -1 })], {
+      // The app's forms pass an incomplete time as '', so only an API caller sees the example.
+      error: ({ input }) =>
+        `${label} must be a valid date and time${input ? ', such as 2027-01-12T09:00:00Z' : ''}.`,
+    })
+    .transform((text) => Date.parse(text));
+}
+
+/** A timestamp in a request, normalized to UTC. */
+export function createTimestampSchema(label: string): z.ZodType<string, string> {
+  return createInstantSchema(label)
+    .refine(
+      (timeMs) => timeMs >= MIN_TIMESTAMP_MS && timeMs <= MAX_TIMESTAMP_MS,
+      `${label} must be in the years 1970 to 9998.`,
+    )
+    .transform((timeMs) => new Date(timeMs).toISOString());
+}
+
+/** One end of a range that is read. Any year is accepted, and clamped to the times that can be stored. */
+export function createBoundarySchema(label: string): z.ZodType<string, string> {
+  return createInstantSchema(label).transform((timeMs) =>
+    new Date(Math.min(Math.max(timeMs, MIN_TIMESTAMP_MS), MAX_BOUNDARY_MS)).toISOString(),
+  );
 }
 
 /** Trimmed user text. `label` names the field in each message. */
 export function createTextSchema(label: string, minLength: number, maxLength: number): z.ZodString {
   return z
     .string({
-      error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`),
+      error: ({ input }) =>
+        input === undefined || input === null ? `${label} is required.` : `${label} must be text.`,
     })
     .trim()
     .min(
@@ -56,6 +78,16 @@ export function createOptionalTextSchema(
     .transform((text) => text || null);
 }
 
+/** An optional field of a request body. Many JSON serializers write an unset field as null. */
+export function createOptionalSchema<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+): z.ZodOptional<z.ZodType<Output | undefined, Input | null>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
 /** One to `maxCount` distinct ids. `label` is the plural noun for them. */
 export function createIdListSchema(
   label: string,
@@ -71,7 +103,12 @@ export function createIdListSchema(
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(1000).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).optional(),
+  limit: z.coerce
+    .number<number>(`limit must be a whole number from 1 to ${MAX_PAGE_SIZE}.`)
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .optional(),
 });
 
 export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { MAX_FILE_NAME_LENGTH, UPLOAD_PURPOSES } from '../rules/files';
-import { createTextSchema, idSchema } from './common';
+import { createOptionalSchema, createTextSchema, idSchema } from './common';
 
 export const storedFileSchema = z.object({
   id: idSchema,
@@ -16,7 +16,7 @@ export type StoredFile = z.infer<typeof storedFileSchema>;
 
 export const uploadRequestSchema = z.object({
   /** Made by the client. A repeat returns a new URL for the same reservation, or renews an expired one. */
-  id: idSchema.optional(),
+  id: createOptionalSchema(idSchema),
   classId: idSchema,
   purpose: z.enum(UPLOAD_PURPOSES),
   fileName: createTextSchema('File name', 1, MAX_FILE_NAME_LENGTH),

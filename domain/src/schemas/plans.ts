@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   createIdListSchema,
+  createOptionalSchema,
   createOptionalTextSchema,
   createTextSchema,
   idSchema,
@@ -55,9 +56,9 @@ export const submitPlanBodySchema = z
   .object({
     classIds: createIdListSchema('classes'),
     /** One PDF, one DOCX, or images in page order. */
-    uploadIds: createIdListSchema('pages', MAX_PLAN_PAGE_COUNT).optional(),
+    uploadIds: createOptionalSchema(createIdListSchema('pages', MAX_PLAN_PAGE_COUNT)),
     /** An existing document, instead of `uploadIds`. */
-    documentId: idSchema.optional(),
+    documentId: createOptionalSchema(idSchema),
     submissionId: createOptionalTextSchema('submissionId', 200),
   })
   .refine(({ uploadIds, documentId }) => (uploadIds === undefined) !== (documentId === undefined), {

@@ -2,9 +2,10 @@ import * as z from 'zod';
 
 import { classSessionSchema, MAX_SUBJECT_LENGTH } from './classes';
 import {
+  createBoundarySchema,
   createIdListSchema,
+  createOptionalSchema,
   createTextSchema,
-  createTimestampSchema,
   idSchema,
   pageQuerySchema,
   timestampSchema,
@@ -18,20 +19,20 @@ export const MAX_REPORT_WEEK_COUNT = MAX_TERM_WEEK_COUNT + 1;
 const MAX_REMINDER_RECIPIENT_COUNT = 5000;
 
 /** A timestamp, or a date (YYYY-MM-DD) that stands for the start of that day in the school's time zone. */
-function createBoundarySchema(label: string): z.ZodType<string, string> {
-  const error = `${label} must be a valid date and time.`;
+function createReportBoundarySchema(label: string): z.ZodType<string, string> {
+  const error = `${label} must be a date such as 2027-01-12, or a time such as 2027-01-12T09:00:00Z.`;
   const dateSchema = z.iso
     .date({ error, abort: true })
-    .refine((date) => date >= '1970' && date < '9999', error);
-  return z.union([createTimestampSchema(label), dateSchema], { error });
+    .refine((date) => date >= '1970' && date < '9999', `${label} must be in the years 1970 to 9998.`);
+  return z.union([createBoundarySchema(label), dateSchema], { error });
 }
 
 /** Selects the classes with `from <= startAt < to`. */
 export const reportFilterSchema = z.object({
-  from: createBoundarySchema('From'),
-  to: createBoundarySchema('To'),
-  teacherId: idSchema.optional(),
-  subject: createTextSchema('Subject', 1, MAX_SUBJECT_LENGTH).optional(),
+  from: createReportBoundarySchema('From'),
+  to: createReportBoundarySchema('To'),
+  teacherId: createOptionalSchema(idSchema),
+  subject: createOptionalSchema(createTextSchema('Subject', 1, MAX_SUBJECT_LENGTH)),
 });
 
 /** Each is a number of classes, which `listReportClasses` lists. docs/reports.md defines them. */

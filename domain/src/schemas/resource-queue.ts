@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { classSessionSchema } from './classes';
-import { createTimestampSchema, pageQuerySchema } from './common';
+import { createBoundarySchema, pageQuerySchema } from './common';
 import { queueFilterSchema } from './queues';
 import { requestStateSchema, resourceRequestSchema } from './resources';
 
@@ -26,8 +26,8 @@ export const listedRequestSchema = resourceRequestSchema.extend({
 export type ListedRequest = z.infer<typeof listedRequestSchema>;
 
 export const requestTotalsQuerySchema = queueFilterSchema.extend({
-  neededFrom: createTimestampSchema('neededFrom'),
-  neededTo: createTimestampSchema('neededTo'),
+  neededFrom: createBoundarySchema('neededFrom'),
+  neededTo: createBoundarySchema('neededTo'),
 });
 
 export const requestTotalSchema = z.object({

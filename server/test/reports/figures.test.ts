@@ -29,7 +29,7 @@ describe('summary', () => {
   test.each([
     ['timestamps', TERM_RANGE],
     ['dates', { from: '2026-12-28', to: '2027-01-16' }],
-    ['the widest range', { from: '1970-01-01T00:00:00Z', to: '9999-01-01T00:00:00Z' }],
+    ['the widest range', { from: '0001-01-01T00:00:00Z', to: '9999-12-31T23:59:59Z' }],
     ['the widest range of dates', { from: '1970-01-01', to: '9998-12-31' }],
   ])('lists the figures of each teacher by name, given %s', async (_name, query) => {
     expect(await admin.api.getReportSummary({ query })).toEqual({
@@ -94,9 +94,9 @@ describe('summary', () => {
   });
 
   test.each([
-    ['to=2027-01-01', 'From must be a valid date and time.'],
-    ['from=2027-02-30&to=2027-03-01', 'From must be a valid date and time.'],
-    ['from=2027-01-01&to=9999-12-31', 'To must be a valid date and time.'],
+    ['to=2027-01-01', expect.stringMatching(/^From must be a date such as/)],
+    ['from=2027-02-30&to=2027-03-01', expect.stringMatching(/^From must be a date such as/)],
+    ['from=2027-01-01&to=9999-12-31', 'To must be in the years 1970 to 9998.'],
   ])('refuses %s', async (queryString, message) => {
     expect(await admin.sendRequest('GET', `/api/reports/summary?${queryString}`)).toMatchObject({
       status: 400,

@@ -48,7 +48,8 @@ async function createDocument(context: MemberContext, request: CommitRequest): P
 
 export async function submitPlan(context: MemberContext, submission: PlanSubmission): Promise<void> {
   const { database, actor, now } = context;
-  const { classIds, uploadIds = [] } = submission;
+  const { classIds } = submission;
+  const uploadIds = submission.uploadIds ?? [];
   const submissionId =
     submission.submissionId ?? (submission.uploadIds && deriveSubmissionId(classIds, uploadIds));
   // The lock serializes concurrent repeats. A repeat succeeds even if a class has been cancelled or reassigned.
