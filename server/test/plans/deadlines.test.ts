@@ -8,7 +8,7 @@ import { submitPlanFixture } from '../support/plan-fixture';
 import { getClass, updateClass } from '../support/schedule-fixture';
 import { createClassFixture, createSchoolFixture } from '../support/school-fixture';
 import { useTestServer } from '../support/use-test-server';
-import { createWeekClasses, getClassDetails } from './plan-records';
+import { getClassDetails } from './plan-records';
 
 const server = await useTestServer();
 const DAY_BEFORE_SETTINGS = { planDeadline: { kind: 'hours_before', hourCount: 24 }, reminderHour: 16 };

@@ -2,7 +2,6 @@ import { writeFile } from 'node:fs/promises';
 
 import { DomainError } from '@lesson-tracker/domain/errors';
 import { MAX_IMAGE_SIDE_PIXELS } from '@lesson-tracker/domain/rules/files';
-import type { Sharp } from 'sharp';
 
 import type { ValidatedFile } from '../../../database/tables/files';
 import type { ValidationRequest } from '../../../dependencies';
