@@ -8,6 +8,7 @@ import {
   listAllClasses,
   previewTimetable,
   TEST_TERM,
+  uploadTimetable,
 } from '../../server/test/support/timetable-fixture';
 import { createPickedFile } from './support/fake-device';
 import { fillField, pressButton, renderApp, setUpTestServer } from './support/render-app';
@@ -45,7 +46,7 @@ test('pasted cells: asks for a column and a day, and resolves a conflict in the 
   await pressButton('Read cells');
   await chooseOption('Teacher: Choose', /Qx/);
   await pressButton('Continue');
-  await chooseOption('Day “Zorb”: Choose', /Tuesday/);
+  await chooseOption('Zorb: Choose', /Tuesday/);
   await pressButton('Continue');
   await continueFrom('Which of these are lessons?');
   await continueFrom('Member: Amina Okafor');
@@ -85,6 +86,35 @@ test('a grid: leaves out a duty code, and asks for subjects and period times', a
     startAt: '2027-01-11T09:05:00.000Z',
     endAt: '2027-01-11T11:10:00.000Z',
   });
+});
+
+test('ten numbered days: one choice fills weeks A and B', async () => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  await admin.api.createTerm({ body: TEST_TERM });
+  await uploadTimetable(
+    admin,
+    createTimetableCsv(
+      'Okafor,1,09:00,10:00,Art,7A',
+      'Okafor,6,09:00,10:00,Music,7A',
+      'Okafor,10,09:00,10:00,Drama,7A',
+    ),
+  );
+  await renderApp(server, admin, '/school/timetable');
+  await screen.findByText(/The file numbers its days/);
+  await pressButton('Monday', 'radio');
+  await screen.findByRole('button', { name: 'Day 10: Friday' });
+  await pressButton('Continue');
+  await continueFrom('Which of these are lessons?');
+  await continueFrom('Who are these teachers?');
+  await continueFrom('Which term is it for?');
+  await finishImport();
+
+  expect((await listAllClasses(teacher)).map((row) => `${row.startAt.slice(5, 10)} ${row.subject}`)).toEqual([
+    '01-11 Art',
+    '01-18 Music',
+    '01-22 Drama',
+    '01-25 Art',
+  ]);
 });
 
 test('an aSc file with two terms asks for one, also after an earlier import chose the other', async () => {

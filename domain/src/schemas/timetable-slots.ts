@@ -84,7 +84,7 @@ export const timetableReadingSchema = z.object({
   missingFields: z.array(columnFieldSchema),
   /** To ask: day names that were not recognized. Their lessons are warnings until they are mapped. */
   unknownDayNames: z.array(z.string()),
-  /** Days that the file only numbers. They are read as ISO weekdays unless `days` maps them. */
+  /** Days that the file only numbers, in order. Those that are not unknown are read as ISO weekdays. */
   numberedDayNames: z.array(z.string()),
 });
 

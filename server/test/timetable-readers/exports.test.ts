@@ -159,6 +159,11 @@ describe('.fet', () => {
     ]);
   });
 
+  it('reads a day that is followed by its name with a 2 as two half-days', async () => {
+    const reading = await readFet(['Sunday', 'Sunday2', 'Monday', 'Monday2']);
+    expect(formatSlots(reading)).toEqual(['Li|all|7|H1', 'Li|all|7|2 H1', 'Li|all|1|H1', 'Li|all|1|2 H1']);
+  });
+
   it('asks for unknown day names and applies the answers', async () => {
     const dayNames = ['S2', 'C2', 'Spare'];
     expect(await readFet(dayNames)).toMatchObject({ slots: [], unknownDayNames: dayNames });

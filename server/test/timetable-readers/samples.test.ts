@@ -101,6 +101,7 @@ describe('timetable:inspect', () => {
   it.each([
     [['--column', 'subject=Teacher'], 'Pass --column teacherName=HEADER'],
     [['--column', 'weekday=Class'], 'Pass --day "7A=WEEKDAY"'],
+    [['--column', 'weekday=No.'], 'one week, two weeks or a rotation'],
     [['--column', 'room=Building'], 'No column has the header "Building"'],
     [['--column', 'colour=Room'], 'FIELD is one of teacherName'],
     [['--day', 'Mon=8'], 'Invalid --day'],

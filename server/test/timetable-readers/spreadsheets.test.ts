@@ -38,14 +38,15 @@ describe('rows', () => {
     ['星期一,周二', '12'],
     ['月,火,水', '123'],
     ['Mon 4 Jan,Tue 5 Jan', '12'],
-    ['1,5,7', '157'],
+    ['H,K,Sze,Cs,P', '12345'],
+    ['1,3,5', '135'],
   ])('recognizes the days %s', async (names, expectedWeekdays) => {
     const { slots } = await readDays(names.split(','));
     expect(slots.map(({ isoWeekday }) => isoWeekday).join('')).toBe(expectedWeekdays);
     expect(slots.every(({ weekType }) => weekType === 'all')).toBe(true);
   });
 
-  it.each(['Day 1,Day 2,Day 3', 'Dia 1,Dia 2', 'A,B,C,D,E', 'D1,D2', '0,1,2', 'Mon-Fri', 'Do'])(
+  it.each(['Day 1,Day 2,Day 3', 'Dia 1,Dia 2', 'A,B,C,D,E', 'D1,D2', '0,1,2', 'Do'])(
     'asks for the days %s',
     async (names) => {
       expect(await readDays(names.split(','))).toMatchObject({

@@ -1,4 +1,5 @@
-import { weekTypeSchema } from '@lesson-tracker/domain/schemas/timetable-slots';
+import { mapNumberedDays } from '@lesson-tracker/domain/rules/timetable-days';
+import { type TimetableDay, weekTypeSchema } from '@lesson-tracker/domain/schemas/timetable-slots';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
@@ -13,6 +14,9 @@ import { WEEK_TYPE_OPTIONS } from '../term-fields';
 import { type StepProps, StepScreen } from './step-screen';
 
 const EXCLUDED = 'excluded';
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const ROTATION_HINT =
+  'The file numbers its days. Match them to one week, or to weeks A and B. A rotation whose first day falls on a different weekday each time cannot be imported.';
 
 const formSchema = z.object({
   days: z.array(
@@ -26,16 +30,24 @@ function createWeekdayOption(isoWeekday: number): { value: string; label: string
   return { value: String(isoWeekday), label: formatWeekday(isoWeekday) };
 }
 
+function createDayValue(name: string, day: TimetableDay | null | undefined): DayValues[number] {
+  const weekday = day === null ? EXCLUDED : String(day?.isoWeekday ?? '');
+  return { name, weekday, weekType: day?.weekType ?? 'all' };
+}
+
 function createInitialDays({ unknownDayNames, numberedDayNames, answers }: StepProps['preview']): DayValues {
-  const answeredDays = new Map(Object.entries(answers.readerOptions?.days ?? {}));
-  return [...new Set([...unknownDayNames, ...[...numberedDayNames].sort(), ...answeredDays.keys()])].map(
-    (name) => {
-      const day = answeredDays.get(name);
-      const defaultWeekday = numberedDayNames.includes(name) ? Number(name) : '';
-      const weekday = day === null ? EXCLUDED : String(day?.isoWeekday ?? defaultWeekday);
-      return { name, weekday, weekType: day?.weekType ?? 'all' };
-    },
-  );
+  const days = new Map<string, TimetableDay | null>([
+    ...numberedDayNames
+      .filter((name) => !unknownDayNames.includes(name) && ISO_WEEKDAYS.includes(Number(name)))
+      .map((name) => [name, { isoWeekday: Number(name), weekType: 'all' }] as const),
+    ...Object.entries(answers.readerOptions?.days ?? {}),
+  ]);
+  const names = new Set([...numberedDayNames, ...unknownDayNames, ...days.keys()]);
+  return [...names].map((name) => createDayValue(name, days.get(name)));
+}
+
+function formatDayName(name: string): string {
+  return /^\d+$/.test(name) ? `Day ${name}` : name;
 }
 
 export function DaysStep(step: StepProps): ReactNode {
@@ -54,16 +66,15 @@ export function DaysStep(step: StepProps): ReactNode {
     },
   });
   const { days } = form.values;
-  const weekdayOptions = [
-    ...[1, 2, 3, 4, 5, 6, 7].map(createWeekdayOption),
-    { value: EXCLUDED, label: 'Leave out' },
-  ];
+  const weekdayOptions = [...ISO_WEEKDAYS.map(createWeekdayOption), { value: EXCLUDED, label: 'Leave out' }];
+
+  const [firstNumberedName = ''] = numberedDayNames;
 
   function numberDaysFrom(firstWeekday: string): void {
-    const getWeekday = (name: string): string => String(((Number(firstWeekday) + Number(name) - 2) % 7) + 1);
+    const mappedDays = mapNumberedDays(numberedDayNames, Number(firstWeekday));
     void form.setValues({
       days: days.map((day) =>
-        numberedDayNames.includes(day.name) ? { ...day, weekday: getWeekday(day.name) } : day,
+        mappedDays?.has(day.name) ? createDayValue(day.name, mappedDays.get(day.name)) : day,
       ),
     });
   }
@@ -73,14 +84,14 @@ export function DaysStep(step: StepProps): ReactNode {
       step={step}
       form={form}
       heading="Which days are these?"
-      hint="Match the file's days to the days of the week."
+      hint={numberedDayNames.length > 5 ? ROTATION_HINT : "Match the file's days to the days of the week."}
     >
-      {numberedDayNames.length > 0 && (
-        <FieldFrame label="Day 1 is">
+      {mapNumberedDays(numberedDayNames, 1) && (
+        <FieldFrame label={`${formatDayName(firstNumberedName)} is`}>
           <SegmentedControl
-            label="Day 1 is"
+            label={`${formatDayName(firstNumberedName)} is`}
             options={[1, 7, 6].map(createWeekdayOption)}
-            value={days.find(({ name }) => Number(name) === 1)?.weekday}
+            value={days[0]?.weekday}
             onChange={numberDaysFrom}
           />
         </FieldFrame>
@@ -90,7 +101,7 @@ export function DaysStep(step: StepProps): ReactNode {
           <SelectField
             form={form}
             name={`days.${index}.weekday`}
-            label={`Day “${name}”`}
+            label={formatDayName(name)}
             options={weekdayOptions}
             style={layout.fill}
           />

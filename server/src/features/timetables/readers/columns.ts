@@ -7,7 +7,14 @@ import {
 import { findLabelTimes, parseTimeRange } from './clock-times';
 import { isHeaderOf, isSectionHeader, matchHeader } from './header-names';
 import { isPeriodSequence } from './period-ranges';
-import { getCell, listDistinctCells, SAMPLE_ROW_COUNT, sampleColumn, type TableRow } from './table';
+import {
+  getCell,
+  listDistinctCells,
+  MIN_COLUMN_COUNT,
+  SAMPLE_ROW_COUNT,
+  sampleColumn,
+  type TableRow,
+} from './table';
 import { findTeacherColumns } from './teacher-columns';
 import { foldText, matchesMajority, numberDuplicates } from './text';
 import { isWeekdayName } from './weekday-names';
@@ -27,8 +34,6 @@ export interface ColumnLayout {
   isFetExport: boolean;
 }
 
-/** A lesson needs a teacher, a day and a period. */
-const MIN_COLUMN_COUNT = 3;
 const FET_HEADERS = ['day', 'hour', 'students sets', 'teachers'];
 
 function isClockTime(value: string): boolean {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { parseDayNumber } from '@lesson-tracker/domain/rules/timetable-days';
 import type { TimetableDay } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { foldText } from './text';
@@ -11,6 +12,16 @@ export interface ResolvedDay extends TimetableDay {
   halfDay?: string;
 }
 
+/** What a format states about its days. */
+export interface DayTraits {
+  /** The file lists its days in the order of its cycle, apart from its lessons. */
+  hasDayList?: boolean;
+  /** The program lists mornings and afternoons as separate days. */
+  canHaveHalfDays?: boolean;
+  /** A number counts the days of the week, so 6 is Saturday and not the sixth day of a rotation. */
+  hasWeekdayNumbers?: boolean;
+}
+
 /** `qualifier` is the text of `label` beside its weekday name. */
 interface QualifiedDay {
   label: string;
@@ -18,7 +29,10 @@ interface QualifiedDay {
   qualifier: string;
 }
 
-export function isDayNumber(label: string): boolean {
+/** A higher day number is a typing error, and not a sign of a rotation. */
+const MAX_CYCLE_LENGTH = 20;
+
+function isDayNumber(label: string): boolean {
   return /^0?[1-7]$/.test(label);
 }
 
@@ -37,19 +51,21 @@ function parseDayLabels(labels: string[]): QualifiedDay[] {
 
 function classifyQualifiers(
   days: QualifiedDay[],
-  isOrdered: boolean,
-): 'week' | 'halfDay' | 'date' | 'unknown' {
+  { hasDayList, canHaveHalfDays }: DayTraits,
+): 'week' | 'halfDay' | 'weekOrHalfDay' | 'date' | 'unknown' {
   const qualifiedDays = days.filter(({ qualifier }) => qualifier);
   const qualifiers = [...new Set(qualifiedDays.map(({ qualifier }) => qualifier))];
   const weekdayCount = new Set(qualifiedDays.map(({ isoWeekday }) => isoWeekday)).size;
   const hasPairs = qualifiers.length === 2 && weekdayCount > 1 && qualifiedDays.length > weekdayCount;
-  // "Mon 1, Mon 2, Tue 1" lists half-days, whereas "Mon 1, Tue 1, Mon 2" lists weeks.
+  // "Mon 1, Mon 2, Tue 1" and "Mon, Mon 2, Tue" list half-days, whereas "Mon 1, Tue 1, Mon 2" lists weeks.
   const hasAdjacentPairs =
-    isOrdered &&
+    hasDayList &&
     days[0]?.isoWeekday === days[1]?.isoWeekday &&
     weekdayCount > 1 &&
     days.length <= 2 * weekdayCount;
-  if (hasPairs && hasAdjacentPairs && qualifiers.every(isDayNumber)) return 'halfDay';
+  const hasNumbers = qualifiers.length > 0 && qualifiers.every(isDayNumber);
+  if (hasNumbers && hasAdjacentPairs) return 'halfDay';
+  if (hasNumbers && canHaveHalfDays && !hasDayList) return 'weekOrHalfDay';
   if (qualifiers.every(isAlternatingWeek)) return 'week';
   if (hasPairs || hasAdjacentPairs) return 'halfDay';
   const hasDates = qualifiedDays.length === weekdayCount && qualifiers.every((text) => /\d/.test(text));
@@ -67,16 +83,33 @@ export function markHalfDays(labels: string[], days: Map<string, ResolvedDay | n
   }
 }
 
-/**
- * Resolves a file's distinct day `labels`, omitting those that need an answer from the user.
- * `isOrdered` states that they are in the order of the timetable's cycle.
- */
-export function resolveDays(labels: string[], isOrdered: boolean): Map<string, ResolvedDay> {
+/** Whether the numbers among `labels` can only be ISO weekdays, or else the five days of a school week. */
+function hasIsoNumbering(labels: string[], { hasWeekdayNumbers }: DayTraits): boolean {
+  const numbers = labels.filter((label) => /^\d+$/.test(label)).map(Number);
+  const lastWeekdayNumber = hasWeekdayNumbers ? 7 : 5;
+  const canBeRotation = numbers.some((number) => number > lastWeekdayNumber && number <= MAX_CYCLE_LENGTH);
+  // Zero-based numbering starts on Sunday as often as on Monday, and Vietnam and Brazil number Monday 2.
+  const startsAtTwo = !numbers.includes(1) && numbers.includes(2) && numbers.includes(6);
+  return !canBeRotation && !startsAtTwo && !numbers.includes(0);
+}
+
+/** Those of `labels` that give a day only a number, such as "6" or "Day 6", in ascending order. */
+export function listNumberedDays(labels: string[]): string[] {
+  const namedLabels = new Set(parseDayLabels(labels).map(({ label }) => label));
+  return labels
+    .filter((label) => parseDayNumber(label) <= MAX_CYCLE_LENGTH && !namedLabels.has(label))
+    .sort((left, right) => parseDayNumber(left) - parseDayNumber(right));
+}
+
+/** Resolves a file's distinct day `labels`, omitting those that need an answer from the user. */
+export function resolveDays(labels: string[], traits: DayTraits): Map<string, ResolvedDay> {
   const days = parseDayLabels(labels);
-  const qualifierKind = classifyQualifiers(days, isOrdered);
+  const qualifierKind = classifyQualifiers(days, traits);
+  if (qualifierKind === 'weekOrHalfDay') return new Map();
   const weekTypes = new Set(days.map(({ qualifier }) => parseWeekType(qualifier)));
   // In the list "Monday, ..., Monday 2", the unqualified days are the first week.
-  const isFirstWeekImplicit = isOrdered && weekTypes.has('B') && !weekTypes.has('A');
+  const hasDayOrder = traits.hasDayList ?? days.some(({ qualifier }) => qualifier === '2');
+  const isFirstWeekImplicit = hasDayOrder && weekTypes.has('B') && !weekTypes.has('A');
 
   const resolvedDays = new Map<string, ResolvedDay>();
   for (const { label, isoWeekday, qualifier } of days) {
@@ -89,9 +122,7 @@ export function resolveDays(labels: string[], isOrdered: boolean): Map<string, R
       resolvedDays.set(label, { isoWeekday, weekType: 'all', halfDay: qualifier });
     }
   }
-  // Zero-based numbering starts on Sunday as often as on Monday, and Vietnam and Brazil number Monday 2.
-  const numbers = new Set(labels.filter((label) => /^\d+$/.test(label)).map(Number));
-  if (!numbers.has(0) && (numbers.has(1) || !numbers.has(2) || !numbers.has(6))) {
+  if (hasIsoNumbering(labels, traits)) {
     for (const label of labels.filter(isDayNumber)) {
       resolvedDays.set(label, { isoWeekday: Number(label), weekType: 'all' });
     }

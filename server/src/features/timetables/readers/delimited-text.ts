@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createLimitError, createUnreadableError } from './errors';
-import { appendRow, SAMPLE_ROW_COUNT, type TableRow } from './table';
+import { appendRow, MIN_COLUMN_COUNT, SAMPLE_ROW_COUNT, type TableRow } from './table';
 import { normalizeText } from './text';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -10,19 +10,23 @@ const SAMPLE_LENGTH = 100_000;
 /** Excel can export every empty row of a sheet. */
 const MAX_LINE_COUNT = 1_048_576;
 
-/** The number of delimiters in rows of equal width. Papa Parse's own guess is misled by title rows. */
-function scoreDelimiter(text: string, delimiter: string): number {
-  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
-  const scoresByWidth = new Map<number, number>();
-  for (const { length } of Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data) {
-    scoresByWidth.set(length, (scoresByWidth.get(length) ?? 0) + length - 1);
-  }
-  return Math.max(0, ...scoresByWidth.values());
+/** How many rows `delimiter` splits into a table's width, and how often it occurs in rows of equal width. */
+function scoreDelimiter(sample: string, delimiter: string): { rowCount: number; delimiterCount: number } {
+  const rows = Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data;
+  const countsByWidth = new Map<number, number>();
+  for (const { length } of rows) countsByWidth.set(length, (countsByWidth.get(length) ?? 0) + length - 1);
+  return {
+    rowCount: rows.filter(({ length }) => length >= MIN_COLUMN_COUNT).length,
+    delimiterCount: Math.max(0, ...countsByWidth.values()),
+  };
 }
 
+/** Papa Parse's own guess is misled by title rows. */
 function chooseDelimiter(text: string): string | undefined {
-  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(text, delimiter));
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const scores = DELIMITERS.map((delimiter) => ({ delimiter, ...scoreDelimiter(sample, delimiter) }));
+  scores.sort((left, right) => right.rowCount - left.rowCount || right.delimiterCount - left.delimiterCount);
+  return scores[0]?.delimiter;
 }
 
 /** Parses CSV or cells pasted from a spreadsheet. */

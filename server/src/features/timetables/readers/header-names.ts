@@ -13,6 +13,10 @@ const TIME_OR_PERIOD_NAMES = `time, times, time slot, timeslot, timing, hour, ho
   hora, horario, ora, orario, tijd, uur, tid, aika, godzina, godziny, cas, saat, jam, waktu, masa, saa, muda, giờ,
   время, час, ώρα, الوقت, الساعة, التوقيت, שעה, समय, เวลา, 时间, 時間, 시간`;
 const LESSON_NAMES = 'lesson, lektion, leçon, lección, lezione, les, lekcja, ders, урок';
+// Unlike "Day", these cannot head the days of a rotation.
+const DAY_OF_WEEK_NAMES = `weekday, week day, iso weekday, day of week, day of the week, wochentag, jour de la semaine,
+  día de la semana, dia da semana, dia semana, weekdag, veckodag, ugedag, ukedag, dzień tygodnia, день недели, 星期,
+  曜日, 요일`;
 const SECTION_NAMES = 'section, stream, arm, division, sección, sezione, şube, الشعبة';
 
 /** Comma-separated header names, the most specific first. */
@@ -25,10 +29,8 @@ const HEADER_NAMES: Record<ColumnField, string> = {
     subject teacher, assigned teacher, teacher assigned, taught by, prof, staff, staff member, tutor, faculty, name, full name`,
   weekType: `week type, week, weeks, week a b, a b week, a b, wk, woche, wochentyp, semaine, semana, settimana, vecka,
     uge, uke, viikko, tydzień, týden, hét, săptămâna, hafta, minggu, tuần, неделя, тиждень, εβδομάδα, الأسبوع, 单双周`,
-  weekday: `weekday, week day, day of week, day of the week, day, days, tag, wochentag, jour, jour de la semaine, día,
-    día de la semana, dia da semana, giorno, dag, weekdag, veckodag, ugedag, ukedag, päivä, dzień, dzień tygodnia,
-    den, dan, nap, zi, ziua, gün, hari, siku, thứ, день, день недели, ден, ημέρα, μέρα, اليوم, يوم, روز, יום, दिन,
-    วัน, 星期, 曜日, 요일`,
+  weekday: `${DAY_OF_WEEK_NAMES}, day, days, tag, jour, día, giorno, dag, päivä, dzień, den, dan, nap, zi, ziua, gün,
+    hari, siku, thứ, день, ден, ημέρα, μέρα, اليوم, يوم, روز, יום, दिन, วัน, tage, jours, días, giorni, cycle day`,
   periodLabel: `period, periods, per, pd, stunde, std, unterrichtsstunde, période, séance, créneau, período, sesión,
     tempo, lesuur, tunti, hodina, ders saati, jam ke, kipindi, tiết, الحصة, حصة, שיעור, คาบ, 节次, 節次, 時限, 교시,
     slot, session, ${LESSON_NAMES}, ${TIME_OR_PERIOD_NAMES}, block, aula`,
@@ -104,6 +106,11 @@ export function isNamePartHeader(header: string): boolean {
 
 export function isSectionHeader(header: string): boolean {
   return SECTION_NAMES.split(',').map(foldText).includes(foldText(header));
+}
+
+export function isDayOfWeekHeader(header: string): boolean {
+  const nameCount = DAY_OF_WEEK_NAMES.split(',').length;
+  return matchHeader(header).some(({ field, rank }) => field === 'weekday' && rank < nameCount);
 }
 
 export function isHeaderOf(field: ColumnField, header: string): boolean {

@@ -17,6 +17,8 @@ import { readTimetable } from './read-timetable';
 const USAGE =
   'Usage: npm run timetable:inspect -- FILE [--column FIELD=HEADER]... [--day NAME=WEEKDAY]... [--sheet NAME] [--term NAME]';
 const DAY_SYNTAX = 'WEEKDAY is 1 (Monday) to 7 (Sunday), optionally followed by the week, A or B.';
+const NUMBERED_DAYS_CAUSE =
+  'The day numbers are ambiguous: they can count one week, two weeks or a rotation, from any weekday. A rotation that does not follow the week cannot be imported.';
 
 const printedSlotSchema = timetableSlotSchema.omit({
   startTime: true,
@@ -59,7 +61,9 @@ function assertAnswered(reading: TimetableReading, mappedHeaders: string[]): voi
   }
   if (reading.unknownDayNames.length > 0) {
     const flags = reading.unknownDayNames.map((name) => `--day "${name}=WEEKDAY"`);
-    throw new Error(`Day names were not recognized. Pass ${flags.join(' ')}. ${DAY_SYNTAX}`);
+    const isNumbered = reading.unknownDayNames.every((name) => reading.numberedDayNames.includes(name));
+    const cause = isNumbered ? NUMBERED_DAYS_CAUSE : 'Day names were not recognized.';
+    throw new Error(`${cause} Pass ${flags.join(' ')}. ${DAY_SYNTAX}`);
   }
 }
 

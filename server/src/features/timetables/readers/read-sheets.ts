@@ -5,6 +5,7 @@ import {
   type TimetableSlot,
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
+import { listNumberedDays } from './days';
 import { createLimitError } from './errors';
 import { inferPeriods } from './periods';
 import { readTable } from './read-table';
@@ -60,7 +61,7 @@ function combineParts(largest: SheetReading, parts: SheetReading[]): TimetableRe
       warnings.map((warning) => ({ ...warning, message: `Sheet "${sheet}": ${warning.message}` })),
     ),
     unknownDayNames: [...new Set(parts.flatMap((part) => part.unknownDayNames))],
-    numberedDayNames: [...new Set(parts.flatMap((part) => part.numberedDayNames))].sort(),
+    numberedDayNames: listNumberedDays([...new Set(parts.flatMap((part) => part.numberedDayNames))]),
   };
 }
 

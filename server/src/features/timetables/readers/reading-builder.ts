@@ -1,3 +1,4 @@
+import { addWeekdays } from '@lesson-tracker/domain/rules/timetable-days';
 import {
   MAX_TIMETABLE_SLOT_COUNT,
   type ReaderOptions,
@@ -10,7 +11,8 @@ import {
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { NO_TIMES } from './clock-times';
-import { isDayNumber, markHalfDays, resolveDays, type ResolvedDay } from './days';
+import type { DayRange } from './day-lists';
+import { type DayTraits, listNumberedDays, markHalfDays, resolveDays, type ResolvedDay } from './days';
 import { createLimitError } from './errors';
 import { inferPeriods } from './periods';
 import { isBlank } from './text';
@@ -24,9 +26,8 @@ export interface Lesson {
 }
 
 /** One lesson in one period, as the file states it. */
-interface Placement extends Lesson {
+interface Placement extends Lesson, DayRange {
   row: number;
-  dayName: string;
   weekType: WeekType;
   period: TimetablePeriod;
 }
@@ -37,20 +38,18 @@ interface PendingSlot extends Omit<TimetableSlot, 'group' | 'room' | 'resources'
   resources: Set<string>;
 }
 
-interface FormatTraits {
-  /** Whether the file lists its days in order, apart from its lessons. */
-  hasDayList: boolean;
+interface FormatTraits extends DayTraits {
   /** With the subject, what distinguishes a teacher's simultaneous lessons. The rest is joined. */
   identityFields: ('groups' | 'rooms')[];
 }
 
 const FORMAT_TRAITS: Record<TimetableFormat, FormatTraits> = {
   asc: { hasDayList: true, identityFields: ['groups', 'rooms'] },
-  fet: { hasDayList: true, identityFields: ['groups', 'rooms'] },
-  'fet-csv': { hasDayList: false, identityFields: ['groups', 'rooms'] },
+  fet: { hasDayList: true, canHaveHalfDays: true, identityFields: ['groups', 'rooms'] },
+  'fet-csv': { canHaveHalfDays: true, identityFields: ['groups', 'rooms'] },
   grid: { hasDayList: true, identityFields: ['groups'] },
-  rows: { hasDayList: false, identityFields: ['rooms'] },
-  untis: { hasDayList: false, identityFields: [] },
+  rows: { identityFields: ['rooms'] },
+  untis: { hasWeekdayNumbers: true, identityFields: [] },
 };
 
 /** Bounds the output of an XML file that references long names many times. */
@@ -79,14 +78,21 @@ export class ReadingBuilder {
   readonly #unknownDayCounts = new Map<string, number>();
   #totalTextLength = 0;
 
-  constructor(format: TimetableFormat, dayNames: string[], options: ReaderOptions) {
+  constructor(
+    format: TimetableFormat,
+    dayNames: string[],
+    options: ReaderOptions,
+    fileTraits: DayTraits = {},
+  ) {
     this.#format = format;
     this.#dayNames = [...new Set(dayNames)];
     this.#days = new Map([
-      ...resolveDays(this.#dayNames, FORMAT_TRAITS[format].hasDayList),
+      ...resolveDays(this.#dayNames, { ...FORMAT_TRAITS[format], ...fileTraits }),
       ...Object.entries(options.days ?? {}),
     ]);
     if (format === 'fet') markHalfDays(this.#dayNames, this.#days);
+    // The CSV export has no list of days, but "Mon 1" sorts before "Mon 2".
+    if (format === 'fet-csv') markHalfDays(this.#dayNames.toSorted(), this.#days);
   }
 
   addWarning(row: number, fullValue: string, message: string): void {
@@ -103,20 +109,24 @@ export class ReadingBuilder {
   }
 
   addPlacement(placement: Placement): void {
-    const { row, dayName, weekType } = placement;
-    const day = this.#days.get(dayName);
+    const { row, dayName, lastDayName = dayName, weekType } = placement;
+    const [day, lastDay] = [this.#days.get(dayName), this.#days.get(lastDayName)];
     if (placement.teacherNames.length === 0) {
       this.addWarning(row, describeLesson(placement), 'This lesson has no teacher, so it was left out.');
     } else if (isBlank(dayName) || !placement.period.label) {
       this.addUnplacedLesson(row, placement);
-    } else if (day === undefined) {
-      this.#unknownDayCounts.set(dayName, (this.#unknownDayCounts.get(dayName) ?? 0) + 1);
-      this.addWarning(row, dayName, 'This day was not recognized, so the lesson was left out.');
-    } else if (day === null) {
-      this.addWarning(row, dayName, 'You chose to leave out the lessons of this day.');
+    } else if (day === undefined || lastDay === undefined) {
+      const unknownName = day === undefined ? dayName : lastDayName;
+      this.#unknownDayCounts.set(unknownName, (this.#unknownDayCounts.get(unknownName) ?? 0) + 1);
+      this.addWarning(row, unknownName, 'This day was not recognized, so the lesson was left out.');
+    } else if (day === null || lastDay === null) {
+      this.addWarning(row, day ? lastDayName : dayName, 'You chose to leave out the lessons of this day.');
     } else {
-      const slotDay = weekType === 'all' ? day : { ...day, weekType };
-      for (const teacherName of placement.teacherNames) this.#addSlot(teacherName, slotDay, placement);
+      for (let offset = 0; offset <= (lastDay.isoWeekday - day.isoWeekday + 7) % 7; offset++) {
+        const isoWeekday = addWeekdays(day.isoWeekday, offset);
+        const slotDay = { ...day, isoWeekday, weekType: weekType === 'all' ? day.weekType : weekType };
+        for (const teacherName of placement.teacherNames) this.#addSlot(teacherName, slotDay, placement);
+      }
     }
   }
 
@@ -144,7 +154,7 @@ export class ReadingBuilder {
       columnMapping: {},
       missingFields: [],
       unknownDayNames: this.#listUnknownDayNames(),
-      numberedDayNames: this.#dayNames.filter(isDayNumber).sort(),
+      numberedDayNames: listNumberedDays(this.#dayNames),
     };
   }
 

@@ -7,6 +7,8 @@ import type {
 import { findLabelTimes, parseTimeRange } from './clock-times';
 import type { ColumnLayout } from './columns';
 import { fillContinuedCells } from './continued-cells';
+import { type DayRange, parseDayLists } from './day-lists';
+import { isDayOfWeekHeader } from './header-names';
 import { expandPeriodLabel, isPeriodSequence } from './period-ranges';
 import { ReadingBuilder, type Lesson } from './reading-builder';
 import { SpellingRegistry } from './spellings';
@@ -21,7 +23,6 @@ import {
 import { listTeacherCells } from './teacher-columns';
 import { isBlank, matchesMajority, splitList } from './text';
 import { parseWeekType, UNKNOWN_WEEK_MESSAGE } from './week-types';
-import { isWeekdayName } from './weekday-names';
 
 /** Conventions that only the file as a whole reveals. */
 interface Notation {
@@ -33,6 +34,7 @@ interface Notation {
   hasPeriodBounds: boolean;
   /** In lower case. */
   teacherCells: Set<string>;
+  dayLists: Map<string, DayRange[]>;
   spellings: SpellingRegistry;
 }
 
@@ -40,7 +42,6 @@ const SAMPLE_VALUE_COUNT = 3;
 // Neither a comma ("Smith, Jo") nor a slash between single letters ("Raj s/o Kumar") separates teachers.
 const TEACHER_SEPARATOR = /[+;]| [&/] |(?<=\p{L}{2})\/(?=\p{L}{2})/u;
 const AMBIGUOUS_TEACHER_SEPARATOR = /[,/&]| (?:and|und|et|en|[eiy]) /i;
-const DAY_SEPARATOR = /[,;/+&]| and /i;
 const RESOURCE_SEPARATOR = /[,;|]/;
 
 function getField(row: TableRow | undefined, field: ColumnField, layout: ColumnLayout): string {
@@ -55,11 +56,9 @@ function isRepeatedHeader(row: TableRow, layout: ColumnLayout): boolean {
   });
 }
 
-function listDayNames(row: TableRow, layout: ColumnLayout): string[] {
-  const value = getField(row, 'weekday', layout);
-  const separator = value.includes(' ') && value.split(' ').every(isWeekdayName) ? / / : DAY_SEPARATOR;
-  const names = layout.isFetExport || /\d/.test(value) ? [] : splitList(value, separator);
-  return names.length > 1 && !names.some((name) => parseWeekType(name)) ? names : [value];
+function listDayRanges(row: TableRow, layout: ColumnLayout, { dayLists }: Notation): DayRange[] {
+  const dayName = getField(row, 'weekday', layout);
+  return dayLists.get(dayName) ?? [{ dayName }];
 }
 
 /** Splits at a comma or "and" only where each part is also a teacher by itself elsewhere in the file. */
@@ -110,6 +109,7 @@ function inferNotation(rows: TableRow[], layout: ColumnLayout): Notation {
     teacherCells: new Set(
       rows.flatMap((row) => listTeacherCells(row, layout.teacherColumns)).map((cell) => cell.toLowerCase()),
     ),
+    dayLists: parseDayLists(layout.isFetExport ? [] : listValues('weekday')),
     spellings: new SpellingRegistry(),
   };
 }
@@ -148,10 +148,10 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
       (hasPeriodNumbers || hasPeriodBounds) && !times.startTime
         ? expandPeriodLabel(label)
         : [label || (times.startTime ?? '')];
-    for (const dayName of listDayNames(row, layout)) {
+    for (const dayRange of listDayRanges(row, layout, notation)) {
       for (const periodLabel of labels) {
         const period = { label: periodLabel, ...times };
-        builder.addPlacement({ ...lesson, row: row.number, dayName, weekType, period });
+        builder.addPlacement({ ...lesson, ...dayRange, row: row.number, weekType, period });
       }
     }
   }
@@ -164,8 +164,13 @@ export function readRows(layout: ColumnLayout, options: ReaderOptions): Timetabl
     missingFields.length > 0 ? [] : layout.dataRows.filter((row) => !isRepeatedHeader(row, layout));
   const rows = fillContinuedCells(dataRows, layout);
   const notation = inferNotation(rows, layout);
-  const dayNames = rows.flatMap((row) => listDayNames(row, layout));
-  const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : 'rows', dayNames, options);
+  const dayNames = rows
+    .flatMap((row) => listDayRanges(row, layout, notation))
+    .flatMap(({ dayName, lastDayName = dayName }) => [dayName, lastDayName]);
+  const hasWeekdayNumbers = isDayOfWeekHeader(getField(layout.headerRow, 'weekday', layout));
+  const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : 'rows', dayNames, options, {
+    hasWeekdayNumbers,
+  });
   for (const row of rows) addRow(row, layout, notation, builder);
   return {
     ...builder.buildReading(),

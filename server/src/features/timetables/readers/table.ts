@@ -8,6 +8,8 @@ export interface TableRow {
 
 /** How many leading rows are examined for headers and for the kind of values in a column. */
 export const SAMPLE_ROW_COUNT = 50;
+/** A lesson needs a teacher, a day and a period. */
+export const MIN_COLUMN_COUNT = 3;
 
 const MAX_ROW_COUNT = 250_000;
 const MAX_COLUMN_COUNT = 1000;

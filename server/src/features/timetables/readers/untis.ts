@@ -29,7 +29,7 @@ export function isUntisTable(rows: TableRow[]): boolean {
 
 export function readUntis(rows: TableRow[], options: ReaderOptions): TimetableReading {
   const dayNames = rows.map((row) => getIntegerCell(row, COLUMNS.day));
-  // Untis counts days from 1, so a 0 is an invalid row and not a sign of zero-based numbering.
+  // Untis counts the days of the week from 1, so a 0 is an invalid row and not a sign of zero-based numbering.
   const builder = new ReadingBuilder('untis', dayNames.filter(Number), options);
   for (const row of rows) {
     const label = getIntegerCell(row, COLUMNS.period);

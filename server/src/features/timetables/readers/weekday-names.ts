@@ -19,7 +19,7 @@ export interface DayLabelParts {
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const ADDITIONAL_LOCALES = ['fil', 'ckb', 'sr-Latn', 'uz-Cyrl', 'zh-Hant', 'pt-PT', 'es-MX'];
 /** Across all locales, almost any set of single letters would match some weekdays. */
-const SINGLE_LETTER_LOCALES = new Set(['en', 'es', 'fr', 'zh', 'ja', 'he']);
+const SINGLE_LETTER_LOCALES = new Set(['en', 'es', 'fr', 'hu', 'zh', 'ja', 'he']);
 /** The share of a file's day names that one language must explain before its abbreviations count. */
 const MIN_LANGUAGE_SHARE = 0.65;
 const MAX_LABEL_LENGTH = 60;
