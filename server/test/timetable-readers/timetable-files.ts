@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { ReaderOptions, TimetableReading } from '@lesson-tracker/domain/schemas/timetable-slots';
+import writeExcelFile from 'write-excel-file/node';
 
 import { readTimetable } from '../../src/features/timetables/readers/read-timetable';
 
@@ -22,6 +23,13 @@ export function loadSample(name: string): Buffer {
 
 export function readLines(lines: string[], options?: ReaderOptions): Promise<TimetableReading> {
   return readTimetable(Buffer.from(lines.join('\n')), options);
+}
+
+export async function readSheets(
+  rowsBySheet: Record<string, (string | number)[][]>,
+): Promise<TimetableReading> {
+  const sheets = Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data }));
+  return readTimetable(await writeExcelFile(sheets).toBuffer());
 }
 
 /** Each slot as `teacher|week|weekday|period|subject|group|room`, without trailing empty fields. */

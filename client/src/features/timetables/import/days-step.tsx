@@ -1,4 +1,4 @@
-import { mapNumberedDays } from '@lesson-tracker/domain/rules/timetable-days';
+import { mapNumberedDays, parseDayNumber } from '@lesson-tracker/domain/rules/timetable-days';
 import { type TimetableDay, weekTypeSchema } from '@lesson-tracker/domain/schemas/timetable-slots';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -84,7 +84,11 @@ export function DaysStep(step: StepProps): ReactNode {
       step={step}
       form={form}
       heading="Which days are these?"
-      hint={numberedDayNames.length > 5 ? ROTATION_HINT : "Match the file's days to the days of the week."}
+      hint={
+        numberedDayNames.some((name) => parseDayNumber(name) > 5)
+          ? ROTATION_HINT
+          : "Match the file's days to the days of the week."
+      }
     >
       {mapNumberedDays(numberedDayNames, 1) && (
         <FieldFrame label={`${formatDayName(firstNumberedName)} is`}>

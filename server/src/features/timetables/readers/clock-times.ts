@@ -1,3 +1,4 @@
+import { parseClockTime } from '@lesson-tracker/domain/rules/clock-times';
 import type { TimetablePeriod } from '@lesson-tracker/domain/schemas/timetable-slots';
 
 export type TimeRange = Pick<TimetablePeriod, 'startTime' | 'endTime'>;
@@ -15,6 +16,8 @@ const DAY_MINUTES = 24 * 60;
 const FIRST_MORNING_HOUR = 6;
 /** A missing PM is inferred only if the lesson is then at most this long. */
 const MAX_INFERRED_DURATION_MINUTES = 4 * 60;
+/** A smaller duration counts hours or periods. */
+const MIN_DURATION_MINUTES = 10;
 const MAX_TEXT_LENGTH = 100;
 
 const TIME_PATTERN =
@@ -77,6 +80,14 @@ export function parseTimeRange(startText: string, endText = ''): TimeRange | nul
   }
   if (end.minutes <= start.minutes) return null;
   return { startTime: formatTime(start.minutes), endTime: formatTime(end.minutes) };
+}
+
+/** Gives `range` an end if it lacks one and `duration` is a number of minutes. */
+export function completeTimeRange(range: TimeRange, duration: number): TimeRange {
+  const endMinutes = parseClockTime(range.startTime ?? '') + duration;
+  const isMinuteCount =
+    Number.isInteger(duration) && duration >= MIN_DURATION_MINUTES && endMinutes < DAY_MINUTES;
+  return !range.endTime && isMinuteCount ? { ...range, endTime: formatTime(endMinutes) } : range;
 }
 
 /** The times within a period label such as `P1 (8.00 - 8.40)`. */

@@ -30,10 +30,13 @@ export interface ColumnLayout {
   teacherColumns: number[][];
   /** The column that completes the group, as in class "10", section "A". */
   sectionIndex: number | undefined;
+  /** The column with a lesson's number of periods or minutes. */
+  durationIndex: number | undefined;
   missingFields: ColumnField[];
   isFetExport: boolean;
 }
 
+const DURATION_HEADER_PATTERN = /^(?:duration|length|dauer|duree|duracion|duracao|durata)(?: |$)/;
 const FET_HEADERS = ['day', 'hour', 'students sets', 'teachers'];
 
 function isClockTime(value: string): boolean {
@@ -150,6 +153,9 @@ export function findColumnLayout(rows: TableRow[], mapping: ColumnMapping = {}):
     columnIndexes,
     teacherColumns: findTeacherColumns(headerRow?.cells ?? [], columnIndexes.get('teacherName') ?? -1),
     sectionIndex: columnIndexes.has('group') ? sectionIndex : undefined,
+    durationIndex: [...headers.keys()].find((index) =>
+      DURATION_HEADER_PATTERN.test(foldText(getCell(headerRow, index))),
+    ),
     missingFields,
     isFetExport,
   };

@@ -108,7 +108,7 @@ export function resolveDays(labels: string[], traits: DayTraits): Map<string, Re
   if (qualifierKind === 'weekOrHalfDay') return new Map();
   const weekTypes = new Set(days.map(({ qualifier }) => parseWeekType(qualifier)));
   // In the list "Monday, ..., Monday 2", the unqualified days are the first week.
-  const hasDayOrder = traits.hasDayList ?? days.some(({ qualifier }) => qualifier === '2');
+  const hasDayOrder = traits.hasDayList === true || days.some(({ qualifier }) => qualifier === '2');
   const isFirstWeekImplicit = hasDayOrder && weekTypes.has('B') && !weekTypes.has('A');
 
   const resolvedDays = new Map<string, ResolvedDay>();

@@ -5,6 +5,7 @@ import type {
   WeekType,
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
+import { isTimeLabel } from './axis-labels';
 import { findLabelTimes, parseTimeRange } from './clock-times';
 import { findHeaderIndex } from './columns';
 import { groupColumnsByDay, TOTALS_PATTERN, type GridColumn, type GridHeader } from './grid-header';
@@ -19,7 +20,7 @@ import { isAlternatingWeek, parseWeekType } from './week-types';
 const CLASS_NAME_PATTERN = /^\d{1,2}[ .-]?\p{L}$/u;
 const LEGEND_PATTERN = /^(?:(?:key|codes?|note) ?:|(?:l[eé]gend[ae]?|leyenda|notes|notas|remarks)(?: ?:|$))/i;
 
-/** Returns null for a grid whose rows are classes or rooms. */
+/** Returns null for a grid whose rows are classes, rooms or periods. */
 function findTeacherColumnIndex(
   headerRows: TableRow[],
   dataRows: TableRow[],
@@ -39,6 +40,8 @@ function findTeacherColumnIndex(
         !isMapped &&
         matches.length === 0 &&
         (headers.some((header) => isHeaderOf('group', header) || isHeaderOf('room', header)) ||
+          matchesMajority(sampleColumn(dataRows, index), isTimeLabel) ||
+          (names.size === 0 && headers.some((header) => isHeaderOf('periodLabel', header))) ||
           matchesMajority([...names], (name) => CLASS_NAME_PATTERN.test(name))),
     };
   });

@@ -61,7 +61,7 @@ const HEADER_NAMES: Record<ColumnField, string> = {
 };
 
 const NEUTRAL_WORD_PATTERN =
-  /(?<!\S)(?:name|names|full|label|title|s|nom|nome|nombre|naam|nama|adi|de|del|do|da|du|di|la|اسم|фио)(?!\S)/g;
+  /(?<!\S)(?:name|names|full|label|title|s|of|the|nom|nome|nombre|naam|nama|adi|de|del|do|da|du|di|la|اسم|фио)(?!\S)/g;
 const IDENTIFIER_WORD_PATTERN = /(?<!\S)(?:id|code|no|nr|num|number|initials|short|kurzel)(?!\S)/g;
 /** Makes "Teacher" and "Teacher name" better matches than "Teacher ID". */
 const IDENTIFIER_RANK_PENALTY = 1000;
@@ -115,4 +115,9 @@ export function isDayOfWeekHeader(header: string): boolean {
 
 export function isHeaderOf(field: ColumnField, header: string): boolean {
   return matchHeader(header).some((match) => match.field === field);
+}
+
+/** The part of a lesson, as opposed to its teacher or time, that `header` stands for. */
+export function findLessonField(header: string): ColumnField | undefined {
+  return matchHeader(header).find(({ field }) => ['subject', 'group', 'room'].includes(field))?.field;
 }

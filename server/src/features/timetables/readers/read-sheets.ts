@@ -5,11 +5,11 @@ import {
   type TimetableSlot,
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
-import { listNumberedDays } from './days';
+import { listNumberedDays, resolveDays } from './days';
 import { createLimitError } from './errors';
 import { inferPeriods } from './periods';
 import { readTable } from './read-table';
-import { parseWeekType } from './week-types';
+import { isWeekHeading, parseWeekType } from './week-types';
 import type { Sheet } from './workbook';
 
 type SheetReading = TimetableReading & { sheet: string };
@@ -17,9 +17,9 @@ type SheetReading = TimetableReading & { sheet: string };
 /** A sheet with more of its slots at occupied times is another version of the timetable, not a part of it. */
 const MAX_OCCUPIED_SLOT_SHARE = 0.25;
 
-/** Gives the lessons of sheets such as "Week A" and "Week B" their week. A bare "A" or "1" can be a class. */
+/** Gives the lessons of sheets such as "Week A" and "Week B" their week. */
 function applySheetWeeks(readings: SheetReading[]): SheetReading[] {
-  const weekTypes = readings.map(({ sheet }) => (sheet.length > 2 ? parseWeekType(sheet) : null));
+  const weekTypes = readings.map(({ sheet }) => (isWeekHeading(sheet) ? parseWeekType(sheet) : null));
   if (!weekTypes.includes('A') || !weekTypes.includes('B')) return readings;
   return readings.map((reading, index) => {
     const weekType = weekTypes[index] ?? 'all';
@@ -68,9 +68,12 @@ function combineParts(largest: SheetReading, parts: SheetReading[]): TimetableRe
 /** Reads `options.sheet`, or else the sheet with the most slots and those that continue it. */
 export function readSheets(sheets: Sheet[], options: ReaderOptions): TimetableReading | null {
   const selectedSheet = sheets.find(({ name }) => name === options.sheet);
+  // A sheet named "Do" is Thursday only beside the others. One named "1" can be a class.
+  const namedSheets = sheets.flatMap(({ name }) => (/\p{L}/u.test(name) ? name : []));
+  const days = { ...Object.fromEntries(resolveDays(namedSheets, {})), ...options.days };
   const readings = applySheetWeeks(
     (selectedSheet ? [selectedSheet] : sheets).flatMap(({ name, rows }) => {
-      const reading = readTable(rows, options);
+      const reading = readTable(rows, { ...options, days }, name);
       return reading ? { ...reading, sheet: name } : [];
     }),
   ).sort(
@@ -84,10 +87,15 @@ export function readSheets(sheets: Sheet[], options: ReaderOptions): TimetableRe
   );
   const parts = selectParts(timetables);
   const reading = parts.length > 1 ? combineParts(largest, parts) : largest;
-  const message = `This sheet also has lessons, but does not continue the sheet "${largest.sheet}", so it was left out.`;
-  const sheetWarnings = timetables
-    .filter((timetable) => !parts.includes(timetable))
-    .map(({ sheet }) => ({ row: 1, value: sheet, message }));
+  const sheetWarnings = readings
+    .filter((other) => other !== largest && !parts.includes(other))
+    .map((other) => ({
+      row: 1,
+      value: other.sheet,
+      message: timetables.includes(other)
+        ? `This sheet also has lessons, but does not continue the sheet "${largest.sheet}", so it was left out.`
+        : 'No lesson with a teacher, a day and a time was found on this sheet, so it was left out.',
+    }));
   return {
     ...reading,
     sheetNames: sheets.map(({ name }) => name),

@@ -11,12 +11,15 @@ import { createLimitError, createUnreadableError } from './errors';
 import { readFet } from './fet';
 import { readSheets } from './read-sheets';
 import { readTable } from './read-table';
+import { readWithInferredTeachers } from './unlabelled-teachers';
 import { parseWorkbook } from './workbook';
 import { parseXml } from './xml';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const FORMAT_ADVICE =
   'Choose an export from aSc Timetables (XML), FET or Untis (GPU001), or a CSV or .xlsx file.';
+// Other programs write HTML or XML into a file that they name .xls.
+const SPREADSHEET_ADVICE = 'If it opens in a spreadsheet program, save it there as .xlsx.';
 const ENCODING_MESSAGE =
   'This file is not text in the UTF-8 encoding. In Excel, choose Save As, then "CSV UTF-8". For another export, open it in Notepad and choose Save As with the encoding UTF-8.';
 
@@ -41,17 +44,18 @@ function decodeText(bytes: Uint8Array): string {
 
 function readXml(text: string, options: ReaderOptions): TimetableReading {
   if (/^\s*<(?:!doctype html|html|table)\b/i.test(text)) {
-    throw createUnreadableError(`This is a web page (HTML), which cannot be imported. ${FORMAT_ADVICE}`);
+    throw createUnreadableError(`This is a web page (HTML), which cannot be imported. ${SPREADSHEET_ADVICE}`);
   }
   const [root] = parseXml(text).children;
   if (root?.name === 'timetable') return readAsc(root, options);
   if (root?.name.toLowerCase() === 'fet') return readFet(root, options);
-  throw createUnreadableError(`This XML file is not an aSc export or a .fet file. ${FORMAT_ADVICE}`);
+  throw createUnreadableError(`This XML file is not an aSc export or a .fet file. ${SPREADSHEET_ADVICE}`);
 }
 
 async function readContent(buffer: Buffer, options: ReaderOptions): Promise<TimetableReading | null> {
   if (buffer.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
-    return readSheets(await parseWorkbook(buffer), options);
+    const sheets = await parseWorkbook(buffer);
+    return readWithInferredTeachers((answers) => readSheets(sheets, answers), options);
   }
   const unsupportedTypeMessage = UNSUPPORTED_TYPE_MESSAGES[(await fileTypeFromBuffer(buffer))?.ext ?? ''];
   if (unsupportedTypeMessage) throw createUnreadableError(unsupportedTypeMessage);
@@ -61,7 +65,9 @@ async function readContent(buffer: Buffer, options: ReaderOptions): Promise<Time
   if (/^\s*(?:\{\s*"|\[\s*[{[])/.test(text)) {
     throw createUnreadableError(`This is a JSON file, which cannot be imported. ${FORMAT_ADVICE}`);
   }
-  return /^\s*</.test(text) ? readXml(text, options) : readTable(parseDelimitedText(text), options);
+  if (/^\s*</.test(text)) return readXml(text, options);
+  const rows = parseDelimitedText(text);
+  return readWithInferredTeachers((answers) => readTable(rows, answers), options);
 }
 
 /**
@@ -77,7 +83,7 @@ export async function readTimetable(
   const reading = await readContent(Buffer.from(bytes), options);
   if (!reading) {
     throw createUnreadableError(
-      'No timetable was found in this file. It needs one row per lesson with a teacher, a day and a period or time, or one row per teacher with a column for each day and period.',
+      'No timetable was found in this file. It needs one row per lesson with a teacher, a day and a period or time, one row per teacher with a column for each day and period, or a grid of days and periods for each teacher.',
     );
   }
   const { slots, missingFields, unknownDayNames, warnings } = reading;

@@ -4,7 +4,7 @@ import type {
   TimetableReading,
 } from '@lesson-tracker/domain/schemas/timetable-slots';
 
-import { findLabelTimes, parseTimeRange } from './clock-times';
+import { completeTimeRange, findLabelTimes, parseTimeRange } from './clock-times';
 import type { ColumnLayout } from './columns';
 import { fillContinuedCells } from './continued-cells';
 import { type DayRange, parseDayLists } from './day-lists';
@@ -144,13 +144,14 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
     rejectRow(getValue('endTime'), 'This is not a time after the start, so the lesson was left out.');
   } else {
     const lesson = readLesson(row, layout, notation);
+    const duration = Number(getCell(row, layout.durationIndex).replace(/ ?min\w*\.?$/i, ''));
     const labels =
       (hasPeriodNumbers || hasPeriodBounds) && !times.startTime
-        ? expandPeriodLabel(label)
+        ? expandPeriodLabel(label, duration)
         : [label || (times.startTime ?? '')];
     for (const dayRange of listDayRanges(row, layout, notation)) {
       for (const periodLabel of labels) {
-        const period = { label: periodLabel, ...times };
+        const period = { label: periodLabel, ...completeTimeRange(times, duration) };
         builder.addPlacement({ ...lesson, ...dayRange, row: row.number, weekType, period });
       }
     }
@@ -158,7 +159,11 @@ function addRow(row: TableRow, layout: ColumnLayout, notation: Notation, builder
 }
 
 /** Reads a table with one lesson per row, which includes FET's CSV export. */
-export function readRows(layout: ColumnLayout, options: ReaderOptions): TimetableReading {
+export function readRows(
+  layout: ColumnLayout,
+  options: ReaderOptions,
+  format: 'rows' | 'grid' = 'rows',
+): TimetableReading {
   const { headers, columnIndexes, missingFields, isFetExport } = layout;
   const dataRows =
     missingFields.length > 0 ? [] : layout.dataRows.filter((row) => !isRepeatedHeader(row, layout));
@@ -168,7 +173,8 @@ export function readRows(layout: ColumnLayout, options: ReaderOptions): Timetabl
     .flatMap((row) => listDayRanges(row, layout, notation))
     .flatMap(({ dayName, lastDayName = dayName }) => [dayName, lastDayName]);
   const hasWeekdayNumbers = isDayOfWeekHeader(getField(layout.headerRow, 'weekday', layout));
-  const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : 'rows', dayNames, options, {
+  const builder = new ReadingBuilder(isFetExport ? 'fet-csv' : format, dayNames, options, {
+    hasDayList: false,
     hasWeekdayNumbers,
   });
   for (const row of rows) addRow(row, layout, notation, builder);

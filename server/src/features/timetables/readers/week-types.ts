@@ -27,6 +27,11 @@ export function isAlternatingWeek(text: string): boolean {
   return (parseWeekType(text) ?? 'all') !== 'all';
 }
 
+/** A bare "A" or "1" can be a class or a period. */
+export function isWeekHeading(text: string): boolean {
+  return text.length > 2 && isAlternatingWeek(text);
+}
+
 /** Parses one bit per week of the cycle. Returns null unless the weeks are all set or alternate. */
 export function parseWeekBits(bits: string): WeekType | null {
   if (/^1*$/.test(bits)) return 'all';
