@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
@@ -18,8 +19,14 @@ test('a 48-megapixel HEIC is stored upright by a process that has validated a la
   expect(red.min - green.max).toBeGreaterThan(100);
 });
 
-test.each([1, 5000])('a HEIC without its last %i bytes is refused as damaged', async (missingByteCount) => {
-  await expect(
-    uploadFile({ fileName: 'board.heic', bytes: HEIC_BYTES.subarray(0, -missingByteCount) }),
-  ).rejects.toMatchObject({ status: 400, message: 'This image is damaged and cannot be opened.' });
+test('a HEIC that is truncated anywhere after its file type is refused as damaged', async () => {
+  const lengthArbitrary = fc.integer({ min: HEIC_BYTES.indexOf('meta'), max: HEIC_BYTES.length - 1 });
+  await fc.assert(
+    fc.asyncProperty(lengthArbitrary, async (length) => {
+      await expect(
+        uploadFile({ fileName: 'board.heic', bytes: HEIC_BYTES.subarray(0, length) }),
+      ).rejects.toMatchObject({ status: 400, message: 'This image is damaged and cannot be opened.' });
+    }),
+    { seed: 1, numRuns: 20, examples: [[HEIC_BYTES.length - 1]] },
+  );
 });
