@@ -1,10 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
+import { getWorkerCount } from './server/test/support/worker-count.ts';
+
 // Worker processes that the server forks inherit execArgv, which lets them load TypeScript.
 const serverOptions = { execArgv: ['--import', 'tsx'], testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    maxWorkers: getWorkerCount(1),
     projects: [
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], testTimeout: 60_000 } },
       {
