@@ -140,6 +140,31 @@ describe('missed lessons', () => {
     expect(await getRegisterCounts(admin)).toEqual({ taught: 1, missed: 2, recovered: 2, unscheduled: 0 });
   });
 
+  test('a cancelled make-up class is restored only while no other replaces it', async () => {
+    const { admin, teacher, classSession } = await createEndedClass();
+    await recordNotTaught(teacher, classSession);
+    const firstClass = await scheduleMakeUp(admin, classSession, '2027-01-12');
+    await admin.api.cancelClass({ params: firstClass });
+    const secondClass = await scheduleMakeUp(admin, classSession, '2027-01-13');
+
+    await expect(admin.api.restoreClass({ params: firstClass })).rejects.toThrow('Another make-up class');
+    await admin.api.cancelClass({ params: secondClass });
+    await admin.api.restoreClass({ params: firstClass });
+    expect((await admin.api.getMakeUpLinks({ params: classSession })).makeUpClass.id).toBe(firstClass.id);
+  });
+
+  test('a missed make-up class stays recovered when the first missed class is deleted', async () => {
+    const { admin, teacher, classSession, params } = await createEndedClass();
+    await recordNotTaught(teacher, classSession);
+    const missedMakeUpClass = await scheduleMakeUp(admin, classSession, '2027-01-09');
+    await recordNotTaught(teacher, missedMakeUpClass);
+    await scheduleMakeUp(admin, missedMakeUpClass, '2027-01-10');
+
+    await admin.api.deleteClass({ params });
+
+    expect(await getRegisterCounts(admin)).toEqual({ taught: 1, missed: 1, recovered: 1, unscheduled: 0 });
+  });
+
   test("a link omits the id of another teacher's class, and ends when the missed class is deleted", async () => {
     const { school, admin, teacher, classSession, params } = await createEndedClass();
     const colleague = await createMemberFixture(server, school);

@@ -4,6 +4,7 @@ import { hasUploads } from '@lesson-tracker/domain/rules/classes';
 import { type LockedClass, requireClassPermission } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
+import { relinkMakeUpClasses } from '../reports/missed-lessons';
 import { recordDeletedClasses } from '../timetables/deleted-classes';
 import { announceScheduleChange } from './announce';
 import { cancelClasses } from './cancellation';
@@ -12,6 +13,7 @@ import { lockMatchingClasses, lockScheduledClasses, matchFollowingClasses } from
 async function deleteRows(context: MemberContext, classes: LockedClass[]): Promise<void> {
   const classIds = classes.map(({ id }) => id);
   await recordDeletedClasses(context, classes);
+  await relinkMakeUpClasses(context, classIds);
   await context.database.deleteFrom('classSessions').where('id', '=', matchAnyId(classIds)).execute();
 }
 

@@ -5,6 +5,7 @@ import { requireClassPermission } from '../../access';
 import type { Handlers } from '../../http/handler';
 import { countWaitingEvidence } from '../evidence/queue';
 import { countWaitingPlans } from '../plans/queue';
+import { requireNoOtherMakeUpClass } from '../reports/missed-lessons';
 import { countActiveRequests } from '../resources/queue';
 import { announceScheduleChange } from './announce';
 import { createCalendarFeed, deleteCalendarFeed, getCalendarFeed, renderCalendar } from './calendar-feed';
@@ -60,6 +61,7 @@ export const classHandlers: Handlers<typeof classRoutes> = {
 
   async restoreClass(context, { params }) {
     const classes = await lockScheduledClasses(context, [params.id]);
+    for (const classSession of classes) await requireNoOtherMakeUpClass(context, classSession);
     const { restoredClasses, overlaps } = await restoreClasses(context, classes);
     await requireNoOverlap(context, overlaps);
     await announceScheduleChange(context, 'restored', restoredClasses);

@@ -3,9 +3,11 @@ import { getMakeUpError, getNotTaughtError } from '@lesson-tracker/domain/rules/
 import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
 import type { ClassFields, ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import type { LinkedClass, MakeUpLinks } from '@lesson-tracker/domain/schemas/missed-lessons';
+import { sql } from 'kysely';
 
 import { type LockedClass, requireClassPermission, requireLockedClass } from '../../access';
 import type { MemberContext } from '../../context';
+import { matchAnyId } from '../../database/expressions';
 import { publishClassChanges } from '../../events';
 import { createClasses } from '../classes/create';
 import { acquireScheduleLock } from '../classes/overlap';
@@ -99,6 +101,32 @@ export async function scheduleMakeUpClass(
     .execute();
   publishClassChanges(context, [classSession, ...otherClasses]);
   return createdClass;
+}
+
+/** Throws if restoring `classSession` would give its lesson a second make-up class. Requires the schedule lock. */
+export async function requireNoOtherMakeUpClass(
+  context: MemberContext,
+  classSession: LockedClass,
+): Promise<void> {
+  const { cancelled, makeUpForClassId, notTaughtReason } = classSession;
+  if (!cancelled || makeUpForClassId === null || notTaughtReason !== null) return;
+  if ((await loadLesson(context, classSession)).makeUpClass)
+    throw new DomainError('conflict', {
+      message: 'Another make-up class has replaced this one. Cancel that first.',
+    });
+}
+
+/** Before `classIds` are deleted, links the make-up classes of each to the first of them that was missed too. */
+export async function relinkMakeUpClasses({ database }: MemberContext, classIds: string[]): Promise<void> {
+  await sql`
+    update class_sessions set make_up_for_class_id = nullif(first_class_id, remaining.id)
+    from (
+      select id, first_value(id) over (
+        partition by make_up_for_class_id order by not_taught_reason is null, start_at) as first_class_id
+      from class_sessions
+      where make_up_for_class_id = ${matchAnyId(classIds)} and not id = ${matchAnyId(classIds)}
+    ) as remaining
+    where class_sessions.id = remaining.id`.execute(database);
 }
 
 export async function getMakeUpLinks(context: MemberContext, classId: string): Promise<MakeUpLinks> {
