@@ -2,9 +2,12 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import type * as z from 'zod';
 
 /** Names the field in an issue whose schema has no message of its own. */
-function describeIssue({ path = [], input }: z.core.$ZodRawIssue): string {
-  const field = path.join('.') || 'The request body';
-  return input === undefined ? `${field} is required.` : `${field} is not valid.`;
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  const field = (issue.path ?? []).join('.') || 'The request body';
+  if (issue.input === undefined) return `${field} is required.`;
+  if (issue.code === 'invalid_value') return `${field} must be one of: ${issue.values.join(', ')}.`;
+  if (issue.code === 'invalid_type') return `${field} must be of type ${issue.expected}.`;
+  return `${field} is not valid.`;
 }
 
 /** Parses `value`, or throws 400 with the message and `field` of the first issue. */
