@@ -153,6 +153,19 @@ describe('missed lessons', () => {
     expect((await admin.api.getMakeUpLinks({ params: classSession })).makeUpClass.id).toBe(firstClass.id);
   });
 
+  test("a holiday's removal leaves a replaced make-up class cancelled", async () => {
+    const { admin, teacher, classSession } = await createEndedClass();
+    await recordNotTaught(teacher, classSession);
+    const firstClass = await scheduleMakeUp(admin, classSession, '2027-01-12');
+    const holiday = await admin.api.createHoliday({
+      body: { name: 'Sports day', startDate: '2027-01-12', endDate: '2027-01-12' },
+    });
+    await scheduleMakeUp(admin, classSession, '2027-01-13');
+
+    expect(await admin.api.deleteHoliday({ params: holiday })).toMatchObject({ restoredClassCount: 0 });
+    expect(await admin.api.getClass({ params: firstClass })).toMatchObject({ cancelled: true });
+  });
+
   test('a missed make-up class stays recovered when the first missed class is deleted', async () => {
     const { admin, teacher, classSession, params } = await createEndedClass();
     await recordNotTaught(teacher, classSession);

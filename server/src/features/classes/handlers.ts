@@ -1,3 +1,4 @@
+import { DomainError } from '@lesson-tracker/domain/errors';
 import type { classRoutes } from '@lesson-tracker/domain/routes/classes';
 import type { Page } from '@lesson-tracker/domain/schemas/common';
 
@@ -5,7 +6,7 @@ import { requireClassPermission } from '../../access';
 import type { Handlers } from '../../http/handler';
 import { countWaitingEvidence } from '../evidence/queue';
 import { countWaitingPlans } from '../plans/queue';
-import { requireNoOtherMakeUpClass } from '../reports/missed-lessons';
+import { findReplacedMakeUpClasses } from '../reports/missed-lessons';
 import { countActiveRequests } from '../resources/queue';
 import { announceScheduleChange } from './announce';
 import { createCalendarFeed, deleteCalendarFeed, getCalendarFeed, renderCalendar } from './calendar-feed';
@@ -61,7 +62,11 @@ export const classHandlers: Handlers<typeof classRoutes> = {
 
   async restoreClass(context, { params }) {
     const classes = await lockScheduledClasses(context, [params.id]);
-    for (const classSession of classes) await requireNoOtherMakeUpClass(context, classSession);
+    if ((await findReplacedMakeUpClasses(context, classes)).length > 0) {
+      throw new DomainError('conflict', {
+        message: 'Another make-up class has replaced this one. Cancel that first.',
+      });
+    }
     const { restoredClasses, overlaps } = await restoreClasses(context, classes);
     await requireNoOverlap(context, overlaps);
     await announceScheduleChange(context, 'restored', restoredClasses);

@@ -103,17 +103,21 @@ export async function scheduleMakeUpClass(
   return createdClass;
 }
 
-/** Throws if restoring `classSession` would give its lesson a second make-up class. Requires the schedule lock. */
-export async function requireNoOtherMakeUpClass(
+/** Returns the classes whose restoration would give a lesson a second make-up class. Requires the schedule lock. */
+export async function findReplacedMakeUpClasses(
   context: MemberContext,
-  classSession: LockedClass,
-): Promise<void> {
-  const { cancelled, makeUpForClassId, notTaughtReason } = classSession;
-  if (!cancelled || makeUpForClassId === null || notTaughtReason !== null) return;
-  if ((await loadLesson(context, classSession)).makeUpClass)
-    throw new DomainError('conflict', {
-      message: 'Another make-up class has replaced this one. Cancel that first.',
-    });
+  classes: LockedClass[],
+): Promise<LockedClass[]> {
+  const replacedClasses: LockedClass[] = [];
+  const firstClassIds = new Set<string>();
+  for (const classSession of classes) {
+    const { cancelled, makeUpForClassId, notTaughtReason } = classSession;
+    if (!cancelled || makeUpForClassId === null || notTaughtReason !== null) continue;
+    if (firstClassIds.has(makeUpForClassId) || (await loadLesson(context, classSession)).makeUpClass)
+      replacedClasses.push(classSession);
+    firstClassIds.add(makeUpForClassId);
+  }
+  return replacedClasses;
 }
 
 /** Before `classIds` are deleted, links the make-up classes of each to the first of them that was missed too. */

@@ -9,6 +9,7 @@ import { announceScheduleChange } from '../classes/announce';
 import { cancelClasses, restoreClasses } from '../classes/cancellation';
 import { lockMatchingClasses } from '../classes/locks';
 import { acquireScheduleLock } from '../classes/overlap';
+import { findReplacedMakeUpClasses } from '../reports/missed-lessons';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { createClassOverlap } from './class-overlap';
 import { addDays, convertLocalTime } from './pipeline/calendar';
@@ -107,16 +108,14 @@ export async function deleteHoliday(context: MemberContext, holidayId: string): 
     context,
     sql`${matchClassesOnDates(paddedRange, timeZone)} and cancellation_cause = 'holiday'`,
   );
+  const classes = lockedClasses.filter(({ startAt }) => !isInHoliday(startAt));
+  const replacedClasses = await findReplacedMakeUpClasses(context, classes);
   const { restoredClasses, overlaps } = await restoreClasses(
     context,
-    lockedClasses.filter(({ startAt }) => !isInHoliday(startAt)),
+    classes.filter((classSession) => !replacedClasses.includes(classSession)),
   );
   // No holiday causes these cancellations any longer, so the removal of another must not restore them.
-  await cancelClasses(
-    context,
-    overlaps.map(({ candidate }) => candidate),
-    'manual',
-  );
+  await cancelClasses(context, [...replacedClasses, ...overlaps.map(({ candidate }) => candidate)], 'manual');
   publishToSchool(context, 'school_changed');
   await announceScheduleChange(context, 'restored', restoredClasses);
   return {
