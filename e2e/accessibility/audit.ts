@@ -51,8 +51,10 @@ export function findOverflowingTexts(page) {
 
 /** A colour scheme changes only colours, so the dark one needs only the contrast rule. */
 export async function findAxeViolations(page, colorScheme) {
+  // The builder evaluates its 1.3 MB source twice per analysis, so a page that has axe gets an empty statement.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // axe cannot run in the DOCX preview, whose sandbox forbids scripts.
-  const builder = new AxeBuilder({ page })
+  const builder = new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'] });
   if (colorScheme === 'dark') builder.withRules('color-contrast');
