@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
@@ -15,54 +13,11 @@ import {
   uploadTimetable,
 } from '../support/timetable-fixture';
 import { useTestServer } from '../support/use-test-server';
+import { loadSample } from '../timetable-readers/timetable-files';
 
 const server = await useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const ONE_WEEK = { term: { endDate: '2027-01-17' } };
 const MATHS = 'Okafor,Monday,09:00,10:00,Maths,7A,R1';
-
-function readSample(fileName) {
-  return readFileSync(new URL(`../fixtures/samples/${fileName}`, import.meta.url));
-}
-
-function listOpenSteps({ steps }) {
-  return steps.filter(({ isAnswered }) => !isAnswered).map(({ name }) => name);
-}
-
-test.each([
-  ['timetable_asc.xml', []],
-  ['timetable_fet.csv', ['periods']],
-  ['timetable_fet.fet', []],
-  ['timetable_untis_GPU001.TXT', ['periods']],
-  ['timetable_rows.csv', []],
-  ['timetable_grid.csv', ['subjects', 'periods']],
-])('%s asks only for what it lacks, once, and gives 7 classes a week', async (fileName, expectedSteps) => {
-  const { admin } = await createSchoolFixture(server);
-  const content = readSample(fileName);
-  expect(listOpenSteps(await uploadTimetable(admin, content))).toEqual([
-    'exclusions',
-    'teachers',
-    ...expectedSteps,
-    'term',
-  ]);
-
-  const { counts, conflicts } = await importTimetable(admin, content);
-
-  expect(counts).toMatchObject({ createdCount: 21, newTeacherCount: 4 });
-  expect(conflicts).toEqual([]);
-  const firstWeek = (await listAllClasses(admin)).filter(({ startAt }) => startAt < '2027-01-18');
-  expect(
-    firstWeek.map((row) => `${row.startAt.slice(8, 10)} ${row.teacherName} ${row.group}`).sort(),
-  ).toEqual([
-    '11 Núñez 7A',
-    '11 Núñez 7B',
-    '12 Müller 7A+7B',
-    '13 Müller 8A',
-    "13 O'Neil 8A",
-    "14 O'Neil 7A",
-    '15 Boateng 8A',
-  ]);
-  expect(listOpenSteps(await uploadTimetable(admin, content))).toEqual(['term']);
-});
 
 test('writes nothing before the confirmation, and then notifies each teacher once', async () => {
   const { admin, teacher } = await createSchoolFixture(server);
@@ -128,38 +83,6 @@ test('a running import blocks another file until it times out', async () => {
   expect((await importTimetable(admin, createTimetableCsv(MATHS))).counts.createdCount).toBe(3);
 });
 
-test('matches columns after an extra first one, parses MONDAY and Mon, and names an invalid row', async () => {
-  const { admin } = await createSchoolFixture(server);
-  const content = [
-    'No.\tTeacher\tDay\tStart\tEnd\tSubject\tClass',
-    '1\tOkafor\tMONDAY\t09:00\t10:00\tMaths\t7A',
-    '2\tOkafor\tMon\t11:00\t12:00\tMaths\t7B',
-    '3\tOkafor\tMon\t25:70\t14:00\tMaths\t7C',
-  ].join('\n');
-  const { lessons, problems } = await importTimetable(admin, content);
-  expect(lessons).toMatchObject([
-    { isoWeekday: 1, group: '7A' },
-    { isoWeekday: 1, group: '7B' },
-  ]);
-  expect(problems).toMatchObject([{ row: 4, value: expect.stringContaining('25:70') }]);
-});
-
-test('asks for unrecognized columns and days, and remembers the answers', async () => {
-  const { admin } = await createSchoolFixture(server);
-  const content = 'Qx,Day,Start,End,Subject,Class\nOkafor,Zorb,09:00,10:00,Maths,7A';
-  const { params, missingFields } = await uploadTimetable(admin, content);
-  expect(missingFields).toEqual(['teacherName']);
-  const columns = { teacherName: 'Qx' };
-  const preview = await admin.api.saveTimetableAnswers({ params, body: { readerOptions: { columns } } });
-  expect(listOpenSteps(preview)[0]).toBe('days');
-  const days = { Zorb: { isoWeekday: 2, weekType: 'all' } };
-  await admin.api.saveTimetableAnswers({ params, body: { readerOptions: { columns, days } } });
-
-  expect((await importTimetable(admin, content)).lessons).toMatchObject([
-    { teacherName: 'Okafor', isoWeekday: 2 },
-  ]);
-});
-
 test('one subject at different times on Sunday, Wednesday and Friday gives three classes', async () => {
   const { admin, teacher } = await createSchoolFixture(server);
   await importTimetable(
@@ -180,7 +103,7 @@ test('one subject at different times on Sunday, Wednesday and Friday gives three
 
 test('when week A starts on 2026-12-28, in ISO week 53, 2027-01-04 is week B', async () => {
   const { admin } = await createSchoolFixture(server);
-  await importTimetable(admin, readSample('timetable_asc_two_weeks.xml'), {
+  await importTimetable(admin, loadSample('timetable_asc_two_weeks.xml'), {
     term: { startDate: '2026-12-28', endDate: '2027-01-17' },
   });
   const classes = await listAllClasses(admin);
@@ -280,7 +203,7 @@ test('the template imports without a problem', async () => {
 test('an unreadable or oversized file is refused and leaves the draft', async () => {
   const { admin } = await createSchoolFixture(server);
   const { params } = await uploadTimetable(admin, createTimetableCsv(MATHS));
-  await expect(uploadTimetable(admin, readSample('plan_weekly_grid.pdf'))).rejects.toMatchObject({
+  await expect(uploadTimetable(admin, loadSample('plan_weekly_grid.pdf'))).rejects.toMatchObject({
     code: 'unreadable_timetable',
   });
   await expect(uploadTimetable(admin, Buffer.alloc(20 * 2 ** 20 + 1))).rejects.toThrow('up to 20 MB');

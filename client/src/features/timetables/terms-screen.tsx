@@ -1,5 +1,5 @@
 import type { Holiday, HolidayRemoval, Term } from '@lesson-tracker/domain/schemas/terms';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../data/session-context';
@@ -20,37 +20,61 @@ import { OverlapList } from './overlap-list';
 import { useDeleteHolidayMutation, useHolidaysQuery, useTermsQuery } from './queries';
 import { HolidayDialog, TermDialog } from './term-dialogs';
 
+type ListRowProps = ComponentProps<typeof ListRow>;
+
+interface DateRangeListProps<Item> {
+  items: Item[];
+  emptyRow: ListRowProps;
+  getRowProps: (item: Item) => Partial<ListRowProps>;
+  addLabel: string;
+  onAdd: () => void;
+}
+
+function DateRangeList<Item extends Term | Holiday>({
+  items,
+  emptyRow,
+  getRowProps,
+  addLabel,
+  onAdd,
+}: DateRangeListProps<Item>): ReactNode {
+  return (
+    <>
+      <RowPanel>
+        {items.length === 0 && <ListRow {...emptyRow} />}
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            title={item.name}
+            description={formatDateRange(item)}
+            {...getRowProps(item)}
+          />
+        ))}
+      </RowPanel>
+      <OnlineButton icon="plus" label={addLabel} style={styles.addButton} onPress={onAdd} />
+    </>
+  );
+}
+
 function TermSection({ terms }: { terms: Term[] }): ReactNode {
   const today = formatDateValue(useNow());
   const [dialog, setDialog] = useState<{ term: Term | null }>();
   return (
     <Section title="Terms">
-      <RowPanel>
-        {terms.length === 0 && (
-          <ListRow
-            icon="calendar-range-outline"
-            title="No terms yet"
-            description="Add one here, or while you import a timetable."
-          />
-        )}
-        {terms.map((term) => (
-          <ListRow
-            key={term.id}
-            title={term.name}
-            description={formatDateRange(term)}
-            onPress={() => setDialog({ term })}
-          >
-            {term.startDate <= today && today <= term.endDate && (
-              <StatusChip tone="info" icon="calendar-today" label="Current term" />
-            )}
-          </ListRow>
-        ))}
-      </RowPanel>
-      <Button
-        icon="plus"
-        label="Add term"
-        style={styles.addButton}
-        onPress={() => setDialog({ term: null })}
+      <DateRangeList
+        items={terms}
+        emptyRow={{
+          icon: 'calendar-range-outline',
+          title: 'No terms yet',
+          description: 'Add one here, or while you import a timetable.',
+        }}
+        getRowProps={(term) => ({
+          onPress: () => setDialog({ term }),
+          children: term.startDate <= today && today <= term.endDate && (
+            <StatusChip tone="info" icon="calendar-today" label="Current term" />
+          ),
+        })}
+        addLabel="Add term"
+        onAdd={() => setDialog({ term: null })}
       />
       {dialog && <TermDialog term={dialog.term} onDismiss={() => setDialog(undefined)} />}
     </Section>
@@ -81,35 +105,25 @@ function HolidaySection({ holidays }: { holidays: Holiday[] }): ReactNode {
 
   return (
     <Section title="Holidays">
-      <RowPanel>
-        {holidays.length === 0 && (
-          <ListRow
-            icon="calendar-remove-outline"
-            title="No holidays yet"
-            description="A holiday cancels its classes, so no plan is due for them."
-          />
-        )}
-        {holidays.map((holiday) => (
-          <ListRow
-            key={holiday.id}
-            title={holiday.name}
-            description={formatDateRange(holiday)}
-            trailing={
-              <IconButton
-                icon="trash-can-outline"
-                label={`Remove ${holiday.name}`}
-                disabled={isPending || !isOnline}
-                onPress={() => removeHoliday(holiday)}
-              />
-            }
-          />
-        ))}
-      </RowPanel>
-      <OnlineButton
-        icon="plus"
-        label="Add holiday"
-        style={styles.addButton}
-        onPress={() => setIsAdding(true)}
+      <DateRangeList
+        items={holidays}
+        emptyRow={{
+          icon: 'calendar-remove-outline',
+          title: 'No holidays yet',
+          description: 'A holiday cancels its classes, so no plan is due for them.',
+        }}
+        getRowProps={(holiday) => ({
+          trailing: (
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove ${holiday.name}`}
+              disabled={isPending || !isOnline}
+              onPress={() => removeHoliday(holiday)}
+            />
+          ),
+        })}
+        addLabel="Add holiday"
+        onAdd={() => setIsAdding(true)}
       />
       {isAdding && <HolidayDialog onDismiss={() => setIsAdding(false)} />}
       {partialRemoval && (
