@@ -18,11 +18,14 @@ function lockClasses(context: MemberContext, rowsJson: string): Promise<LockedCl
 }
 
 export const BATCH_WRITERS: Record<WriteOperation, BatchWriter> = {
-  insertProfiles: ({ database, actor }, rowsJson) =>
-    sql`
+  async insertProfiles({ database, actor }, rowsJson) {
+    await sql`
       insert into staff_profiles (id, school_id, display_name)
       select "staffId", ${actor.schoolId}, name
-      from json_to_recordset(${rowsJson}) as entry("staffId" uuid, name text)`.execute(database),
+      from json_to_recordset(${rowsJson}) as entry("staffId" uuid, name text)`.execute(database);
+    // With the statistics of a new school, the foreign key check of each class scans every profile.
+    await sql`analyze (skip_locked) staff_profiles`.execute(database);
+  },
 
   saveTeacherNames: ({ database, actor }, rowsJson) =>
     sql`
