@@ -56,6 +56,11 @@ describe('grids of days and periods', () => {
     expect(formatSlots(reading)).toEqual(['Li|all|1|2|Art|7A', 'Li|all|3|2|Art|7A']);
   });
 
+  it('asks for doubtful teachers before the days', async () => {
+    const reading = await readLines(['T1', 'T2'].flatMap((name) => [name, ',Day 1,Day 2,Day 3', '1,7A,7B']));
+    expect(reading).toMatchObject({ missingFields: ['teacherName'], unknownDayNames: [] });
+  });
+
   it('asks for the days of a rotation', async () => {
     const reading = await readLines(['Li', 'Ng'].flatMap((name) => [name, ',Day 1,Day 2,Day 3', '1,7A,7B']));
     expect(reading).toMatchObject({ missingFields: [], unknownDayNames: ['Day 1', 'Day 2'] });
@@ -142,7 +147,16 @@ describe('grids of days and periods', () => {
   });
 });
 
-describe('sheets of rows', () => {
+describe('lists of lessons', () => {
+  it.each([
+    ['teacher', ['Li', 'Day,Period,Class', 'Mon,1,7A', 'Ng', 'Day,Period,Class', 'Tue,1,7A']],
+    ['day', ['Period,Teacher,Class', 'Monday', '1,Li,7A', 'Tuesday', '1,Ng,7A']],
+  ])('takes the %s from the titles', async (_name, lines) => {
+    const reading = await readLines(lines);
+    expect(formatSlots(reading)).toEqual(['Li|all|1|1||7A', 'Ng|all|2|1||7A']);
+    expect(reading.warnings).toEqual([]);
+  });
+
   it.each([
     ['teacher', { Li: ['Day', 'Mon'], Ng: ['Day', 'Tue'] }],
     ['day', { Monday: ['Teacher', 'Li'], Tuesday: ['Teacher', 'Ng'] }],

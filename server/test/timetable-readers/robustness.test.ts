@@ -58,6 +58,8 @@ describe('refusals', () => {
     ['JSON', loadSample('timetable_expected.json'), 'JSON'],
     ['an .xls file', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), '.xls'],
     ['HTML', '<!DOCTYPE html><html><br></html>', 'web page'],
+    ['an Excel 2003 XML file', '<Workbook/>', 'save it there as .xlsx'],
+    ['too many grids side by side', `${',Mon,Tue,Wed'.repeat(300)}${'\n1,7A'.repeat(1000)}`, '250,000 rows'],
     ['other XML', '<invoice/>', 'not an aSc export'],
     ['truncated XML', loadSample('timetable_asc.xml').subarray(0, -30), 'damaged or incomplete'],
     ['a truncated workbook', workbook.subarray(0, -30), 'damaged or incomplete'],

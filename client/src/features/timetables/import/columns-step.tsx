@@ -23,8 +23,17 @@ const FIELD_LABELS: Record<ColumnField, string> = {
   resources: 'Resources',
 };
 
+const ROWS_TEXT = {
+  heading: 'Which column is which?',
+  hint: 'Each lesson needs a teacher, a day, and a period or a start time.',
+};
+const GRID_TEXT = {
+  heading: 'What does the grid show?',
+  hint: `${ROWS_TEXT.hint} If one is not listed, add a line such as “Teacher: Ana Li” or “Monday” above each grid and choose the file again.`,
+};
+
 export function ColumnsStep(step: StepProps): ReactNode {
-  const { columns, columnMapping, missingFields, answers } = step.preview;
+  const { format, columns, columnMapping, missingFields, answers } = step.preview;
   const form = useForm({
     initialValues: { ...answers.readerOptions, columns: { ...answers.readerOptions?.columns } },
     schema: readerOptionsSchema,
@@ -43,12 +52,7 @@ export function ColumnsStep(step: StepProps): ReactNode {
       ? columnMapping[field]
       : form.values.columns[field];
   return (
-    <StepScreen
-      step={step}
-      form={form}
-      heading="Which column is which?"
-      hint="Each lesson needs a teacher, a day, and a period or a start time."
-    >
+    <StepScreen step={step} form={form} {...(format === 'grid' ? GRID_TEXT : ROWS_TEXT)}>
       <View style={styles.fields}>
         {[...new Set([...missingFields, ...columnFieldSchema.options])].map((field) => {
           const isMissing =

@@ -27,7 +27,7 @@ const SOURCES = [
   {
     icon: 'file-table-outline',
     title: 'Excel or CSV',
-    description: 'One row per lesson, or a grid with one row per teacher',
+    description: 'A list of lessons, a staff grid, or a grid for each teacher or day',
   },
   { icon: 'file-code-outline', title: 'aSc Timetables', description: 'The XML export' },
   {

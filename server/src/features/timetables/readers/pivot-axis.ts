@@ -63,11 +63,11 @@ function findNameAxis(headerRow: TableRow, rows: TableRow[]): PivotAxis | null {
   const lessonRows = rows.filter((row) =>
     row.cells.slice(0, startIndex).some(isTitleRow(row) ? isPeriodLabel : Boolean),
   );
-  const firstCells = lessonRows[0]?.cells ?? [];
+  const firstRows = lessonRows.slice(0, MIN_AXIS_LENGTH);
   const hasPeriod = (cell: string): boolean => isPeriodLabel(cell) || (isDayLabel(cell) && /\d/.test(cell));
   const isGrid =
-    firstCells.slice(0, startIndex).some(hasPeriod) &&
-    !firstCells.slice(startIndex).some(isWeekdayName) &&
+    firstRows.some((row) => row.cells.slice(0, startIndex).some(hasPeriod)) &&
+    !firstRows.some((row) => row.cells.slice(startIndex).some(isWeekdayName)) &&
     lessonRows.every((row) => row.cells.findLastIndex(Boolean) < startIndex + 2 * names.length);
   const hasNames =
     names.length > MAX_FIELD_COUNT ||

@@ -1,10 +1,9 @@
-import { type ColumnField, MAX_TIMETABLE_SLOT_COUNT } from '@lesson-tracker/domain/schemas/timetable-slots';
+import type { ColumnField } from '@lesson-tracker/domain/schemas/timetable-slots';
 
-import { createLimitError } from './errors';
 import { TOTALS_PATTERN } from './grid-header';
 import { findLessonField } from './header-names';
 import type { PivotBlock, PivotLayout } from './pivot-layout';
-import { getCell, sampleColumn, type TableRow } from './table';
+import { getCell, requireRowCount, sampleColumn, type TableRow } from './table';
 import { isBlank, matchesMajority } from './text';
 import { isWeekdayName } from './weekday-names';
 
@@ -78,8 +77,7 @@ export function listPivotCells({ headerRows, rows }: PivotBlock, layout: PivotLa
       const cell = cells.get(key) ?? { rowNumber: row.number, leadingCells, headings, values: {} };
       cell.values[field ?? 'text'] = value;
       cells.set(key, cell);
-      if (cells.size > MAX_TIMETABLE_SLOT_COUNT)
-        throw createLimitError(MAX_TIMETABLE_SLOT_COUNT, 'lesson slots');
+      requireRowCount(cells.size);
     }
   }
   return [...cells.values()];

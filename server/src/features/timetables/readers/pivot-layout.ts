@@ -6,11 +6,12 @@ import {
   appendRow,
   getCell,
   listDistinctCells,
+  requireRowCount,
   SAMPLE_ROW_COUNT,
   sampleColumn,
   type TableRow,
 } from './table';
-import { matchesMajority } from './text';
+import { foldText, matchesMajority } from './text';
 import { isWeekHeading } from './week-types';
 
 /** One grid of a table, such as a teacher's week. */
@@ -48,6 +49,7 @@ function stackGrids(rows: TableRow[], { headerRow: { cells }, startIndex }: Pivo
   const startIndexes = [...cells.keys()].filter(
     (index) => cells[index] === cells[startIndex] && cells[index] !== cells[index - 1],
   );
+  requireRowCount(startIndexes.length * rows.length);
   const [, secondIndex = 0] = startIndexes;
   const ownColumnCount = listDayLabels(cells).includes(cells[secondIndex - 1] ?? '') ? 0 : startIndex;
   const stackedRows: TableRow[] = [];
@@ -132,7 +134,8 @@ export function findPivotLayout(sourceRows: TableRow[], axis: PivotAxis): PivotL
       if (isSubheader && block?.rows.length === 0) block.headerRows.push(row);
       else startBlock([row]);
       const corner = getCell(row, 0);
-      const isColumnHeader = corner === getCell(axis.headerRow, 0) && matchHeader(corner).length > 0;
+      const isColumnHeader =
+        foldText(corner) === foldText(getCell(axis.headerRow, 0)) && matchHeader(corner).length > 0;
       if (corner && !isColumnHeader) blocks.at(-1)?.titleRows.push({ ...row, cells: [corner] });
       continue;
     }

@@ -1,30 +1,16 @@
 import type { ReaderOptions, TimetableReading } from '@lesson-tracker/domain/schemas/timetable-slots';
 
-import { isDayLabel } from './axis-labels';
 import { findColumnLayout } from './columns';
+import { addSheetColumn, addTitleColumn } from './derived-columns';
 import { readGrid } from './grid';
 import { findGridHeader, type GridHeader } from './grid-header';
 import { findLessonField } from './header-names';
 import { findPivotAxis } from './pivot-axis';
 import { findPivotLayout } from './pivot-layout';
 import { readRows } from './rows';
-import { listDistinctCells, type TableRow } from './table';
-import { UNLABELLED_HEADERS } from './unlabelled-teachers';
+import type { TableRow } from './table';
 import { unpivotTable } from './unpivot';
 import { isUntisTable, readUntis } from './untis';
-
-/** Where no header names the teacher or the day, `sheetName` becomes the first column. */
-function addSheetColumn(rows: TableRow[], sheetName: string, { days = {} }: ReaderOptions): TableRow[] {
-  const { headerRow, missingFields = [] } = findColumnLayout(rows) ?? {};
-  if (!headerRow || missingFields.length === 0) return rows;
-  const isDay =
-    missingFields.includes('weekday') && (isDayLabel(sheetName) || Object.hasOwn(days, sheetName));
-  const header = isDay ? 'Day (sheet name)' : UNLABELLED_HEADERS.sheet;
-  return rows.slice(rows.indexOf(headerRow)).map((row) => {
-    const cell = row === headerRow ? header : sheetName;
-    return listDistinctCells(row).length > 1 ? { ...row, cells: [cell, ...row.cells] } : row;
-  });
-}
 
 /** A single day is the title of the first of several grids, and "Class" and "Room" under a day are no periods. */
 function hasDaysAndPeriods({ columns }: GridHeader): boolean {
@@ -50,7 +36,7 @@ export function readTable(
   );
   if (gridHeader && !axis) return readGrid(rows, gridHeader, options);
 
-  const lessonRows = axis ? unpivotTable(findPivotLayout(rows, axis)) : rows;
+  const lessonRows = axis ? unpivotTable(findPivotLayout(rows, axis)) : addTitleColumn(rows);
   const layout = findColumnLayout(
     sheetName ? addSheetColumn(lessonRows, sheetName, options) : lessonRows,
     options.columns,

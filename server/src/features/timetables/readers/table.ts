@@ -14,12 +14,17 @@ export const MIN_COLUMN_COUNT = 3;
 const MAX_ROW_COUNT = 250_000;
 const MAX_COLUMN_COUNT = 1000;
 
+/** Throws if a table, as the file has it or once unpivoted, would have more rows than the limit. */
+export function requireRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) throw createLimitError(MAX_ROW_COUNT, 'rows or lessons');
+}
+
 /** Appends the row to `rows` unless it is empty. */
 export function appendRow(rows: TableRow[], number: number, cells: string[]): void {
   const columnCount = cells.findLastIndex(Boolean) + 1;
   if (columnCount === 0) return;
   if (columnCount > MAX_COLUMN_COUNT) throw createLimitError(MAX_COLUMN_COUNT, 'columns');
-  if (rows.length === MAX_ROW_COUNT) throw createLimitError(MAX_ROW_COUNT, 'rows');
+  requireRowCount(rows.length + 1);
   rows.push({ number, cells: cells.slice(0, MAX_COLUMN_COUNT) });
 }
 
@@ -27,9 +32,11 @@ export function getCell(row: TableRow | undefined, columnIndex: number | undefin
   return columnIndex === undefined ? '' : (row?.cells[columnIndex] ?? '');
 }
 
-/** Without the ".0" that data tools append to an integer. */
+/** An integer loses the ".0" that data tools append, and its full-width digits become ASCII. */
 export function getIntegerCell(row: TableRow | undefined, columnIndex: number | undefined): string {
-  return getCell(row, columnIndex).replace(/^(\d+)[.,]0$/, '$1');
+  return getCell(row, columnIndex).replace(/^([\d０-９]+)(?:[.,]0)?$/, (_cell, digits: string) =>
+    digits.normalize('NFKC'),
+  );
 }
 
 export function sampleColumn(rows: TableRow[], columnIndex: number): string[] {

@@ -1,4 +1,9 @@
-import type { ReaderOptions, TimetableReading } from '@lesson-tracker/domain/schemas/timetable-slots';
+import type {
+  ReaderOptions,
+  TimetableDay,
+  TimetableReading,
+  TimetableSlot,
+} from '@lesson-tracker/domain/schemas/timetable-slots';
 
 import { isHeaderOf } from './header-names';
 import { matchesMajority } from './text';
@@ -13,6 +18,8 @@ export const UNLABELLED_HEADERS = {
 
 /** The name of a class or room has a number, as in "7A", "Year 7" and "VII B". */
 const NUMBER_PATTERN = /\d|^[IVX]+\b(?!\.)/;
+/** Stands for the days that are still to be answered, so that their lessons can be judged. */
+const PROVISIONAL_DAY: TimetableDay = { isoWeekday: 1, weekType: 'all' };
 
 function isPersonName(name: string): boolean {
   const [firstWord = '', secondWord] = name.split(' ');
@@ -21,9 +28,7 @@ function isPersonName(name: string): boolean {
 }
 
 /** Returns 0 unless the teachers are named like people and most of their lessons like classes. */
-function countPlausibleTeachers({ slots, unknownDayNames }: TimetableReading): number {
-  // Until its days are answered, a reading has no slots to judge.
-  if (slots.length === 0 && unknownDayNames.length > 0) return 1;
+function countPlausibleTeachers(slots: TimetableSlot[] = []): number {
   const names = [...new Set(slots.map(({ teacherName }) => teacherName))];
   const groups = [...new Set(slots.map(({ group }) => group ?? ''))];
   const isPlausible =
@@ -43,9 +48,18 @@ export function readWithInferredTeachers(
   let best = { reading, teacherCount: 0 };
   for (const { header } of reading.columns) {
     if (!Object.values(UNLABELLED_HEADERS).includes(header)) continue;
-    const candidate = readSource({ ...options, columns: { ...options.columns, teacherName: header } });
-    const teacherCount = candidate ? countPlausibleTeachers(candidate) : 0;
-    if (candidate && teacherCount > best.teacherCount) best = { reading: candidate, teacherCount };
+    const columns = { ...options.columns, teacherName: header };
+    const candidate = readSource({ ...options, columns });
+    if (!candidate) continue;
+    const { unknownDayNames } = candidate;
+    const days = {
+      ...options.days,
+      ...Object.fromEntries(unknownDayNames.map((name) => [name, PROVISIONAL_DAY])),
+    };
+    const completeReading =
+      unknownDayNames.length > 0 ? readSource({ ...options, columns, days }) : candidate;
+    const teacherCount = countPlausibleTeachers(completeReading?.slots);
+    if (teacherCount > best.teacherCount) best = { reading: candidate, teacherCount };
   }
   return best.reading;
 }

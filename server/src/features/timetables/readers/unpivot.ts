@@ -5,7 +5,7 @@ import { isHeaderOf, matchHeader } from './header-names';
 import { listPivotCells, type PivotCell } from './pivot-cells';
 import type { PivotLayout } from './pivot-layout';
 import { isTitleRow, parseTitles, type Title } from './pivot-titles';
-import { appendRow, describeRow, getCell, type TableRow } from './table';
+import { appendRow, describeRow, getCell, requireRowCount, type TableRow } from './table';
 import { UNLABELLED_HEADERS } from './unlabelled-teachers';
 import { type DayLabelParts, splitDayLabel } from './weekday-names';
 
@@ -103,9 +103,11 @@ export function unpivotTable(layout: PivotLayout): TableRow[] {
   const needsDay = axis.kind !== 'day' && !leadingKinds.includes('day');
   const titleRows = blocks.map((block) => block.titleRows);
   const titles = parseTitles(titleRows, needsDay);
-  const cells = blocks.flatMap((block, index) =>
-    listPivotCells(block, layout).map((cell) => ({ ...cell, title: titles[index] })),
-  );
+  const cells: TitledCell[] = [];
+  for (const [index, block] of blocks.entries()) {
+    for (const cell of listPivotCells(block, layout)) cells.push({ ...cell, title: titles[index] });
+    requireRowCount(cells.length);
+  }
   const columns = [...listAxisColumns(layout), ...listLeadingColumns(layout), ...listTitleColumns(titles)];
   columns.push(...listValueColumns(cells, columns));
 
