@@ -63,7 +63,8 @@ test('a distant page loads only when reached, after its URL expired and after a 
 
   await server.setTime(new Date(Date.parse(TEST_START_TIME) + HOUR_MS).toISOString());
   const surface = page.getByRole('group', { name: 'Pages' });
-  await surface.press('End');
+  await expect(surface).toBeFocused();
+  await page.keyboard.press('End');
   await expect(page.getByText('Page 12 of 12')).toBeVisible();
   await waitForPageImage(page, 12);
 

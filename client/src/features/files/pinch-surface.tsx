@@ -3,7 +3,7 @@ import { type GestureResponderEvent, ScrollView, View } from 'react-native';
 
 import { layout } from '../../ui/theme';
 import type { Point } from './page-layout';
-import { measurePinch, type PinchSurfaceProps } from './pinch';
+import { type PinchSurfaceProps, usePinchTracker } from './pinch';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
@@ -26,7 +26,7 @@ export function PinchSurface({
   const horizontalRef = useRef<ScrollView>(null);
   const offsetRef = useRef(requestedOffset);
   const originRef = useRef({ x: 0, y: 0 });
-  const distanceRef = useRef<number>(undefined);
+  const { resetPinch, trackTouches } = usePinchTracker(onPinch);
   const [isPinching, setIsPinching] = useState(false);
 
   const applyRequestedOffset = useCallback(() => {
@@ -43,16 +43,14 @@ export function PinchSurface({
   }
 
   function startPinch(): void {
-    distanceRef.current = undefined;
+    resetPinch();
     containerRef.current?.measureInWindow((x, y) => (originRef.current = { x, y }));
     setIsPinching(true);
   }
 
   function reportPinch({ nativeEvent }: GestureResponderEvent): void {
     const touches = nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY }));
-    const pinch = measurePinch(touches, originRef.current);
-    if (pinch && distanceRef.current) onPinch(pinch.distance / distanceRef.current, pinch.focus);
-    distanceRef.current = pinch?.distance;
+    trackTouches(touches, originRef.current);
   }
 
   return (

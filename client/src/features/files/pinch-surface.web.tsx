@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { measurePinch, type PinchSurfaceProps } from './pinch';
+import { type PinchSurfaceProps, usePinchTracker } from './pinch';
 
 const WHEEL_PIXELS_PER_DOUBLING = 200;
 
@@ -23,6 +23,13 @@ const surfaceStyle: CSSProperties = {
   touchAction: 'pan-x pan-y',
 };
 
+/** Lets the arrow keys and Space scroll `surface`. It shows its outline only when it is later reached with Tab. */
+function focusWithoutOutline(surface: HTMLElement): void {
+  surface.style.outlineStyle = 'none';
+  surface.addEventListener('blur', () => (surface.style.outlineStyle = ''), { once: true });
+  surface.focus({ preventScroll: true });
+}
+
 /** Scrolls on both axes, and reports a pinch on a touch screen or a trackpad, or Ctrl with the wheel. */
 export function PinchSurface({
   label,
@@ -34,7 +41,7 @@ export function PinchSurface({
   children,
 }: PinchSurfaceProps): ReactNode {
   const surfaceRef = useRef<HTMLDivElement>(null);
-  const distanceRef = useRef<number>(undefined);
+  const { resetPinch, trackTouches } = usePinchTracker(onPinch);
 
   const reportSize = useEffectEvent(({ contentRect: { width, height } }: ResizeObserverEntry) => {
     // A screen that another covers has no size, and keeps its layout for when it is shown again.
@@ -56,6 +63,8 @@ export function PinchSurface({
     };
     const observer = new ResizeObserver((entries) => entries.forEach((entry) => reportSize(entry)));
     observer.observe(surface);
+    if (document.activeElement === document.body && matchMedia('(pointer: fine)').matches)
+      focusWithoutOutline(surface);
     // React's wheel listener is passive, so it could not prevent the browser's own zoom.
     surface.addEventListener('wheel', handleWheel, { passive: false });
     return () => {
@@ -70,10 +79,8 @@ export function PinchSurface({
 
   function reportTouches({ touches, currentTarget, type }: TouchEvent): void {
     const points = Array.from(touches, ({ clientX, clientY }) => ({ x: clientX, y: clientY }));
-    const pinch = measurePinch(points, currentTarget.getBoundingClientRect());
-    if (type === 'touchmove' && pinch && distanceRef.current)
-      onPinch(pinch.distance / distanceRef.current, pinch.focus);
-    distanceRef.current = pinch?.distance;
+    if (type !== 'touchmove') resetPinch();
+    trackTouches(points, currentTarget.getBoundingClientRect());
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import type { Point, Size } from './page-layout';
 
@@ -14,14 +14,24 @@ export interface PinchSurfaceProps {
   children: ReactNode;
 }
 
-/** Returns the distance of two touches and their midpoint relative to `origin`, or null without two touches. */
-export function measurePinch(
-  [first, second]: Point[],
-  origin: Point,
-): { distance: number; focus: Point } | null {
-  if (first === undefined || second === undefined) return null;
+interface PinchTracker {
+  /** Call it when a touch starts or ends. */
+  resetPinch: () => void;
+  /** Reports a pinch if `touches` has two points; `origin` is the viewport's top left corner. */
+  trackTouches: (touches: Point[], origin: Point) => void;
+}
+
+export function usePinchTracker(onPinch: PinchSurfaceProps['onPinch']): PinchTracker {
+  const distanceRef = useRef<number>(undefined);
+  const resetPinch = (): void => (distanceRef.current = undefined);
   return {
-    distance: Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1),
-    focus: { x: (first.x + second.x) / 2 - origin.x, y: (first.y + second.y) / 2 - origin.y },
+    resetPinch,
+    trackTouches([first, second], origin) {
+      if (first === undefined || second === undefined) return resetPinch();
+      const distance = Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
+      const focus = { x: (first.x + second.x) / 2 - origin.x, y: (first.y + second.y) / 2 - origin.y };
+      if (distanceRef.current) onPinch(distance / distanceRef.current, focus);
+      distanceRef.current = distance;
+    },
   };
 }
