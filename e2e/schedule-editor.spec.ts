@@ -131,10 +131,10 @@ test("an administrator gives a teacher's day to someone who is free, and ends th
   const page = await openApp(admin, `/classes/${id}`);
 
   await getControl(page, 'Cover').click();
-  await getControl(page, 'Grace Wanjiru', 'radio').click();
+  await getControl(page, /^Grace Wanjiru/, 'radio').click();
   await getControl(page, 'Whole day', 'radio').click();
   await expect(getControl(page, 'Save')).toBeDisabled();
-  await getControl(page, 'Daniel Mensah', 'radio').click();
+  await getControl(page, 'Daniel Mensah No classes that day', 'radio').click();
   await getControl(page, 'Save').click();
   await expect(coveredClasses).toHaveCount(2);
 

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { RadioGroup, SegmentedControl } from '../../../ui/choices';
 import { FormScreen } from '../../../ui/form/containers';
 import { FieldFrame } from '../../../ui/form/field-frame';
+import { TextInput } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { formatDay, formatTimeRange } from '../../../ui/format';
 import { navigateBack } from '../../../ui/navigation';
@@ -18,9 +19,11 @@ import { ClassLoader } from '../class-loader';
 import { formatClassName, joinDetails } from '../format';
 import { useClassesQuery, useScheduleMutation } from '../queries';
 import { useFreeStaffQuery } from './queries';
+import { createSubstituteOptions } from './substitute-options';
 
 const TITLE = 'Cover';
 const NO_SUBSTITUTE = 'none';
+const MIN_SEARCHABLE_TEACHER_COUNT = 12;
 
 const SCOPE_OPTIONS = [
   { value: 'class', label: 'This class' },
@@ -28,31 +31,40 @@ const SCOPE_OPTIONS = [
 ];
 
 /** Returns the classes on the day of `classSession` that have its teacher and substitute and can still change. */
-function useDayClasses(classSession: ClassSession): ClassSession[] {
-  const { teacherId, startAt } = classSession;
-  const { from, to } = getPeriod('day', new Date(startAt));
-  return (useClassesQuery({ from, to, teacherId }).data ?? []).filter(
+function selectCoverableClasses(classSession: ClassSession, dayClasses: ClassSession[]): ClassSession[] {
+  return dayClasses.filter(
     (other) =>
-      other.teacherId === teacherId &&
+      other.teacherId === classSession.teacherId &&
       getTeachingStaffId(other) === getTeachingStaffId(classSession) &&
       !other.cancelled &&
       !hasEvidence(other),
   );
 }
 
+function formatEmptyMessage(freeTeacherCount: number, classCount: number): string {
+  if (freeTeacherCount > 0) return 'Nobody with that name is free.';
+  return classCount > 1
+    ? 'Nobody is free for all of these. Arrange cover one class at a time.'
+    : 'Nobody else is free at this time.';
+}
+
 function SubstitutionForm({ classSession }: { classSession: ClassSession }): ReactNode {
   const { teacherName, substituteTeacherId, startAt } = classSession;
   const { mutateAsync } = useScheduleMutation('setSubstitute');
   const [scope, setScope] = useState('class');
-  const dayClasses = useDayClasses(classSession);
-  const classes = scope === 'day' && dayClasses.length > 1 ? dayClasses : [classSession];
+  const [searchText, setSearchText] = useState('');
+  const { from, to } = getPeriod('day', new Date(startAt));
+  const dayQuery = useClassesQuery({ from, to });
+  const dayClasses = dayQuery.data ?? [];
+  const coverableClasses = selectCoverableClasses(classSession, dayClasses);
+  const classes = scope === 'day' && coverableClasses.length > 1 ? coverableClasses : [classSession];
   const classIds = classes.map(({ id }) => id);
   const freeStaffQuery = useFreeStaffQuery(classIds);
   const options = [
     ...(substituteTeacherId
       ? [{ value: NO_SUBSTITUTE, label: 'End cover', description: `${teacherName} teaches` }]
       : []),
-    ...(freeStaffQuery.data ?? []).map(({ id, displayName }) => ({ value: id, label: displayName })),
+    ...createSubstituteOptions(freeStaffQuery.data ?? [], classes, dayClasses),
   ];
   const form = useForm({
     initialValues: { substituteTeacherId: substituteTeacherId ?? '' },
@@ -63,6 +75,11 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
     }),
     onSubmit: (body) => mutateAsync({ body }).then(navigateBack),
   });
+  const listedOptions = options.filter(
+    ({ value, label }) =>
+      value === form.values.substituteTeacherId ||
+      label.toLowerCase().includes(searchText.trim().toLowerCase()),
+  );
 
   return (
     <FormScreen
@@ -74,7 +91,7 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
         options.some(({ value }) => value === form.values.substituteTeacherId) ? null : 'Choose a teacher'
       }
     >
-      {dayClasses.length > 1 && (
+      {coverableClasses.length > 1 && (
         <SegmentedControl
           label="Classes to cover"
           options={SCOPE_OPTIONS}
@@ -91,23 +108,24 @@ function SubstitutionForm({ classSession }: { classSession: ClassSession }): Rea
           />
         ))}
       </RowPanel>
+      {(options.length >= MIN_SEARCHABLE_TEACHER_COUNT || searchText !== '') && (
+        <TextInput
+          label="Search teachers"
+          inputMode="search"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
       <FieldFrame label="Teachers who are free" hint="They see the plan and send the evidence.">
-        <QueryView query={freeStaffQuery}>
+        <QueryView<unknown> query={dayQuery.data ? freeStaffQuery : dayQuery}>
           {() =>
-            options.length === 0 ? (
-              <Notice
-                tone="warning"
-                message={
-                  classes.length > 1
-                    ? 'Nobody is free for all of these. Arrange cover one class at a time.'
-                    : 'Nobody else is free at this time.'
-                }
-              />
+            listedOptions.length === 0 ? (
+              <Notice tone="warning" message={formatEmptyMessage(options.length, classes.length)} />
             ) : (
               <Panel>
                 <RadioGroup
                   label="Teachers who are free"
-                  options={options}
+                  options={listedOptions}
                   value={form.values.substituteTeacherId}
                   onChange={(value) => void form.setFieldValue('substituteTeacherId', value)}
                 />
