@@ -154,6 +154,26 @@ test("the school's week follows added, changed and deleted classes by downloadin
   await expect(rows).toHaveText([/Physics/, /Mathematics/]);
 });
 
+test("a phone lists a large school's day by hour", async ({ server, openApp }) => {
+  const { school, admin } = await createSchoolFixture(server);
+  const displayNames = ['Ada', 'Ben', 'Chen', 'Dina', 'Emeka'];
+  for (const displayName of displayNames.toReversed()) {
+    const teacher = await createMemberFixture(server, school, { displayName });
+    for (let hour = 8; hour <= 16; hour++)
+      await createClassFixture(admin, teacher, {
+        startAt: new Date(Date.UTC(2027, 0, 11, hour)).toISOString(),
+      });
+  }
+  const page = await openApp(admin, '/admin/schedule?view=day');
+
+  await expect(getControl(page, /:00, 5 classes, 5 Pending$/)).toHaveCount(9);
+  await getControl(page, /^09:00, 5 classes/).click();
+
+  await expect(getControl(page, /Mathematics · 7A/)).toHaveText(
+    displayNames.map((name) => new RegExp(`^09:00.*${name}`)),
+  );
+});
+
 test('a teacher creates a calendar link and turns it off', async ({ server, openApp }) => {
   const { admin, teacher } = await createSchoolFixture(server);
   await createClassFixture(admin, teacher);

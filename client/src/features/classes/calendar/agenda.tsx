@@ -10,9 +10,9 @@ import { SecondaryText } from '../../../ui/text';
 import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { ClassRow } from '../class-row';
-import { formatClassCount, joinDetails } from '../format';
+import { formatClassCount, formatHour, joinDetails } from '../format';
 import { NowLine } from './now-line';
-import { type CalendarDay, summarizeClasses } from './period';
+import { type CalendarDay, getStartHour, groupClasses, summarizeClasses } from './period';
 import { formatStatusCount, getStatusCounts, StatusMark } from './status-counts';
 import type { CalendarState } from './use-calendar-state';
 
@@ -20,10 +20,15 @@ import type { CalendarState } from './use-calendar-state';
 const MAX_SHORT_LIST_CLASS_COUNT = 6;
 /** With more classes, all days but the selected one start collapsed. */
 const MAX_EXPANDED_CLASS_COUNT = 60;
+/** A day with more classes, which only a whole school has, is listed as collapsed hours. */
+const MAX_UNGROUPED_DAY_CLASS_COUNT = 40;
 const EARLIER_DAYS_KEY = 'earlier';
 
-interface Group extends Pick<CalendarDay, 'isToday' | 'classes'> {
+interface Group {
   title: string;
+  classes: ClassSession[];
+  isCurrent: boolean;
+  isHour?: boolean;
 }
 
 type AgendaRow = { key: string } & (
@@ -32,12 +37,33 @@ type AgendaRow = { key: string } & (
   | { kind: 'now' }
 );
 
-function getClassRows({ classes, isToday }: CalendarDay, now: Date): AgendaRow[] {
-  const rows = classes.map((classSession): AgendaRow => ({
-    kind: 'class',
-    key: classSession.id,
-    classSession,
-  }));
+function createClassRow(classSession: ClassSession): AgendaRow {
+  return { kind: 'class', key: classSession.id, classSession };
+}
+
+function getHourRows(day: CalendarDay, now: Date, expansionsByKey: Record<string, boolean>): AgendaRow[] {
+  const classesByHour = groupClasses(day.classes, (classSession) => String(getStartHour(classSession)));
+  return [...classesByHour].flatMap(([hour, classes]): AgendaRow[] => {
+    const key = `${day.key}|${hour}`;
+    const isCurrent = day.isToday && Number(hour) === now.getHours();
+    const group = {
+      title: joinDetails(formatHour(Number(hour)), isCurrent && 'Now'),
+      isCurrent,
+      isHour: true,
+      classes,
+    };
+    const isExpanded = expansionsByKey[key] ?? false;
+    const listedClasses = isExpanded
+      ? classes.sort((first, second) => first.teacherName.localeCompare(second.teacherName))
+      : [];
+    return [{ kind: 'heading', key, group, isExpanded }, ...listedClasses.map(createClassRow)];
+  });
+}
+
+function getClassRows(day: CalendarDay, now: Date, expansionsByKey: Record<string, boolean>): AgendaRow[] {
+  const { classes, isToday } = day;
+  if (classes.length > MAX_UNGROUPED_DAY_CLASS_COUNT) return getHourRows(day, now, expansionsByKey);
+  const rows = classes.map(createClassRow);
   const startedCount = classes.filter(({ startAt }) => Date.parse(startAt) <= now.getTime()).length;
   if (isToday && rows.length > 0) rows.splice(startedCount, 0, { kind: 'now', key: 'now' });
   return rows;
@@ -49,15 +75,23 @@ function getAgendaRows(
   expansionsByKey: Record<string, boolean>,
 ): AgendaRow[] {
   const classCount = days.reduce((sum, { classes }) => sum + classes.length, 0);
-  if (view === 'day' || classCount === 0) return days.flatMap((day) => getClassRows(day, now));
+  if (view === 'day' || classCount === 0)
+    return days.flatMap((day) => getClassRows(day, now, expansionsByKey));
 
   function getDayRows(day: CalendarDay): AgendaRow[] {
     const { key, isToday, classes } = day;
     if (classes.length === 0 && !isToday) return [];
-    const group = { title: joinDetails(isToday && 'Today', formatDay(day.date)), isToday, classes };
+    const group = {
+      title: joinDetails(isToday && 'Today', formatDay(day.date)),
+      isCurrent: isToday,
+      classes,
+    };
     const isExpanded =
       expansionsByKey[key] ?? (classCount <= MAX_EXPANDED_CLASS_COUNT || key === formatDateValue(date));
-    return [{ kind: 'heading', key, group, isExpanded }, ...(isExpanded ? getClassRows(day, now) : [])];
+    return [
+      { kind: 'heading', key, group, isExpanded },
+      ...(isExpanded ? getClassRows(day, now, expansionsByKey) : []),
+    ];
   }
 
   const todayIndex = Math.max(
@@ -67,7 +101,7 @@ function getAgendaRows(
   const earlierClasses = days.slice(0, todayIndex).flatMap(({ classes }) => classes);
   if (classCount <= MAX_SHORT_LIST_CLASS_COUNT || earlierClasses.length === 0)
     return days.flatMap(getDayRows);
-  const group = { title: 'Earlier this week', isToday: false, classes: earlierClasses };
+  const group = { title: 'Earlier this week', isCurrent: false, classes: earlierClasses };
   const isExpanded = expansionsByKey[EARLIER_DAYS_KEY] ?? formatDateValue(date) < formatDateValue(now);
   return [
     { kind: 'heading', key: EARLIER_DAYS_KEY, group, isExpanded },
@@ -82,14 +116,14 @@ interface GroupHeadingProps {
 }
 
 function GroupHeading({
-  group: { title, isToday, classes },
+  group: { title, isCurrent, isHour, classes },
   isExpanded,
   onToggle,
 }: GroupHeadingProps): ReactNode {
   const { colors } = useAppTheme();
   const statusCounts = getStatusCounts(summarizeClasses(classes));
   const titleText = (
-    <Text variant="titleSmall" style={[styles.dayTitle, isToday && { color: colors.primary }]}>
+    <Text variant="titleSmall" style={[styles.dayTitle, isCurrent && { color: colors.primary }]}>
       {title}
     </Text>
   );
@@ -108,7 +142,7 @@ function GroupHeading({
       )}
       aria-expanded={isExpanded}
       onPress={onToggle}
-      style={[layout.wrappingRow, styles.day]}
+      style={[layout.wrappingRow, styles.day, isHour && { backgroundColor: colors.surface }]}
     >
       {titleText}
       {isExpanded ? (

@@ -33,7 +33,9 @@ test('a weekend day is a school day only when it has a class', () => {
   const tuesday = new Date(2027, 0, 12);
   const classes = [{ startAt: new Date(2027, 0, 10, 9).toISOString() }];
   const days = selectSchoolDays(getCalendarDays(getPeriod('week', tuesday).days, classes, tuesday));
-  expect(days.map(({ date }) => date.getDate())).toEqual([10, 11, 12, 13, 14, 15]);
+  expect(days.map(({ date }) => date.getDate())).toEqual([10, 11, 12, 13, 14]);
+  const emptyDays = selectSchoolDays(getCalendarDays(getPeriod('week', tuesday).days, [], tuesday));
+  expect(emptyDays.map(({ date }) => date.getDate())).toEqual([11, 12, 13, 14, 15]);
 });
 
 test('the time axis includes an early class and one that ends after midnight', () => {

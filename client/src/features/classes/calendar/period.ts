@@ -3,7 +3,9 @@ import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
+import { isFriday } from 'date-fns/isFriday';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSunday } from 'date-fns/isSunday';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -49,6 +51,10 @@ export function parseDateParameter(text: unknown): Date | undefined {
   return dateText === undefined ? undefined : parseISO(dateText);
 }
 
+export function getStartHour({ startAt }: ClassSession): number {
+  return new Date(startAt).getHours();
+}
+
 export function groupClasses(
   classes: readonly ClassSession[],
   getKey: (classSession: ClassSession) => string,
@@ -79,9 +85,11 @@ export function getCalendarDays(days: Date[], classes: readonly ClassSession[], 
   });
 }
 
-/** Leaves out a Saturday or Sunday that has no classes, unless it is today. */
+/** Leaves out a weekend day without classes, unless it is today. With Sunday classes, Friday is a weekend day. */
 export function selectSchoolDays(days: CalendarDay[]): CalendarDay[] {
-  return days.filter(({ date, isToday, classes }) => !isWeekend(date) || isToday || classes.length > 0);
+  const hasSundayClasses = days.some(({ date, classes }) => isSunday(date) && classes.length > 0);
+  const isWeekendDay = (date: Date): boolean => isWeekend(date) || (hasSundayClasses && isFriday(date));
+  return days.filter(({ date, isToday, classes }) => !isWeekendDay(date) || isToday || classes.length > 0);
 }
 
 /** Returns one entry for each class that is not cancelled; `getStatusCounts` adds them up. */

@@ -1,7 +1,7 @@
 import { getTeachingStaffId } from '@lesson-tracker/domain/rules/classes';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -13,10 +13,14 @@ import { Touchable } from '../../../ui/touchable';
 import { formatClassCount, formatHour } from '../format';
 import { ClassBlock, ClassLine } from './class-block';
 import { ColumnHeadings, type GridColumn } from './column-headings';
-import { type CalendarDay, groupClasses, summarizeClasses } from './period';
+import { type CalendarDay, getStartHour, groupClasses, summarizeClasses } from './period';
 import { formatStatusCount, getStatusCounts, StatusMark } from './status-counts';
 
 const NAME_COLUMN_WIDTH = 160;
+
+// An event changes a few of the hundreds of rendered classes.
+const MemoizedClassBlock = memo(ClassBlock);
+const MemoizedClassLine = memo(ClassLine);
 
 interface TeacherRow {
   key: string;
@@ -32,10 +36,6 @@ function getTeacherRows(classes: ClassSession[]): TeacherRow[] {
       classes: teacherClasses,
     }))
     .sort((first, second) => first.displayName.localeCompare(second.displayName));
-}
-
-function getStartHour({ startAt }: ClassSession): number {
-  return new Date(startAt).getHours();
 }
 
 function getHourColumns({ classes, isToday }: CalendarDay, now: Date): GridColumn[] {
@@ -54,7 +54,7 @@ export function TeacherTable({ days, now }: { days: CalendarDay[]; now: Date }):
   const columns = onlyDay
     ? getHourColumns(onlyDay, now)
     : days.map(({ key, date, isToday }) => ({ key, label: formatDay(date), isCurrent: isToday }));
-  const ClassCell = onlyDay ? ClassBlock : ClassLine;
+  const ClassCell = onlyDay ? MemoizedClassBlock : MemoizedClassLine;
 
   function renderRow({ key: staffId, displayName, classes }: TeacherRow): ReactNode {
     const classesByColumn = groupClasses(classes, (classSession) =>
