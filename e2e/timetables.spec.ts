@@ -41,7 +41,10 @@ test("takes a new school from an aSc file to a teacher's filled calendar", async
   const teacher = await createMemberFixture(server, school, { displayName: 'Maria Nunez' });
   const teacherPage = await openApp(teacher, '/schedule');
   await clickButton(/Invite teachers/);
+  const unjoinedRow = page.getByRole('button', { name: 'Núñez', exact: true });
+  await expect(unjoinedRow).toBeVisible();
   await clickButton('Confirm Maria Nunez as Núñez');
+  await expect(unjoinedRow).toHaveCount(0);
 
   await expect(getVisibleText(teacherPage, 'Mathematics · 7A').first()).toBeVisible();
   await expect(getVisibleText(teacherPage, 'Mathematics · 7B').first()).toBeVisible();

@@ -7,12 +7,12 @@ import { Button } from '../../ui/button';
 import { FilterButton } from '../../ui/choices';
 import { Dialog } from '../../ui/dialog';
 import { formatDateValue } from '../../ui/form/date-time-value';
-import type { IconName } from '../../ui/icon';
 import { LinkBanner } from '../../ui/link-banner';
 import { ListRow, RowPanel } from '../../ui/panel';
 import { EmptyState } from '../../ui/states';
 import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { JoinCodePanel } from '../schools/join-code-panel';
+import { type PageLink, TIMETABLE_LINKS } from '../schools/page-links';
 import { useStaffQuery } from '../schools/queries';
 import { AdminHome } from '../shell/admin-home';
 import { Calendar } from './calendar/calendar';
@@ -21,33 +21,12 @@ import { formatClassCount } from './format';
 import { useVacanciesQuery } from './staffing/queries';
 import { createStaffOption } from './staffing/staff-options';
 
-const MORE_ACTIONS: {
-  title: string;
-  description: string;
-  icon: IconName;
-  pathname: string;
-  takesSelection?: true;
-}[] = [
-  {
-    title: 'Cancel or reassign',
-    description: "A teacher's classes between two dates",
-    icon: 'account-switch-outline',
-    pathname: '/classes/bulk',
-    takesSelection: true,
-  },
-  {
-    title: 'Import timetable',
-    description: 'From a spreadsheet, aSc, FET or Untis',
-    icon: 'table-arrow-down',
-    pathname: '/school/timetable',
-  },
-  {
-    title: 'Terms and holidays',
-    description: 'Days without classes',
-    icon: 'calendar-range-outline',
-    pathname: '/school/terms',
-  },
-];
+const BULK_CHANGE_LINK: PageLink = {
+  href: '/classes/bulk',
+  icon: 'account-switch-outline',
+  title: 'Cancel or reassign',
+  description: "A teacher's classes between two dates",
+};
 
 function VacancyNotice(): ReactNode {
   const classCount = useVacanciesQuery().data?.reduce((sum, vacancy) => sum + vacancy.classCount, 0);
@@ -84,13 +63,16 @@ function ScheduleActions({ selection }: { selection: Record<string, string> }): 
           actions={<Button mode="text" label="Close" onPress={closeMenu} />}
         >
           <RowPanel>
-            {MORE_ACTIONS.map(({ pathname, takesSelection, ...row }) => (
+            {[BULK_CHANGE_LINK, ...TIMETABLE_LINKS].map(({ href, ...row }) => (
               <ListRow
-                key={pathname}
+                key={href}
                 {...row}
                 onPress={() => {
                   closeMenu();
-                  router.push({ pathname, params: takesSelection && selection });
+                  router.push({
+                    pathname: href,
+                    params: href === BULK_CHANGE_LINK.href ? selection : undefined,
+                  });
                 }}
               />
             ))}

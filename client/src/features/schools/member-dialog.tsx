@@ -1,4 +1,5 @@
 import type { Member, MemberDetail } from '@lesson-tracker/domain/schemas/schools';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -75,6 +76,10 @@ function RemoveButton({
 export function MemberDialog({ member, onDismiss, onRemoved }: MemberDialogProps): ReactNode {
   const isSelf = useAccount().userId === member.userId;
   const query = useMemberDetailQuery(member.userId);
+  function openSchedule(): void {
+    onDismiss();
+    router.push(`/admin/schedule?teacherId=${member.staffId}`);
+  }
   return (
     <Dialog
       title={member.displayName}
@@ -90,6 +95,7 @@ export function MemberDialog({ member, onDismiss, onRemoved }: MemberDialogProps
       <QueryView query={query}>
         {(memberDetail) => (
           <View style={layout.tightStack}>
+            <Button label="Open schedule" onPress={openSchedule} />
             <RoleButton member={member} onChanged={onDismiss} />
             {isSelf ? (
               <SecondaryText>You can leave the school from your Profile.</SecondaryText>

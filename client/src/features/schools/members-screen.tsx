@@ -10,7 +10,7 @@ import { OnlineButton } from '../../ui/button';
 import { TextInput } from '../../ui/form/text-field';
 import { formatCount } from '../../ui/format';
 import { Icon } from '../../ui/icon';
-import { RowPanel } from '../../ui/panel';
+import { ListRow, RowPanel } from '../../ui/panel';
 import { useConfirm } from '../../ui/prompt';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -18,14 +18,21 @@ import { EmptyState, QueryView } from '../../ui/states';
 import { SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ExpandableList } from '../timetables/expandable-list';
 import { ProfileMatches } from '../timetables/profile-matches';
 import { JoinCodePanel } from './join-code-panel';
 import { MemberDialog } from './member-dialog';
-import { useMembersQuery, useRejectAdminRequestMutation, useSetMemberRoleMutation } from './queries';
+import {
+  useMembersQuery,
+  useRejectAdminRequestMutation,
+  useSetMemberRoleMutation,
+  useStaffQuery,
+} from './queries';
 import { ADMIN_RIGHTS_TEXT } from './roles';
 import { SIDEBAR_LAYOUT_WIDTH, SidebarLayout } from './sidebar-layout';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 12;
+const INITIAL_UNJOINED_COUNT = 5;
 
 const ROLE_SECTIONS = [
   { role: 'admin', title: 'Administrators' },
@@ -122,6 +129,27 @@ function MemberList({
   );
 }
 
+/** The timetable's teachers who have no account. */
+function UnjoinedTeachers(): ReactNode {
+  const teachers = useStaffQuery().data?.filter(({ status }) => status === 'imported') ?? [];
+  if (teachers.length === 0) return null;
+  return (
+    <Section title={`In the timetable, not joined yet (${teachers.length})`}>
+      <ExpandableList
+        items={teachers}
+        initialCount={INITIAL_UNJOINED_COUNT}
+        renderItem={({ id, displayName }) => (
+          <ListRow
+            key={id}
+            title={displayName}
+            onPress={() => router.push(`/admin/schedule?teacherId=${id}`)}
+          />
+        )}
+      />
+    </Section>
+  );
+}
+
 export function MembersScreen(): ReactNode {
   const query = useMembersQuery();
   const confirmAction = useConfirm();
@@ -162,6 +190,7 @@ export function MembersScreen(): ReactNode {
             />
           )}
         </QueryView>
+        <UnjoinedTeachers />
       </SidebarLayout>
       {selectedMember && (
         <MemberDialog
