@@ -51,6 +51,10 @@ test('acceptance check 9: both roles see the warning 12 hours before an unconfir
   await server.setTime(classSession.endAt);
   await getButton(adminPage, 'Resources unconfirmed 1 class ended').click();
   await expect(getVisibleText(adminPage, 'Mathematics · 7A')).toBeVisible();
+  await getButton(adminPage, 'Remind 1 teacher').click();
+  await expect
+    .poll(async () => (await teacher.api.listNotifications({ query: {} })).items.map(({ type }) => type))
+    .toContain('reminder');
 
   await getVisibleText(teacherPage, 'Resources unconfirmed').click();
   await getButton(teacherPage, 'Upload Evidence').click();

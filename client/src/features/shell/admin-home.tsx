@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useApiQuery } from '../../data/queries';
 import { useMember } from '../../data/session-context';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { CountBadge } from '../../ui/status';
-import { useAppTheme, useIsWide } from '../../ui/theme';
+import { CORNER_RADIUS, TOUCH_TARGET_SIZE, useAppTheme, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { UnconfirmedNotice } from '../resources/unconfirmed-notice';
+
+const NOTICE_WIDTH = 504;
+/** From this width, the notice of unconfirmed resources fits beside the tabs. */
+const MIN_SHARED_ROW_WINDOW_WIDTH = 1240;
 
 const TABS = [
   { name: 'plans', label: 'Plans to Review', countName: 'planCount' },
@@ -28,6 +32,8 @@ export function AdminHome({
 }): ReactNode {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  const isNoticeBesideTabs = width >= MIN_SHARED_ROW_WINDOW_WIDTH * fontScale;
   const { schoolName, hasClasses } = useMember();
   const counts = useApiQuery('classes', 'getQueueCounts', {}).data;
   const actions: ScreenProps['actions'] = [
@@ -42,45 +48,57 @@ export function AdminHome({
 
   return (
     <Screen title={schoolName} navigation="none" actions={actions} isScrollable={false}>
-      <View
-        role="tablist"
-        style={[styles.tabs, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-      >
-        {TABS.map(({ name, label, countName }) => {
-          const count = countName ? counts?.[countName] : undefined;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={count ? `${label}, ${count}` : label}
-              aria-selected={name === tab}
-              onPress={() => name !== tab && router.replace(`/admin/${name}`)}
-              style={[
-                styles.tab,
-                isWide ? styles.wideTab : styles.narrowTab,
-                { borderColor: name === tab ? colors.primary : 'transparent' },
-              ]}
-            >
-              <Text
-                variant={isWide ? 'labelLarge' : 'labelMedium'}
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, { color: name === tab ? colors.primary : colors.onSurfaceVariant }]}
+      <View style={[styles.tabRow, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ name, label, countName }) => {
+            const count = countName ? counts?.[countName] : undefined;
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-label={count ? `${label}, ${count}` : label}
+                aria-selected={name === tab}
+                onPress={() => name !== tab && router.replace(`/admin/${name}`)}
+                style={[
+                  styles.tab,
+                  isWide ? styles.wideTab : styles.narrowTab,
+                  { borderColor: name === tab ? colors.primary : 'transparent' },
+                ]}
               >
-                {isWide ? label : label.replace(/ (?=\w+$)/, '\n')}
-              </Text>
-              <CountBadge count={count} />
-            </Touchable>
-          );
-        })}
+                <Text
+                  variant={isWide ? 'labelLarge' : 'labelMedium'}
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.label, { color: name === tab ? colors.primary : colors.onSurfaceVariant }]}
+                >
+                  {isWide ? label : label.replace(/ (?=\w+$)/, '\n')}
+                </Text>
+                <CountBadge count={count} />
+              </Touchable>
+            );
+          })}
+        </View>
+        {isNoticeBesideTabs && (
+          <View style={[styles.notice, { width: NOTICE_WIDTH * fontScale }]}>
+            <UnconfirmedNotice />
+          </View>
+        )}
       </View>
-      <UnconfirmedNotice />
+      {!isNoticeBesideTabs && <UnconfirmedNotice />}
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1 },
+  tabRow: { flexDirection: 'row', borderBottomWidth: 1 },
+  tabs: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'flex-end' },
+  notice: {
+    minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: 4,
+    marginRight: 16,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+  },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
