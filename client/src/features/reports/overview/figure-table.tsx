@@ -12,7 +12,8 @@ import { useRowLimit } from './row-limit';
 
 const MIN_ROW_HEADER_WIDTH = 2 * TOUCH_TARGET_SIZE;
 const MAX_ROW_HEADER_WIDTH = 240;
-const MAX_COLUMN_WIDTH = 160;
+/** A wider label column would put the figures too far from their label. */
+const MAX_STRETCHED_ROW_HEADER_WIDTH = 360;
 const ACTION_COLUMN_WIDTH = 56;
 
 export interface TableCell extends FigureLink {
@@ -99,7 +100,10 @@ export function FigureTable<Row extends TableRow>({
   const firstIndex = Math.min(Math.max(requestedIndex, 0), lastPageIndex);
   const visibleColumns = columns.slice(firstIndex, firstIndex + pageSize);
   // Row labels get the width of three columns where there is room to spare.
-  const preferredWidth = Math.min(width / (pageSize + 3), MAX_COLUMN_WIDTH);
+  const preferredWidth = Math.max(
+    width / (pageSize + 3),
+    (width - MAX_STRETCHED_ROW_HEADER_WIDTH) / pageSize,
+  );
   const columnWidth = Math.min(
     Math.max(preferredWidth, minColumnWidth * fontScale),
     availableWidth / pageSize,

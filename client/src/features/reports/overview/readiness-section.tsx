@@ -89,7 +89,7 @@ export function ReadinessSection({
           {nextClasses.length > 0 && (
             <RowPanel>
               <SecondaryText variant="labelMedium" style={layout.padded}>
-                Next to start and not ready
+                Not ready, now or next
               </SecondaryText>
               {nextClasses.map((classSession) => (
                 <ReadinessRow key={classSession.id} classSession={classSession} />
