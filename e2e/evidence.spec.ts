@@ -7,7 +7,7 @@ import {
   createClassFixture,
   createSchoolFixture,
 } from '../server/test/support/school-fixture';
-import { DESKTOP, getVisibleText, test } from './support/fixtures';
+import { DESKTOP, getVisibleText, PHONE, test } from './support/fixtures';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -61,6 +61,45 @@ test('each decision opens the next class, and the teacher sees the note', async 
   await getButton(page, 'Accept').click();
   await expect(getVisibleText(page, 'Nothing waiting.')).toBeVisible();
   expect((await telemetry).postDataJSON().name).toBe('review_done');
+});
+
+test('reviews by keyboard, continues after the decided class and keeps a note over a resize', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, classes } = await createReceivedClasses(server, 4);
+  const page = await openApp(admin, '/admin/evidence', DESKTOP);
+  async function expectOpenClass(group) {
+    await expect(page.getByRole('heading', { name: `Mathematics · ${group}` })).toBeVisible();
+    await expect(getButton(page, 'Accept')).toBeEnabled();
+  }
+
+  await expectOpenClass('G0');
+  for (const [key, group] of [
+    ['j', 'G1'],
+    ['j', 'G2'],
+    ['k', 'G1'],
+    ['a', 'G2'],
+  ]) {
+    await page.keyboard.press(key);
+    await expectOpenClass(group);
+  }
+  await page.keyboard.press('r');
+  const noteField = page.getByLabel('Note', { exact: true });
+  await noteField.fill('Too dark');
+  await page.setViewportSize(PHONE.viewport);
+  await expect(page.getByRole('checkbox', { name: 'Select all' })).toHaveCount(0);
+  await noteField.press('Control+Enter');
+  await expectOpenClass('G3');
+
+  const classDetails = await Promise.all(classes.map(({ id }) => admin.api.getClass({ params: { id } })));
+  expect(classDetails.map(({ evidenceStatus }) => evidenceStatus)).toEqual([
+    'Received',
+    'Accepted',
+    'MoreRequested',
+    'Received',
+  ]);
+  expect(classDetails[2].feedbackMessages).toMatchObject([{ text: 'Too dark' }]);
 });
 
 test('ignores a second press of Accept that arrives as the next class opens', async ({ server, openApp }) => {

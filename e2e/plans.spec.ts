@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createPlanPdf, reviewPlanFixture, submitPlanFixture } from '../server/test/support/plan-fixture';
+import { readSample } from '../server/test/support/sample-files';
 import {
   createAdminFixture,
   createClassFixture,
@@ -126,7 +127,7 @@ test('keeps the row of the open plan in view and continues past the first page',
   server,
   openApp,
 }) => {
-  const { admin } = await createQueueFixture(server, 31);
+  const { admin, plans } = await createQueueFixture(server, 31);
   const page = await openApp(admin, '/', DESKTOP);
 
   for (let planNumber = 1; planNumber < 30; planNumber++) {
@@ -139,6 +140,41 @@ test('keeps the row of the open plan in view and continues past the first page',
   await page.keyboard.press('j');
 
   await expectOpenPlan(page, 'G31');
+
+  await page.goto(`/admin/plans?classId=${plans[24].classes[0].id}`);
+  await expect(getButton(page, /^Mathematics · G25 /)).toBeInViewport();
+});
+
+test('keeps a typed query when the window switches between the two layouts', async ({ server, openApp }) => {
+  const { admin } = await createQueueFixture(server, 2);
+  const page = await openApp(admin, '/', DESKTOP);
+  await getButton(page, 'Send Query').click();
+  await page.getByLabel('Query text').fill('Add objectives');
+
+  await page.setViewportSize(PHONE.viewport);
+  await expect(page.getByRole('tab', { name: /^Plans to Review/ })).toHaveCount(0);
+  await expect(page.getByLabel('Query text')).toHaveValue('Add objectives');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Send Query').click();
+  await expect(page.getByLabel('Query text')).toHaveValue('');
+});
+
+test('handles shortcuts after a click inside a DOCX', async ({ server, openApp }) => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const fileName = 'plan_weekly_grid.docx';
+  await submitPlanFixture(teacher, [await createClassFixture(admin, teacher)], {
+    fileName,
+    bytes: readSample(fileName),
+  });
+  const page = await openApp(admin, '/', DESKTOP);
+
+  await page.getByTitle(fileName).contentFrame().getByText('Fold paper strips').click({ timeout: 90_000 });
+  await page.keyboard.press('q');
+
+  await expect(page.getByLabel('Query text')).toBeFocused();
+  await expect(page.getByLabel('Query text')).toHaveValue('');
 });
 
 test('ignores a second press that arrives as the next plan opens', async ({ server, openApp }) => {
@@ -213,7 +249,7 @@ test('keeps failed approvals in view on a phone, and Retry repeats them with the
   await getButton(page, /^Mathematics · G1 /).tap();
   await getButton(page, 'Approve').tap();
   await expectOpenPlan(page, 'G2');
-  await expect(getVisibleText(page, /^May not be approved: Mathematics · G1, by/)).toBeVisible();
+  await expect(getVisibleText(page, /^Approval not confirmed: Mathematics · G1, by/)).toBeVisible();
   await getButton(page, 'Approve').tap();
   await expectOpenPlan(page, 'G3');
   await getButton(page, 'Back').tap();

@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/states';
 import { layout, useAppTheme } from '../../ui/theme';
 import { formatClassCount } from '../classes/format';
 import { QueueFilterBar, useQueueFilter } from '../classes/queue-filter';
+import { useOpenRowScroll } from '../plans/use-open-row-scroll';
 import { EvidenceTile, formatEvidenceLabel } from './evidence-tile';
 import { useReviewEvidenceMutation } from './queries';
 
@@ -37,6 +38,10 @@ export function EvidenceGrid({ query, openClassId, onOpen, onAccepted }: Evidenc
   const submissionIds = items.map((item) => item.evidenceSubmissionId);
   const selection = useSelection(submissionIds);
   const [report, setReport] = useState<BulkReport>();
+  const { listProps, skipScroll } = useOpenRowScroll<WaitingEvidence>(
+    openClassId,
+    Math.floor(items.findIndex(({ id }) => id === openClassId) / columnCount),
+  );
 
   async function acceptSelected(): Promise<void> {
     const result = await mutation.reviewEvidence({
@@ -59,6 +64,7 @@ export function EvidenceGrid({ query, openClassId, onOpen, onAccepted }: Evidenc
         key={columnCount}
         numColumns={columnCount}
         query={query}
+        {...listProps}
         ListHeaderComponent={
           items.length > 0 ? (
             <View style={[styles.listHeader, { backgroundColor: colors.background }]}>
@@ -86,7 +92,10 @@ export function EvidenceGrid({ query, openClassId, onOpen, onAccepted }: Evidenc
             item={item}
             isOpen={item.id === openClassId}
             selection={selection}
-            onOpen={(view) => onOpen(item.id, view)}
+            onOpen={(view) => {
+              skipScroll(item.id);
+              onOpen(item.id, view);
+            }}
             style={{ width: `${100 / columnCount}%` }}
           />
         )}

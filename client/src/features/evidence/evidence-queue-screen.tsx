@@ -6,27 +6,32 @@ import { layout, useAppTheme, useIsWide } from '../../ui/theme';
 import { AdminHome } from '../shell/admin-home';
 import { EvidenceGrid } from './evidence-grid';
 import { EvidenceReview } from './evidence-review';
-import { useWaitingEvidenceQuery } from './queries';
+import { useEvidencePrefetch, useWaitingEvidenceQuery } from './queries';
 
 export function EvidenceQueueScreen(): ReactNode {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const query = useWaitingEvidenceQuery();
-  const classIds = query.data?.map(({ id }) => id) ?? [];
+  const items = query.data ?? [];
+  const classIds = items.map(({ id }) => id);
   // State keeps the class that opened by default, so that a live update cannot replace it before a decision.
   const [defaultClassId, setDefaultClassId] = useState<string>();
   const openClassId =
     useLocalSearchParams<{ classId?: string }>().classId ?? (isWide ? defaultClassId : undefined);
   if (isWide && openClassId === undefined && classIds.length > 0) setDefaultClassId(classIds[0]);
 
+  const openIndex = items.findIndex(({ id }) => id === openClassId);
+  const [previousItem, nextItem] = [items[openIndex - 1], items[openIndex + 1]];
+  useEvidencePrefetch(openClassId === undefined ? undefined : nextItem);
+
   function openClass(classId: string, view?: string): void {
-    if (isWide) router.setParams({ classId, view });
+    if (isWide || openClassId !== undefined) router.setParams({ classId, view });
     else router.push({ pathname: '/admin/evidence', params: { classId, view } });
   }
 
   function openNextClass(reviewedClassIds: string[]): void {
     if (openClassId === undefined || !reviewedClassIds.includes(openClassId)) return;
-    const candidateIds = [...classIds.slice(classIds.indexOf(openClassId) + 1), ...classIds];
+    const candidateIds = [...classIds.slice(openIndex + 1), ...classIds];
     const classId = candidateIds.find((id) => !reviewedClassIds.includes(id));
     setDefaultClassId(classId);
     if (classId === undefined && !isWide && router.canGoBack()) router.back();
@@ -34,7 +39,13 @@ export function EvidenceQueueScreen(): ReactNode {
   }
 
   const review = openClassId !== undefined && (
-    <EvidenceReview key={openClassId} classId={openClassId} onReviewed={() => openNextClass([openClassId])} />
+    <EvidenceReview
+      key={openClassId}
+      classId={openClassId}
+      onReviewed={() => openNextClass([openClassId])}
+      onOpenNext={nextItem && (() => openClass(nextItem.id))}
+      onOpenPrevious={previousItem && (() => openClass(previousItem.id))}
+    />
   );
   if (review && !isWide) return review;
   return (

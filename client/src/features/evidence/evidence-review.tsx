@@ -7,16 +7,13 @@ import { useClassDetailQuery } from '../classes/queries';
 import { ReviewFrame } from '../plans/review-frame';
 import { formatTeacherAndTime } from './evidence-tile';
 import { EvidenceGallery } from './gallery';
-import { ReviewActions } from './review-actions';
+import { ReviewActions, type ReviewNavigation } from './review-actions';
 
 /** Give it `classId` as its key, since it remembers the submission that the reviewer saw. */
 export function EvidenceReview({
   classId,
-  onReviewed,
-}: {
-  classId: string;
-  onReviewed: () => void;
-}): ReactNode {
+  ...navigation
+}: ReviewNavigation & { classId: string }): ReactNode {
   const query = useClassDetailQuery(classId);
   const { data, isFetching } = query;
   return (
@@ -36,7 +33,7 @@ export function EvidenceReview({
             classDetail={data}
             latestSubmissionId={data.latestEvidenceSubmissionId}
             isFetching={isFetching}
-            onReviewed={onReviewed}
+            {...navigation}
           />
         )
       }

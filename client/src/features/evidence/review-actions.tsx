@@ -2,50 +2,22 @@ import { DomainError, ERRORS } from '@lesson-tracker/domain/errors';
 import { getEvidenceReviewRefusal } from '@lesson-tracker/domain/rules/evidence';
 import { canReviewClass } from '@lesson-tracker/domain/rules/permissions';
 import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
-import { type EvidenceReview, evidenceReviewBodySchema } from '@lesson-tracker/domain/schemas/evidence';
+import type { EvidenceReview } from '@lesson-tracker/domain/schemas/evidence';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { getUserMessage } from '../../data/errors';
-import { useMember } from '../../data/session-context';
+import { useIsOnline, useMember } from '../../data/session-context';
+import { useDialogDraft } from '../../data/use-dialog-draft';
 import { useDependencies } from '../../dependencies';
 import { Button, OnlineButton } from '../../ui/button';
-import { FormDialog } from '../../ui/form/containers';
-import { TextField } from '../../ui/form/text-field';
-import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/status';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
+import { DecisionBar, useDecisionButtonStyle } from '../plans/decision-bar';
 import { useMembersQuery } from '../schools/queries';
-import { useIsWide } from '../../ui/theme';
 import { EvidenceBadge } from './evidence-badge';
 import { useReviewEvidenceMutation } from './queries';
-
-interface RequestMoreDialogProps {
-  submissionId: string;
-  onSubmit: (review: EvidenceReview) => Promise<void>;
-  onDismiss: () => void;
-}
-
-function RequestMoreDialog({ submissionId, onSubmit, onDismiss }: RequestMoreDialogProps): ReactNode {
-  const form = useForm({
-    initialValues: { evidenceSubmissionIds: [submissionId], decision: 'request_more', note: '' },
-    schema: evidenceReviewBodySchema,
-    onSubmit,
-  });
-  return (
-    <FormDialog title="Request More" form={form} submitLabel="Send" onDismiss={onDismiss}>
-      <TextField
-        form={form}
-        name="note"
-        label="Note"
-        hint="Say what the next photos should show."
-        multiline
-        autoFocus
-      />
-    </FormDialog>
-  );
-}
+import { RequestMoreDialog } from './request-more-dialog';
 
 function useReviewRefusal(classDetail: ClassDetail): string | null {
   const member = useMember();
@@ -57,12 +29,17 @@ function useReviewRefusal(classDetail: ClassDetail): string | null {
   return canReviewClass(member, classDetail, hasOtherAdmin ?? false) ? null : ERRORS.own_class_review.message;
 }
 
-interface ReviewActionsProps {
+export interface ReviewNavigation {
+  onReviewed: () => void;
+  onOpenNext: (() => void) | undefined;
+  onOpenPrevious: (() => void) | undefined;
+}
+
+interface ReviewActionsProps extends ReviewNavigation {
   classDetail: ClassDetail;
   latestSubmissionId: string;
   /** True while `classDetail` may be an outdated copy from the cache. */
   isFetching: boolean;
-  onReviewed: () => void;
 }
 
 export function ReviewActions({
@@ -70,6 +47,8 @@ export function ReviewActions({
   latestSubmissionId,
   isFetching,
   onReviewed,
+  onOpenNext,
+  onOpenPrevious,
 }: ReviewActionsProps): ReactNode {
   const { toaster } = useDependencies();
   const mutation = useReviewEvidenceMutation();
@@ -77,24 +56,31 @@ export function ReviewActions({
   const [pinnedSubmissionId, setPinnedSubmissionId] = useState<string>();
   if (pinnedSubmissionId === undefined && !isFetching) setPinnedSubmissionId(latestSubmissionId);
   const seenSubmissionId = pinnedSubmissionId ?? latestSubmissionId;
-  const [isRequestingMore, setIsRequestingMore] = useState(false);
+  const noteDraft = useDialogDraft(`note|${classDetail.id}`);
+  const isOnline = useIsOnline();
+  const buttonStyle = useDecisionButtonStyle();
   const { isGuarded, restartGuard } = useDoubleTapGuard();
+
+  // An effect, so that a response that arrives after the reviewer has moved on opens nothing.
+  const [leaveClass, setLeaveClass] = useState<() => void>();
+  useEffect(() => leaveClass?.(), [leaveClass]);
 
   async function sendReview(review: EvidenceReview): Promise<void> {
     const [failure] = (await mutation.reviewEvidence(review)).failures;
     if (failure) throw new DomainError('conflict', { message: failure.message });
     toaster.showSuccess(review.decision === 'accept' ? 'Evidence accepted' : 'Note sent');
-    setIsRequestingMore(false);
-    onReviewed();
+    noteDraft.setIsOpen(false);
+    setLeaveClass(() => onReviewed);
   }
 
-  const buttonStyle = useIsWide() ? styles.wideButton : styles.narrowButton;
-
-  function acceptEvidence(): Promise<void> {
-    return sendReview({ evidenceSubmissionIds: [seenSubmissionId], decision: 'accept', note: null }).catch(
+  function acceptEvidence(): void {
+    if (isGuarded || mutation.isPending || !isOnline) return;
+    sendReview({ evidenceSubmissionIds: [seenSubmissionId], decision: 'accept', note: null }).catch(
       (error: unknown) => toaster.showError(getUserMessage(error)),
     );
   }
+
+  const openNoteDialog = (): void => noteDraft.setIsOpen(isOnline && !mutation.isPending);
 
   function showLatestSubmission(): void {
     restartGuard();
@@ -102,46 +88,45 @@ export function ReviewActions({
     setPinnedSubmissionId(latestSubmissionId);
   }
 
-  function renderControls(): ReactNode {
-    if (refusal !== null)
-      return (
-        <Notice tone="neutral" message={refusal} action={<EvidenceBadge classSession={classDetail} />} />
-      );
-    if (seenSubmissionId !== latestSubmissionId) {
-      const action = <Button mode="text" label="Show them" onPress={showLatestSubmission} />;
-      return <Notice tone="info" message="New photos have arrived." action={action} />;
-    }
-    return (
-      <View style={styles.buttons}>
-        <OnlineButton label="Request More" onPress={() => setIsRequestingMore(true)} style={buttonStyle} />
-        <OnlineButton
-          mode="contained"
-          label="Accept"
-          isPending={mutation.isPending}
-          isGuarded={isGuarded}
-          onPress={acceptEvidence}
-          style={buttonStyle}
-        />
-      </View>
-    );
-  }
+  const isOutdated = seenSubmissionId !== latestSubmissionId;
+  const canDecide = refusal === null && !isOutdated;
+  const shortcuts = [
+    { key: 'A', label: 'accept', onPress: canDecide ? acceptEvidence : undefined },
+    { key: 'R', label: 'request', onPress: canDecide ? openNoteDialog : undefined },
+    { key: 'J', label: 'next', onPress: onOpenNext },
+    { key: 'K', label: 'back', onPress: onOpenPrevious },
+  ];
 
   return (
     <>
-      {renderControls()}
-      {isRequestingMore && (
-        <RequestMoreDialog
-          submissionId={seenSubmissionId}
-          onSubmit={sendReview}
-          onDismiss={() => setIsRequestingMore(false)}
+      {refusal !== null && (
+        <Notice tone="neutral" message={refusal} action={<EvidenceBadge classSession={classDetail} />} />
+      )}
+      {refusal === null && isOutdated && (
+        <Notice
+          tone="info"
+          message="New photos have arrived."
+          action={<Button mode="text" label="Show them" onPress={showLatestSubmission} />}
         />
+      )}
+      <DecisionBar shortcuts={shortcuts}>
+        {canDecide && (
+          <>
+            <OnlineButton label="Request More" onPress={openNoteDialog} style={buttonStyle} />
+            <OnlineButton
+              mode="contained"
+              label="Accept"
+              isPending={mutation.isPending}
+              isGuarded={isGuarded}
+              onPress={acceptEvidence}
+              style={buttonStyle}
+            />
+          </>
+        )}
+      </DecisionBar>
+      {noteDraft.isOpen && (
+        <RequestMoreDialog submissionId={seenSubmissionId} onSubmit={sendReview} draft={noteDraft} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
-  wideButton: { minWidth: 144 },
-  narrowButton: { flexGrow: 1, minWidth: 152 },
-});

@@ -2,12 +2,11 @@ import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useStore } from '../../data/store';
 import { Button, OnlineButton } from '../../ui/button';
 import { formatCount } from '../../ui/format';
 import { Notice } from '../../ui/status';
 import { layout } from '../../ui/theme';
-import { useUnsavedApprovalStore } from './decisions';
+import { useUnsavedApprovals, useUnsavedApprovalStore } from './decisions';
 
 interface ApprovalFailureNoticeProps {
   onOpenPlan: (plan: WaitingPlan) => void;
@@ -17,7 +16,7 @@ interface ApprovalFailureNoticeProps {
 /** Shows the oldest failed approval until the reviewer retries, opens or dismisses it. Retry repeats all it can. */
 export function ApprovalFailureNotice({ onOpenPlan, style }: ApprovalFailureNoticeProps): ReactNode {
   const store = useUnsavedApprovalStore();
-  const failures = useStore(store).filter(({ errorMessage }) => errorMessage !== undefined);
+  const failures = useUnsavedApprovals().filter(({ errorMessage }) => errorMessage !== undefined);
   const [failure] = failures;
   if (failure?.errorMessage === undefined) return null;
 

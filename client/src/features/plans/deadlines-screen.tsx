@@ -24,6 +24,8 @@ import { useSchoolQuery } from '../schools/queries';
 import { formatWeekday } from '../timetables/format';
 import { useDeadlineSettingsMutation, useDeadlineSettingsQuery } from './queries';
 
+const TITLE = 'Deadline and reminders';
+
 const KIND_OPTIONS: Option<PlanDeadline['kind']>[] = [
   { value: 'class_start', label: 'When the class starts' },
   { value: 'hours_before', label: 'Some hours before the class' },
@@ -70,12 +72,7 @@ function DeadlinesForm({ settings }: { settings: DeadlineSettings }): ReactNode 
     isoWeekday === firstIsoWeekday ? 'that day' : `the next ${formatWeekday(Number(firstIsoWeekday))}`;
 
   return (
-    <FormScreen
-      title="Deadlines"
-      subtitle={timeZone && `Time zone: ${timeZone}`}
-      form={form}
-      submitLabel="Save"
-    >
+    <FormScreen title={TITLE} subtitle={timeZone && `Time zone: ${timeZone}`} form={form} submitLabel="Save">
       <View style={layout.tightStack}>
         <Heading>Plans are due</Heading>
         <RadioGroup
@@ -143,7 +140,7 @@ export function DeadlinesScreen(): ReactNode {
   const settings = useCurrentData(query);
   if (settings) return <DeadlinesForm settings={settings} />;
   return (
-    <ModalScreen title="Deadlines">
+    <ModalScreen title={TITLE}>
       <QueryView query={{ ...query, data: settings }}>{() => null}</QueryView>
     </ModalScreen>
   );

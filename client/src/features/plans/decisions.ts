@@ -1,5 +1,7 @@
 import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
 
 import { getUserMessage, isTransientError } from '../../data/errors';
 import { Store } from '../../data/store';
@@ -26,6 +28,14 @@ export function useUnsavedApprovalStore(): Store<UnsavedApproval[]> {
   const store = storesByQueryClient.get(queryClient) ?? new Store<UnsavedApproval[]>([]);
   storesByQueryClient.set(queryClient, store);
   return store;
+}
+
+const skipSubscription = () => (): void => undefined;
+
+/** A covered screen does not render for a change, which would delay the next plan. */
+export function useUnsavedApprovals(): UnsavedApproval[] {
+  const store = useUnsavedApprovalStore();
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getValue);
 }
 
 interface PlanDecisions {
@@ -58,7 +68,7 @@ export function usePlanDecisions(plan: WaitingPlan): PlanDecisions {
       store.setValue(listOtherApprovals());
     } catch (error) {
       const retryApproval = isTransientError(error) ? approveInBackground : undefined;
-      const title = `${retryApproval ? 'May not be approved' : 'Not approved'}: ${formatPlanTitle(plan)}`;
+      const title = `${retryApproval ? 'Approval not confirmed' : 'Not approved'}: ${formatPlanTitle(plan)}`;
       const errorMessage = `${title}, by ${plan.teacherName}. ${getUserMessage(error)}`;
       store.setValue([...listOtherApprovals(), { plan, errorMessage, retryApproval }]);
       // The reviewer may have left Plans to Review.

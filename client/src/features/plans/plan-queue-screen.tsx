@@ -3,11 +3,10 @@ import type { QueueFilter } from '@lesson-tracker/domain/schemas/queues';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type FlatList, StyleSheet } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { useStore } from '../../data/store';
 import { useCurrentData } from '../../data/use-current-data';
 import { navigateBack } from '../../ui/navigation';
 import { PagedList } from '../../ui/paged-list';
@@ -18,10 +17,11 @@ import { QueueFilterBar, useQueueFilter } from '../classes/queue-filter';
 import { usePrefetchFiles } from '../files/queries';
 import { AdminHome } from '../shell/admin-home';
 import { ApprovalFailureNotice } from './approval-failure-notice';
-import { useUnsavedApprovalStore } from './decisions';
+import { useUnsavedApprovals } from './decisions';
 import { OpenPlan } from './open-plan';
 import { WaitingPlanRow } from './plan-summary';
 import { useWaitingPlansQuery } from './queries';
+import { useOpenRowScroll } from './use-open-row-scroll';
 import { getPlanKey, includesClass } from './waiting-plans';
 
 /** The next page loads when the open plan is among this many at the end of the loaded ones. */
@@ -33,7 +33,7 @@ function useUndecidedPlansQuery(
   isEnabled: boolean,
 ): UseInfiniteQueryResult<WaitingPlan[]> {
   const query = useWaitingPlansQuery(filter, isEnabled);
-  const approvedKeys = useStore(useUnsavedApprovalStore())
+  const approvedKeys = useUnsavedApprovals()
     .filter(({ errorMessage }) => errorMessage === undefined)
     .map(({ plan }) => getPlanKey(plan));
   if (approvedKeys.length === 0 || query.data === undefined) return query;
@@ -78,22 +78,33 @@ export function PlanQueueScreen(): ReactNode {
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage]);
 
-  function openPlan(plan: WaitingPlan | undefined): void {
-    const params = { classId: plan?.classes[0].id };
-    // On a phone, Plan Review is one entry of the back stack, however many plans it shows in turn.
-    if (!isWide && !classId) router.push({ pathname: '/admin/plans', params });
-    else if (!isWide && !plan) navigateBack();
-    else navigation.setParams(params);
-  }
+  const isReviewOpen = Boolean(classId);
+  const openPlan = useCallback(
+    (plan: WaitingPlan | undefined): void => {
+      const params = { classId: plan?.classes[0].id };
+      // On a phone, Plan Review is one entry of the back stack, however many plans it shows in turn.
+      if (!isWide && !isReviewOpen) router.push({ pathname: '/admin/plans', params });
+      else if (!isWide && !plan) navigateBack();
+      else navigation.setParams(params);
+    },
+    [navigation, isWide, isReviewOpen],
+  );
 
-  const listRef = useRef<FlatList<WaitingPlan>>(null);
-  function advanceToPlan(plan: WaitingPlan | undefined): void {
-    if (plan) listRef.current?.scrollToItem({ item: plan, viewPosition: 0.5 });
-    openPlan(plan);
-  }
+  const { listProps, skipScroll } = useOpenRowScroll<WaitingPlan>(
+    classId,
+    plans.findIndex((plan) => includesClass(plan, classId)),
+  );
+
+  const openPressedPlan = useCallback(
+    (plan: WaitingPlan): void => {
+      skipScroll(plan.classes[0].id);
+      openPlan(plan);
+    },
+    [skipScroll, openPlan],
+  );
 
   const review = classId ? (
-    <OpenPlan key={classId} classId={classId} plans={plans} onOpenPlan={advanceToPlan} />
+    <OpenPlan key={classId} classId={classId} plans={plans} onOpenPlan={openPlan} />
   ) : null;
   if (review && !isWide) return review;
 
@@ -103,18 +114,11 @@ export function PlanQueueScreen(): ReactNode {
       <Divider />
       <PagedList
         query={query}
-        ref={listRef}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
+        {...listProps}
         extraData={classId}
         keyExtractor={({ classes }) => classes[0].planVersionId}
         renderItem={({ item }) => (
-          <WaitingPlanRow
-            plan={item}
-            isSelected={includesClass(item, classId)}
-            onPress={() => openPlan(item)}
-          />
+          <WaitingPlanRow plan={item} isSelected={includesClass(item, classId)} onOpen={openPressedPlan} />
         )}
         emptyState={
           query.hasNextPage ? (

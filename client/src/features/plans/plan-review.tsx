@@ -1,19 +1,19 @@
 import { DomainError } from '@lesson-tracker/domain/errors';
 import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getUserMessage } from '../../data/errors';
 import { useIsOnline } from '../../data/session-context';
+import { useDialogDraft } from '../../data/use-dialog-draft';
 import { useDependencies } from '../../dependencies';
 import { Button, type IconButtonProps, OnlineButton } from '../../ui/button';
 import { Notice } from '../../ui/status';
-import { layout, useIsWide } from '../../ui/theme';
-import { KeyboardShortcuts } from '../../ui/keyboard-shortcuts';
+import { useIsWide } from '../../ui/theme';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { FileViewer } from '../files/file-viewer';
 import { usePrefetchFiles } from '../files/queries';
 import { ApprovalFailureNotice } from './approval-failure-notice';
+import { DecisionBar, useDecisionButtonStyle } from './decision-bar';
 import { APPROVAL, usePlanDecisions } from './decisions';
 import { formatPlanTitle } from './format';
 import { PlanClassesButton } from './plan-summary';
@@ -50,11 +50,11 @@ export function PlanReview({
   const { toaster } = useDependencies();
   const isOnline = useIsOnline();
   const isWide = useIsWide();
-  const buttonStyle = isWide ? styles.wideButton : styles.narrowButton;
+  const buttonStyle = useDecisionButtonStyle();
   const { isPending, sendDecision, approveInBackground } = usePlanDecisions(plan);
   const { isGuarded, restartGuard } = useDoubleTapGuard();
   const [isDecided, setIsDecided] = useState(false);
-  const [isQuerying, setIsQuerying] = useState(false);
+  const queryDraft = useDialogDraft(`query|${plan.classes[0].id}`);
   const [isPreviousShown, setIsPreviousShown] = useState(false);
   const [conflictMessage, setConflictMessage] = useState<string>();
   const prefetchFiles = usePrefetchFiles();
@@ -78,7 +78,7 @@ export function PlanReview({
       setConflictMessage(error.message);
       if (decision.text !== null) onQueryRefused(decision.text);
     }
-    setIsQuerying(false);
+    queryDraft.setIsOpen(false);
   }
 
   const isBusy = isDecided || isPending;
@@ -101,7 +101,7 @@ export function PlanReview({
     restartGuard();
   }
 
-  const openQueryDialog = (): void => setIsQuerying(isOnline && !isPending);
+  const openQueryDialog = (): void => queryDraft.setIsOpen(isOnline && !isPending);
   const revisedClasses = plan.classes.filter(({ version }) => version > 1);
   const [firstRevisedClass] = revisedClasses;
   const openNextPlan = nextPlan && (() => onOpenPlan(nextPlan));
@@ -127,8 +127,7 @@ export function PlanReview({
           action={<OnlineButton mode="text" label="Refresh" onPress={onRefresh} />}
         />
       )}
-      <View style={layout.wrappingRow}>
-        <KeyboardShortcuts shortcuts={shortcuts} />
+      <DecisionBar shortcuts={shortcuts}>
         {isPreviousShown ? (
           <Button
             mode="contained-tonal"
@@ -149,7 +148,7 @@ export function PlanReview({
             />
           </>
         )}
-      </View>
+      </DecisionBar>
     </>
   );
 
@@ -168,19 +167,9 @@ export function PlanReview({
           <FileViewer files={plan.files} />
         )}
       </ReviewFrame>
-      {isQuerying && (
-        <QueryDialog
-          plan={plan}
-          initialText={initialQueryText}
-          onSubmit={decidePlan}
-          onDismiss={() => setIsQuerying(false)}
-        />
+      {queryDraft.isOpen && (
+        <QueryDialog plan={plan} initialText={initialQueryText} onSubmit={decidePlan} draft={queryDraft} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  wideButton: { minWidth: 144 },
-  narrowButton: { flexGrow: 1, minWidth: 144 },
-});

@@ -1,6 +1,6 @@
 import type { WaitingClass, WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -30,10 +30,14 @@ function PlanChips({ classes }: { classes: WaitingClass[] }): ReactNode {
 interface WaitingPlanRowProps {
   plan: WaitingPlan;
   isSelected: boolean;
-  onPress: () => void;
+  onOpen: (plan: WaitingPlan) => void;
 }
 
-export function WaitingPlanRow({ plan, ...props }: WaitingPlanRowProps): ReactNode {
+export const WaitingPlanRow = memo(function WaitingPlanRow({
+  plan,
+  isSelected,
+  onOpen,
+}: WaitingPlanRowProps): ReactNode {
   const chips = (
     <View style={styles.chips}>
       <PlanChips classes={plan.classes} />
@@ -45,12 +49,13 @@ export function WaitingPlanRow({ plan, ...props }: WaitingPlanRowProps): ReactNo
       titleVariant="titleMedium"
       description={plan.teacherName}
       trailing={chips}
-      {...props}
+      isSelected={isSelected}
+      onPress={() => onOpen(plan)}
     >
       <SecondaryText variant="bodySmall">{formatPlanClasses(plan)}</SecondaryText>
     </ListRow>
   );
-}
+});
 
 /** Summarizes the classes that a decision on `plan` covers, and lists them when pressed. */
 export function PlanClassesButton({ plan }: { plan: WaitingPlan }): ReactNode {

@@ -1,39 +1,35 @@
 import { reviewPlansBodySchema, type WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextInputKeyPressEvent, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import type { DialogDraft } from '../../data/use-dialog-draft';
 import { FormDialog } from '../../ui/form/containers';
-import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Icon } from '../../ui/icon';
 import { Heading } from '../../ui/text';
-import { layout, TOUCH_TARGET_SIZE, useIsWide } from '../../ui/theme';
+import { layout, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { formatClassCount } from '../classes/format';
+import { FeedbackField } from './feedback-field';
 import { type PlanDecision, useRecentQueriesQuery } from './queries';
 
 interface QueryDialogProps {
   plan: WaitingPlan;
   initialText: string;
+  draft: DialogDraft;
   onSubmit: (decision: PlanDecision) => Promise<void>;
-  onDismiss: () => void;
 }
 
-export function QueryDialog({ plan, initialText, onSubmit, onDismiss }: QueryDialogProps): ReactNode {
+export function QueryDialog({ plan, initialText, draft, onSubmit }: QueryDialogProps): ReactNode {
   const recentTexts = useRecentQueriesQuery().data?.texts ?? [];
   const planVersionIds = plan.classes.map(({ planVersionId }) => planVersionId);
   const form = useForm({
-    initialValues: { text: initialText },
+    initialValues: { text: draft.getText() || initialText },
     schema: reviewPlansBodySchema,
     createBody: ({ text }) => ({ planVersionIds, decision: 'query', text }),
     onSubmit,
   });
-
-  function submitOnControlEnter({ nativeEvent }: TextInputKeyPressEvent): void {
-    const { key, ctrlKey, metaKey } = nativeEvent as Partial<KeyboardEvent>;
-    if (key === 'Enter' && (ctrlKey || metaKey) && !form.isSubmitting) void form.submitForm();
-  }
 
   function appendText(text: string): void {
     const typedText = form.values.text;
@@ -44,19 +40,11 @@ export function QueryDialog({ plan, initialText, onSubmit, onDismiss }: QueryDia
     <FormDialog
       title="Send Query"
       subtitle={`To ${plan.teacherName}, for ${formatClassCount(plan.classes.length)}`}
-      form={form}
+      form={{ ...form, dirty: form.values.text !== initialText }}
       submitLabel="Send"
-      onDismiss={onDismiss}
+      onDismiss={() => draft.setIsOpen(false)}
     >
-      <TextField
-        form={form}
-        name="text"
-        label="Query text"
-        hint={useIsWide() ? 'Ctrl+Enter sends it.' : undefined}
-        multiline
-        autoFocus
-        onKeyPress={submitOnControlEnter}
-      />
+      <FeedbackField form={form} draft={draft} name="text" label="Query text" />
       {recentTexts.length > 0 && (
         <View>
           <Heading level={3}>Recent queries</Heading>

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 57,
     paddingHorizontal: 16,
+    paddingVertical: 4,
     borderBottomWidth: 1,
   },
   title: { flex: 1, minWidth: 120 },
