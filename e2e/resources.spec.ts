@@ -134,3 +134,25 @@ test("the request list shows a day's totals and reports what a bulk action left 
   await page.getByRole('radio', { name: 'Declined' }).click();
   await expect(page.getByRole('group')).toHaveText([/Rulers × 10.*Reason: None in stock/]);
 });
+
+test("ignores the second click of a double click on the next request's Mark Provisioned", async ({
+  server,
+  openApp,
+}) => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const { id, startAt } = await createClassFixture(admin, teacher);
+  for (const item of ['Atlas', 'Globe'])
+    await teacher.api.createResourceRequest({
+      params: { id },
+      body: { item, quantity: 1, neededBy: startAt },
+    });
+  const page = await openApp(admin, '/admin/resources', DESKTOP);
+  const provisionButtons = getButton(page, 'Mark Provisioned');
+  await expect(provisionButtons).toHaveCount(2);
+
+  await provisionButtons.evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+
+  await expect(provisionButtons).toHaveCount(1);
+  await getButton(page, 'Acknowledge').click();
+  await expect(getVisibleText(page, 'Acknowledged')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import {
   requestTransitionBodySchema,
   type ResourceRequest,
 } from '@lesson-tracker/domain/schemas/resources';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getUserMessage } from '../../data/errors';
@@ -18,6 +18,8 @@ import { formatCount, formatDayAndTime } from '../../ui/format';
 import { BulkFailureDialog, type BulkReport } from '../../ui/selection';
 import { useTransitionRequestsMutation } from './queries';
 import { formatRequestedItem } from './request-summary';
+
+const MIN_PROVISION_INTERVAL_MS = 500;
 
 const ACTIONS = [
   { state: 'Declined', label: 'Decline' },
@@ -63,6 +65,7 @@ export function useRequestTransitions(onApplied?: (requestIds: string[]) => void
   const mutation = useTransitionRequestsMutation();
   const [requestsToDecline, setRequestsToDecline] = useState<ResourceRequest[]>();
   const [report, setReport] = useState<BulkReport>();
+  const lastProvisionTimeMs = useRef(-Infinity);
 
   async function applyTransition(requests: ResourceRequest[], transition: RequestTransition): Promise<void> {
     const labelsById = new Map(
@@ -85,6 +88,11 @@ export function useRequestTransitions(onApplied?: (requestIds: string[]) => void
   return {
     async startTransition(requests, state) {
       if (state === 'Declined') return setRequestsToDecline(requests);
+      if (state === 'Provisioned') {
+        // The next row moves under the pointer, where the second click of a double click would provision it.
+        if (performance.now() - lastProvisionTimeMs.current < MIN_PROVISION_INTERVAL_MS) return;
+        lastProvisionTimeMs.current = performance.now();
+      }
       await applyTransition(requests, { state, declineReason: null }).catch((error: unknown) =>
         toaster.showError(getUserMessage(error)),
       );
