@@ -122,6 +122,16 @@ test("the school's schedule filters by teacher, and its month view downloads onl
   expect(Math.max(...requestedDayCounts)).toBeLessThanOrEqual(7);
 });
 
+test('the month view names each day of a holiday', async ({ server, openApp }) => {
+  const { admin } = await createSchoolFixture(server);
+  await admin.api.createHoliday({
+    body: { name: 'Half term', startDate: '2027-01-20', endDate: '2027-01-22' },
+  });
+  const page = await openApp(admin, '/admin/schedule?view=month', DESKTOP);
+
+  await expect(getControl(page, /, Half term$/)).toHaveText([/^20Half term/, /^21/, /^22/]);
+});
+
 test("the school's week follows added, changed and deleted classes by downloading only those", async ({
   server,
   openApp,

@@ -1,4 +1,5 @@
 import type { DaySummary } from '@lesson-tracker/domain/schemas/calendar';
+import type { Holiday } from '@lesson-tracker/domain/schemas/terms';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Icon } from '../../../ui/icon';
 import { SecondaryText } from '../../../ui/text';
 import { layout, useAppTheme, useIsWide } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useHolidaysQuery } from '../../timetables/queries';
 import { containsRange, useOfflineClassesQuery } from '../offline-classes';
 import { useClassesQuery, useDaySummariesQuery } from '../queries';
 import { getPeriod, summarizeClasses } from './period';
@@ -25,11 +27,18 @@ interface GridProps {
   isUnavailable: (day: Date) => boolean;
 }
 
-function DayCell({ state, summaries, isUnavailable, day }: GridProps & { day: Date }): ReactNode {
+function DayCell({
+  state,
+  summaries,
+  isUnavailable,
+  day,
+  holidays,
+}: GridProps & { day: Date; holidays: Holiday[] }): ReactNode {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const dateValue = formatDateValue(day);
   const statusCounts = getStatusCounts(summaries.filter(({ date }) => date === dateValue));
+  const holiday = holidays.find(({ startDate, endDate }) => startDate <= dateValue && dateValue <= endDate);
   const isToday = isSameDay(day, state.now);
   const isSelected = isSameDay(day, state.date);
   return (
@@ -37,6 +46,7 @@ function DayCell({ state, summaries, isUnavailable, day }: GridProps & { day: Da
       aria-label={[
         formatDay(day),
         ...(isToday ? ['today'] : []),
+        ...(holiday ? [holiday.name] : []),
         ...statusCounts.map(formatStatusCount),
         ...(isUnavailable(day) ? ['not saved on this device'] : []),
       ].join(', ')}
@@ -45,6 +55,7 @@ function DayCell({ state, summaries, isUnavailable, day }: GridProps & { day: Da
       style={[
         styles.day,
         isWide && styles.wideDay,
+        holiday && { backgroundColor: colors.background },
         isSelected && { backgroundColor: colors.primaryContainer },
       ]}
     >
@@ -61,6 +72,11 @@ function DayCell({ state, summaries, isUnavailable, day }: GridProps & { day: Da
       </Text>
       <View style={isWide ? styles.wideMarks : styles.marks}>
         {isUnavailable(day) && <Icon name="cloud-off-outline" size={14} color={colors.outline} />}
+        {holiday && (
+          <SecondaryText variant="labelSmall" numberOfLines={isWide ? 2 : 1} style={styles.holiday}>
+            {isWide ? holiday.name : 'Holiday'}
+          </SecondaryText>
+        )}
         {statusCounts.map((count) => (
           <StatusMark key={count.label} {...count} label={isWide ? formatStatusCount(count) : null} />
         ))}
@@ -74,6 +90,7 @@ function Grid(props: GridProps): ReactNode {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const { from, days } = getPeriod('month', state.date);
+  const holidays = useHolidaysQuery().data?.items ?? [];
   const weekdays = getPeriod('week', state.date).days;
   const leadingCellCount = new Date(from).getDay();
   const weekCount = Math.ceil((leadingCellCount + days.length) / weekdays.length);
@@ -99,7 +116,7 @@ function Grid(props: GridProps): ReactNode {
             const day = days[weekIndex * weekdays.length + index - leadingCellCount];
             return (
               <View key={index} style={[layout.fill, isWide && index > 0 && styles.wideCell, borderStyle]}>
-                {day && <DayCell {...props} day={day} />}
+                {day && <DayCell {...props} day={day} holidays={holidays} />}
               </View>
             );
           })}
@@ -157,6 +174,7 @@ const styles = StyleSheet.create({
   day: { flexGrow: 1, alignItems: 'center', minHeight: 52, paddingVertical: 4, outlineOffset: -3 },
   wideDay: { alignItems: 'flex-start', gap: 4, paddingHorizontal: 4 },
   dayNumber: { minWidth: 26, padding: 3, borderRadius: 13, overflow: 'hidden', textAlign: 'center' },
+  holiday: { letterSpacing: 0 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   wideMarks: { alignSelf: 'stretch', gap: 2 },
 });
