@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 export const CORNER_RADIUS = 8;
 export const TOUCH_TARGET_SIZE = 48;
@@ -27,8 +27,9 @@ const fonts = configureFonts({
   },
 });
 
-function createTheme(baseTheme: MD3Theme): AppTheme {
-  const selectColor = (light: string, dark: string): string => (baseTheme.dark ? dark : light);
+/** Paper's Babel plugin has no mapping for `MD3LightTheme` or `MD3DarkTheme`: either bundles the whole library. */
+function createTheme({ dark }: Pick<MD3Theme, 'dark'>): AppTheme {
+  const selectColor = (lightColor: string, darkColor: string): string => (dark ? darkColor : lightColor);
   const tones = {
     neutral: { color: selectColor('#3F4949', '#CBD4D3'), backgroundColor: selectColor('#E5E9E9', '#303939') },
     info: { color: selectColor('#0B4A94', '#B5D2FF'), backgroundColor: selectColor('#DCE9FC', '#16365E') },
@@ -44,7 +45,8 @@ function createTheme(baseTheme: MD3Theme): AppTheme {
   const raisedSurface = selectColor('#FFFFFF', '#242C2C');
   const onSurface = selectColor('#171D1D', '#E0E4E3');
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     tones,
     frame: {
@@ -53,7 +55,7 @@ function createTheme(baseTheme: MD3Theme): AppTheme {
       secondaryColor: '#B9DAD7',
     },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary,
       onPrimary,
       primaryContainer,
@@ -69,9 +71,14 @@ function createTheme(baseTheme: MD3Theme): AppTheme {
       onSurface,
       surfaceVariant: tones.neutral.backgroundColor,
       onSurfaceVariant: selectColor('#465252', '#B4C0BF'),
+      surfaceDisabled: `${onSurface}1F`,
+      onSurfaceDisabled: `${onSurface}61`,
+      inverseSurface: onSurface,
+      inverseOnSurface: surface,
       outline: selectColor('#6F7B7A', '#879392'),
       outlineVariant: selectColor('#D8DFDE', '#333D3C'),
       error: tones.danger.color,
+      onError: selectColor('#FFFFFF', '#601410'),
       errorContainer: tones.danger.backgroundColor,
       onErrorContainer: tones.danger.color,
       backdrop: 'rgba(0, 16, 15, 0.56)',
@@ -87,8 +94,8 @@ function createTheme(baseTheme: MD3Theme): AppTheme {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme);
-export const darkTheme = createTheme(MD3DarkTheme);
+export const lightTheme = createTheme({ dark: false });
+export const darkTheme = createTheme({ dark: true });
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
