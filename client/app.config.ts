@@ -41,7 +41,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    // `asyncRoutes` stays off: it renders nothing while a route downloads, and ignores `SuspenseFallback`.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -27,7 +27,6 @@
       #root {
         display: flex;
       }
-      /* Outside #root, since React empties that before the first layout's chunk has loaded. */
       #splash {
         position: fixed;
         z-index: -1;

@@ -27,5 +27,10 @@ for (const fontPath of await findFiles(OUTPUT_DIRECTORY, /MaterialCommunityIcons
   await rm(fontPath);
 }
 
+// The font then downloads beside the script. The development server has no such file.
+const pagePath = join(OUTPUT_DIRECTORY, 'index.html');
+const fontLink = '<link rel="preload" href="/icons.woff2" as="font" crossorigin>';
+await writeFile(pagePath, (await readFile(pagePath, 'utf8')).replace('</head>', `${fontLink}</head>`));
+
 await writeServiceWorker(OUTPUT_DIRECTORY);
 await Promise.all((await findFiles(OUTPUT_DIRECTORY, /\.(js|css|html)$/)).map(writeCompressedCopies));

@@ -74,12 +74,6 @@ function ScreenHeader({ title, subtitle, navigation = 'back', actions = [] }: Sc
   );
 }
 
-/** Lies under a screen on a phone, so that the top bar stays while the web app downloads the screen's code. */
-export function ScreenHeaderPlaceholder(): ReactNode {
-  const { backgroundColor } = useAppTheme().frame;
-  return !useIsWide() && <View style={[styles.header, styles.placeholder, { backgroundColor }]} />;
-}
-
 function OfflineBanner(): ReactNode {
   const { color, backgroundColor } = useAppTheme().tones.neutral;
   if (useIsOnline()) return null;
@@ -101,7 +95,6 @@ export function Screen(props: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={[layout.fill, { backgroundColor: colors.background }]}>
-      <DocumentTitle title={props.title} />
       <DocumentTitle title={props.title} />
       <ScreenHeader {...props} />
       <OfflineBanner />
@@ -132,7 +125,6 @@ export function Screen(props: ScreenProps): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 56, padding: 4 },
   wideHeader: { minHeight: 64, paddingRight: 16, borderBottomWidth: 1 },
-  placeholder: { position: 'absolute', width: '100%' },
   leadingTitle: { paddingLeft: 12 },
   banner: { paddingHorizontal: 16, paddingVertical: 8 },
   content: { flexGrow: 1, alignSelf: 'center', width: '100%', gap: 16, padding: 16 },

@@ -8,11 +8,6 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 
-/** Returns whether `error` is Expo's error for a route chunk that the browser could not download. */
-function isChunkLoadError(error: Error): boolean {
-  return error.name === 'AsyncRequireError';
-}
-
 /** Reports a render error to the server and offers a reload. */
 export class CrashBoundary extends Component<{ api: Api; children: ReactNode }, { error?: Error }> {
   override state: { error?: Error } = {};
@@ -22,17 +17,16 @@ export class CrashBoundary extends Component<{ api: Api; children: ReactNode }, 
   }
 
   override componentDidCatch(error: Error): void {
-    if (!isChunkLoadError(error)) void recordCrash(this.props.api, error);
+    void recordCrash(this.props.api, error);
   }
 
   override render(): ReactNode {
-    const { error } = this.state;
-    if (error === undefined) return this.props.children;
+    if (this.state.error === undefined) return this.props.children;
     return (
       <Screen title="Lesson Tracker" navigation={router.canGoBack() ? 'back' : 'none'}>
         <EmptyState
           icon="alert-circle-outline"
-          title={isChunkLoadError(error) ? 'This screen could not be downloaded' : 'Something went wrong'}
+          title="Something went wrong"
           hint="Reload to continue. Files that are waiting to upload are kept."
           action={<Button mode="contained" label="Reload" onPress={() => reloadAppAsync()} />}
         />

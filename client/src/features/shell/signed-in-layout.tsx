@@ -13,7 +13,6 @@ import { StyleSheet, View } from 'react-native';
 import { AccountProvider } from '../../data/account-provider';
 import { useApi, useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
-import { ScreenHeaderPlaceholder } from '../../ui/screen';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
 import { useOfflineClassesQuery } from '../classes/offline-classes';
@@ -33,7 +32,6 @@ function ScreenContainer({ routeName, children }: { routeName: string; children:
   return (
     <View style={layout.fill} {...{ inert: !useIsFocused() }}>
       <CrashBoundary api={useApi()}>
-        <ScreenHeaderPlaceholder />
         <RoleGuard routeName={routeName}>{children}</RoleGuard>
       </CrashBoundary>
     </View>
