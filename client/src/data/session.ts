@@ -2,11 +2,16 @@ import { DomainError } from '@lesson-tracker/domain/errors';
 import { authRoutes } from '@lesson-tracker/domain/routes/auth';
 import { type Account, accountSchema } from '@lesson-tracker/domain/schemas/auth';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import * as z from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { attachEntityTag, fetchUnlessCached, getEntityTag } from './entity-tags';
 import { ServerConnection } from './server-connection';
 import { Store } from './store';
+
+const storedAccountSchema = accountSchema
+  .extend({ entityTag: z.string().optional() })
+  .transform(({ entityTag, ...account }) => attachEntityTag(account, entityTag));
 
 /** The signed-in account. It is stored, so that the app opens without a connection. */
 export class Session {
@@ -39,7 +44,7 @@ export class Session {
 
   async restoreAccount(): Promise<void> {
     const json = await this.dependencies.keyValueStore.getItem(this.accountKey);
-    this.account.setValue(accountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
+    this.account.setValue(storedAccountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
     if (json !== null) await this.refreshAccount();
   }
 
@@ -47,15 +52,15 @@ export class Session {
   async applyToken(token: string): Promise<void> {
     await this.dependencies.tokenStore.setToken(this.connection.serverUrl, token);
     this.lastOutdatedRefresh = this.refreshCount;
-    await this.setAccount(await this.connection.api.getAccount());
+    await this.setAccount(await this.fetchAccount());
   }
 
   /** Reloads the account. An ended session signs out but keeps unsent files; other failures change nothing. */
   async refreshAccount(): Promise<void> {
     const refreshNumber = ++this.refreshCount;
-    const account = await fetchUnlessCached(this.account.getValue() ?? undefined, (options) =>
-      this.connection.api.getAccount({}, options),
-    ).catch((error: unknown) => (error instanceof DomainError && error.status === 401 ? null : undefined));
+    const account = await this.fetchAccount().catch((error: unknown) =>
+      error instanceof DomainError && error.status === 401 ? null : undefined,
+    );
     if (account === undefined || refreshNumber <= this.lastOutdatedRefresh) return;
     this.lastOutdatedRefresh = refreshNumber;
     await this.setAccount(account);
@@ -77,10 +82,19 @@ export class Session {
     await Promise.all(accountKeys.map((key) => keyValueStore.removeItem(key)));
   }
 
+  private fetchAccount(): Promise<Account> {
+    return fetchUnlessCached(this.account.getValue() ?? undefined, (options) =>
+      this.connection.api.getAccount({}, options),
+    );
+  }
+
   private async setAccount(account: Account | null): Promise<void> {
     const { keyValueStore } = this.dependencies;
     await (account
-      ? keyValueStore.setItem(this.accountKey, JSON.stringify(account))
+      ? keyValueStore.setItem(
+          this.accountKey,
+          JSON.stringify({ ...account, entityTag: getEntityTag(account) }),
+        )
       : keyValueStore.removeItem(this.accountKey));
     const previousAccount = this.account.getValue();
     this.account.setValue(attachEntityTag(replaceEqualDeep(previousAccount, account), getEntityTag(account)));

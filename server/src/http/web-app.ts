@@ -9,6 +9,13 @@ import { StartupError } from '../startup-error';
 import { throwNotFound } from './errors';
 
 const CONTENT_HASH_PATTERN = /[-.][0-9a-f]{32}[.@]/;
+const IMAGE_PATTERN = /\.(png|svg)$/;
+
+function getCacheControl(path: string): string {
+  if (CONTENT_HASH_PATTERN.test(path)) return 'public, max-age=31536000, immutable';
+  // Chromium would revalidate the favicon at each change of the page's URL.
+  return IMAGE_PATTERN.test(path) ? 'public, max-age=86400' : 'no-cache';
+}
 
 /** Serves the built web app. A page URL without a file gets index.html, where the app's router reads it. */
 export async function registerWebApp(server: FastifyInstance, webAppDirectory: string): Promise<void> {
@@ -19,12 +26,7 @@ export async function registerWebApp(server: FastifyInstance, webAppDirectory: s
     root: webAppDirectory,
     preCompressed: true,
     cacheControl: false,
-    setHeaders(reply, path) {
-      reply.header(
-        'cache-control',
-        CONTENT_HASH_PATTERN.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
-    },
+    setHeaders: (reply, path) => void reply.header('cache-control', getCacheControl(path)),
   });
   server.setNotFoundHandler((request, reply) => {
     const isPageRequest =
