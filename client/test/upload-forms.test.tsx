@@ -133,3 +133,41 @@ test('reusing an earlier plan uploads nothing, and asks before it replaces an ap
   expect(await getPlanFileNames(teacher, classSession)).toEqual([['Fractions.pdf'], ['Decimals.pdf']]);
   expect(device.putFile).not.toHaveBeenCalled();
 });
+
+test('a revision preselects the classes queried with the same plan, also offline', async () => {
+  const [queried, otherSubject, approved, otherPlan] = await Promise.all(
+    ['Mathematics', 'Physics', 'Mathematics', 'Mathematics'].map((subject, index) =>
+      createClassFixture(admin, teacher, { subject, startAt: `2027-01-13T1${index}:00:00.000Z` }),
+    ),
+  );
+  const [approvedVersion, ...queriedVersions] = await submitPlanFixture(teacher, [
+    approved,
+    classSession,
+    queried,
+    otherSubject,
+  ]);
+  await reviewPlanFixture(admin, [approvedVersion]);
+  await reviewPlanFixture(admin, queriedVersions, 'Add objectives');
+  await reviewPlanFixture(admin, await submitPlanFixture(teacher, [otherPlan]), 'Add homework');
+  await openClass();
+  await waitFor(() => expect([...device.keyValueStore.values.values()].join()).toContain('"offline"'));
+  device.network.setConnected(false);
+
+  await pressButton('Upload Plan');
+  await chooseFile(device, 'Revised.pdf');
+  expect(await screen.findByRole('checkbox', { name: /Physics/ })).toBeChecked();
+  await pressButton('Submit plan for 3 classes');
+  device.network.setConnected(true);
+
+  await waitForSuccess(device, 'Plan submitted');
+  const details = await Promise.all(
+    [classSession, queried, otherSubject, approved, otherPlan].map((item) => getClassDetail(teacher, item)),
+  );
+  expect(details.map(({ planStatus }) => planStatus)).toEqual([
+    'Submitted',
+    'Submitted',
+    'Submitted',
+    'Approved',
+    'Query',
+  ]);
+});

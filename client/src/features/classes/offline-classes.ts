@@ -5,7 +5,8 @@ import { MAX_PAGE_SIZE } from '@lesson-tracker/domain/schemas/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchUnlessCached } from '../../data/entity-tags';
-import { useAccount, useSession } from '../../data/session-context';
+import { useAllItemsQuery } from '../../data/queries';
+import { useAccount, useMember, useSession } from '../../data/session-context';
 import { getPeriod, shiftDate } from './calendar/period';
 
 const PAST_DAY_COUNT = 7;
@@ -74,6 +75,20 @@ export function useOfflineFallback<Data>(
   const isOutdated = query.isStale && query.dataUpdatedAt < dataUpdatedAt;
   const data = offlineClasses && isOutdated ? selectData(offlineClasses) : undefined;
   return data === undefined ? query : ({ ...query, data } as UseQueryResult<Data>);
+}
+
+/** Queries the member's own classes in a time range, with their plans, checks and requests. */
+export function useOwnClassDetailsQuery(
+  { from, to }: TimeRange,
+  options?: { enabled: boolean },
+): UseQueryResult<ClassDetail[]> {
+  const range = { from, to, teacherId: useMember().staffId };
+  const query = useAllItemsQuery('classes', 'listClassDetails', { query: range }, options);
+  return useOfflineFallback(query, (offlineClasses) =>
+    containsRange(offlineClasses, range)
+      ? offlineClasses.classes.filter((classDetail) => startsInRange(classDetail, range))
+      : undefined,
+  );
 }
 
 /** Returns the classes of `range`, or undefined if neither `offlineClasses` nor `olderClasses` has all of it. */

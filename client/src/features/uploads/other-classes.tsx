@@ -70,6 +70,8 @@ export function OtherClasses({
   if (candidates.length === 0) return null;
   const sameSubjectClasses = candidates.filter(({ subject }) => subject === classSession.subject);
   const otherSubjectClasses = candidates.filter(({ subject }) => subject !== classSession.subject);
+  if (!showsOtherSubjects && otherSubjectClasses.some(({ id }) => selection.selectedIds.includes(id)))
+    setShowsOtherSubjects(true);
   return (
     <View>
       <Heading>Use it for more classes that week</Heading>

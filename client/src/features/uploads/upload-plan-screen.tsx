@@ -21,7 +21,7 @@ import { EarlierPlanDialog } from './earlier-plan-dialog';
 import { formatFiles } from './format';
 import { OtherClasses } from './other-classes';
 import { PlanPages } from './plan-pages';
-import { useOwnWeekQuery, usePlanDocumentsQuery } from './queries';
+import { useOwnWeekQuery, usePlanDocumentsQuery, useQueriedClassIds } from './queries';
 import { useQueueChange } from './queue-context';
 import { UploadForm } from './upload-form';
 import { type Draft, useDraft } from './use-draft';
@@ -113,7 +113,10 @@ function PlanForm({ classDetail }: { classDetail: ClassDetail }): ReactNode {
   const documentFiles = usePlanDocumentsQuery().data?.find(({ id }) => id === documentId)?.files;
   const documentTitle = documentFiles ? formatFiles(documentFiles, 'plan') : 'The plan that you chose';
   const [editedSelection, setEditedSelection] = useState<string[]>();
-  const selectedIds = editedSelection ?? draft.entry?.classes.map(({ id }) => id) ?? [];
+  const queriedIds = useQueriedClassIds(classDetail);
+  // A draft has several classes only when it was reopened after a refusal.
+  const draftIds = draft.entry?.classes.map(({ id }) => id) ?? [];
+  const selectedIds = editedSelection ?? (draftIds.length > 1 ? draftIds : queriedIds);
   const candidates = (useOwnWeekQuery(classDetail.startAt).data ?? []).filter(
     (candidate) =>
       candidate.id !== classDetail.id && getDraftRefusal(member, candidate, 'plan', now) === null,
