@@ -171,3 +171,20 @@ test('a revision preselects the classes queried with the same plan, also offline
     'Query',
   ]);
 });
+
+test('an ended class without a resource check names its next step until the evidence is sent', async () => {
+  await server.setTime(classSession.endAt);
+  device = await renderApp(server, teacher);
+  await screen.findByText('Due after check');
+  expect((await getClassDetail(teacher, classSession)).evidenceStatus).toBe('NotDue');
+
+  await pressButton(/Check resources first/);
+  await pressButton('Submit');
+  await takePhoto(device, 'board.png');
+  await pressButton('Close');
+
+  await screen.findByText('Evidence due');
+  await pressButton(/Draft not sent/);
+  await pressButton('Send evidence');
+  expect(await screen.findByText('Received')).toBeOnTheScreen();
+});

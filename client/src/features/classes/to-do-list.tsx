@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 
 import { useMember } from '../../data/session-context';
+import { findDraft, type UploadEntry } from '../../data/upload-queue/upload-entry';
 import { Button } from '../../ui/button';
 import { formatDateValue } from '../../ui/form/date-time-value';
 import { formatDay, formatTime } from '../../ui/format';
@@ -21,7 +22,9 @@ import { CountBadge } from '../../ui/status';
 import { Heading, SecondaryText } from '../../ui/text';
 import { CORNER_RADIUS, layout, type Tone, TOUCH_TARGET_SIZE, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { isDueAfterCheck } from '../evidence/evidence-badge';
 import { PLAN_STATUS_APPEARANCES } from '../plans/plan-status';
+import { useQueueContents } from '../uploads/queue-context';
 import { useQueuedClassIds } from '../uploads/use-queued-class-ids';
 import { getPeriod } from './calendar/period';
 import { formatClassCount, formatClassName, joinDetails } from './format';
@@ -42,7 +45,7 @@ interface ItemContent {
   href: string;
 }
 
-function getItemContent({ kind, classes }: ToDoItem, now: Date): ItemContent {
+function getItemContent({ kind, classes }: ToDoItem, now: Date, entries: UploadEntry[]): ItemContent {
   const [firstClass] = classes;
   const name = formatClassName(firstClass);
   const classCountText = classes.length > 1 && formatClassCount(classes.length);
@@ -50,6 +53,8 @@ function getItemContent({ kind, classes }: ToDoItem, now: Date): ItemContent {
     DAY_NAMES[differenceInCalendarDays(timestamp, now)] ?? formatDay(timestamp);
   const formatRelativeTime = (timestamp: string): string =>
     `${formatRelativeDay(timestamp)}, ${formatTime(timestamp)}`;
+  const getDraftNote = (purpose: UploadEntry['purpose']): string | false =>
+    findDraft(entries, firstClass.id, purpose) !== undefined && 'Draft not sent';
   switch (kind) {
     case 'query':
       return {
@@ -65,6 +70,7 @@ function getItemContent({ kind, classes }: ToDoItem, now: Date): ItemContent {
         description: joinDetails(
           `${isOverdue ? 'Was due' : 'Due'} ${formatRelativeTime(firstClass.planDueAt)}`,
           classCountText,
+          getDraftNote('plan'),
         ),
         icon: 'file-plus-outline',
         tone: isOverdue ? 'danger' : 'neutral',
@@ -82,10 +88,12 @@ function getItemContent({ kind, classes }: ToDoItem, now: Date): ItemContent {
     case 'evidence':
       return {
         title: `Evidence for ${name}`,
-        description:
+        description: joinDetails(
           firstClass.evidenceStatus === 'MoreRequested'
             ? `More photos needed for ${formatRelativeDay(firstClass.startAt)}`
             : `Ended ${formatRelativeTime(firstClass.endAt)}`,
+          isDueAfterCheck(firstClass, now) ? 'Check resources first' : getDraftNote('evidence'),
+        ),
         icon: 'camera-plus-outline',
         tone: 'warning',
         href: `/classes/${firstClass.id}/evidence`,
@@ -115,6 +123,7 @@ function ToDoRow({ title, description, icon, tone, href }: ItemContent): ReactNo
 export function ToDoList({ now, collapsedRowCount }: { now: Date; collapsedRowCount: number }): ReactNode {
   const { staffId } = useMember();
   const { data: classes, isError, isPaused, refetch } = useToDoClassesQuery();
+  const { entries } = useQueueContents();
   const queuedPlanClassIds = useQueuedClassIds('plan');
   const queuedEvidenceClassIds = useQueuedClassIds('evidence');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -157,7 +166,7 @@ export function ToDoList({ now, collapsedRowCount }: { now: Date; collapsedRowCo
       <Divider />
       {(isExpanded ? items : selectTopItems(items, collapsedRowCount)).map((item) => (
         <Fragment key={item.kind + item.classes[0].id}>
-          <ToDoRow {...getItemContent(item, now)} />
+          <ToDoRow {...getItemContent(item, now, entries)} />
           <Divider />
         </Fragment>
       ))}

@@ -1,4 +1,8 @@
-import { type EvidenceState, getEvidenceStatus } from '@lesson-tracker/domain/rules/evidence';
+import {
+  type EvidenceState,
+  getEvidenceStatus,
+  getEvidenceSubmissionRefusal,
+} from '@lesson-tracker/domain/rules/evidence';
 import type { EvidenceStatus } from '@lesson-tracker/domain/schemas/evidence';
 import type { ReactNode } from 'react';
 
@@ -13,7 +17,13 @@ const EVIDENCE_APPEARANCES: Record<EvidenceStatus, StatusAppearance> = {
   MoreRequested: { label: 'More requested', icon: 'camera-retake-outline', tone: 'warning' },
 };
 
+/** Returns whether the class has ended and is `NotDue` only because it has no resource check. */
+export function isDueAfterCheck(classSession: EvidenceState, now: Date): boolean {
+  return getEvidenceSubmissionRefusal(classSession, now) === 'resource_check_required';
+}
+
 export function getEvidenceAppearance(classSession: EvidenceState, now: Date): StatusAppearance {
+  if (isDueAfterCheck(classSession, now)) return { ...EVIDENCE_APPEARANCES.Due, label: 'Due after check' };
   return EVIDENCE_APPEARANCES[getEvidenceStatus(classSession, now)];
 }
 

@@ -17,7 +17,7 @@ import { StepPanel } from '../../ui/step-panel';
 import { SecondaryText } from '../../ui/text';
 import { layout, useIsWide } from '../../ui/theme';
 import { ClassUploads } from '../uploads/class-uploads';
-import { EvidenceBadge } from './evidence-badge';
+import { EvidenceBadge, isDueAfterCheck } from './evidence-badge';
 import { EvidenceNotes } from './evidence-notes';
 import { PhotoGrid } from './thumbnails';
 
@@ -53,6 +53,7 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
   const { id, startAt, evidenceStatus, evidencePhotos } = classDetail;
   const isWide = useIsWide();
   const actions = useEvidenceActions(classDetail).filter(({ label }) => label !== omittedAction);
+  const needsCheck = isDueAfterCheck(classDetail, useNow(classDetail.endAt));
   const submissionIds = [...new Set(evidencePhotos.map((photo) => photo.evidenceSubmissionId))];
   return (
     <StepPanel
@@ -62,7 +63,11 @@ export function EvidenceSection({ classDetail, omittedAction }: EvidenceSectionP
       status={<EvidenceBadge classSession={classDetail} />}
     >
       {!hasEvidence(classDetail) && (
-        <SecondaryText>Photos of the board or the activity, sent after the class.</SecondaryText>
+        <SecondaryText>
+          {needsCheck
+            ? 'The resource check comes first, then photos of the board or the activity.'
+            : 'Photos of the board or the activity, sent after the class.'}
+        </SecondaryText>
       )}
       {submissionIds.map((submissionId) => (
         <PhotoGrid

@@ -1,4 +1,3 @@
-import { getEvidenceStatus } from '@lesson-tracker/domain/rules/evidence';
 import { hasUnconfirmedWarning } from '@lesson-tracker/domain/rules/resources';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { router } from 'expo-router';
@@ -62,12 +61,12 @@ function ClassButton({ children, ...props }: ClassBlockProps & { children: React
 
 /** A class in a grid cell. */
 export function ClassBlock({ style, ...props }: ClassBlockProps): ReactNode {
-  const { classSession, staffId, now } = props;
-  const { id, startAt, subject, group, room, cancelled, notTaughtReason } = classSession;
+  const { classSession, staffId } = props;
+  const { id, startAt, subject, group, room, cancelled } = classSession;
   const { colors, tones } = useAppTheme();
   const { plan, resources, evidence } = getAppearances(props);
   const textStyle = cancelled && CANCELLED_TEXT_STYLE;
-  const hasEvidenceLabel = notTaughtReason !== null || getEvidenceStatus(classSession, now) !== 'NotDue';
+  const hasEvidenceLabel = evidence.tone !== 'neutral';
   const colorStyle = {
     backgroundColor: cancelled ? colors.background : colors.surface,
     borderColor: colors.outlineVariant,
