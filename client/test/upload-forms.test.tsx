@@ -54,6 +54,9 @@ test('acceptance check 10: evidence is disabled before endAt; two photos after i
   await pressButton('Take photos');
   await takePhoto(device, 'board.png', '2027-01-11T06:55:00.000Z');
   expect(screen.getByRole('button', { name: 'Send evidence' })).toBeDisabled();
+  await pressButton('Keep as draft');
+  await pressButton('Continue draft');
+  await screen.findByRole('button', { name: 'View photo 1' });
   expect(device.putFile).not.toHaveBeenCalled();
 
   await server.setTime(classSession.endAt);

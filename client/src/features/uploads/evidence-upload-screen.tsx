@@ -62,6 +62,7 @@ function EvidenceForm({ classDetail }: { classDetail: ClassDetail }): ReactNode 
       purpose="evidence"
       submitLabel="Send evidence"
       disabledReason={hasEnded ? missingReason : `Available after ${endTime}`}
+      canKeepDraft={!hasEnded && missingReason === null}
       onSubmit={submitEvidence}
       onDropFiles={draft.addFiles}
     >

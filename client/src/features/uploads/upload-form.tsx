@@ -26,6 +26,8 @@ interface UploadFormProps {
   purpose: UploadPurpose;
   submitLabel: string;
   disabledReason: string | null;
+  /** Offers to close the form, for a draft that cannot be submitted yet. */
+  canKeepDraft?: boolean;
   /** Resolves to the id of the queued entry, or to undefined when the user cancelled. */
   onSubmit: (queue: UploadQueue) => Promise<string | undefined>;
   onDropFiles: (files: PickedFile[]) => unknown;
@@ -39,6 +41,7 @@ export function UploadForm({
   purpose,
   submitLabel,
   disabledReason,
+  canKeepDraft,
   onSubmit,
   onDropFiles,
   children,
@@ -92,13 +95,16 @@ export function UploadForm({
     <ModalScreen
       {...header}
       footer={
-        <Button
-          mode="contained"
-          label={submitLabel}
-          disabledReason={disabledReason}
-          isPending={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {canKeepDraft && <Button mode="contained-tonal" label="Keep as draft" onPress={navigateBack} />}
+          <Button
+            mode="contained"
+            label={submitLabel}
+            disabledReason={disabledReason}
+            isPending={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {uploads}

@@ -19,6 +19,7 @@ import { EvidenceSection } from '../../evidence/evidence-section';
 import { PlanSection } from '../../plans/plan-section';
 import { ResourceSection } from '../../resources/resource-section';
 import { ClassDropTarget } from '../../uploads/class-drop-target';
+import { getDraftRefusal } from '../../uploads/draft-refusal';
 import { useQueuedClassIds } from '../../uploads/use-queued-class-ids';
 import { formatClassName } from '../format';
 import { useClassDetailQuery } from '../queries';
@@ -26,8 +27,10 @@ import { ClassActions, ClassSummary } from './class-summary';
 
 const MAX_WIDTH = 1120;
 
+type FooterAction = NextAction | 'take_photos';
+
 /** An upload is queued on the device, so it needs no connection. */
-const ACTIONS: Record<NextAction, { label: string; icon: IconName; path: string; isUpload?: true }> = {
+const ACTIONS: Record<FooterAction, { label: string; icon: IconName; path: string; isUpload?: true }> = {
   upload_plan: {
     label: 'Upload Plan',
     icon: 'file-upload-outline',
@@ -41,6 +44,12 @@ const ACTIONS: Record<NextAction, { label: string; icon: IconName; path: string;
   },
   upload_evidence: {
     label: 'Upload Evidence',
+    icon: 'camera-outline',
+    path: '/classes/:id/evidence',
+    isUpload: true,
+  },
+  take_photos: {
+    label: 'Take photos',
     icon: 'camera-outline',
     path: '/classes/:id/evidence',
     isUpload: true,
@@ -60,12 +69,24 @@ const SECTIONS = [
   { name: 'evidence', Section: EvidenceSection },
 ];
 
+/** During the class, photos come before any other step, since the board is wiped at its end. */
+function useFooterAction(classDetail: ClassDetail, now: Date): FooterAction | null {
+  const member = useMember();
+  const queuedUploads = {
+    isPlanQueued: useQueuedClassIds('plan').has(classDetail.id),
+    isEvidenceQueued: useQueuedClassIds('evidence').has(classDetail.id),
+  };
+  if (!hasClassEnded(classDetail, now) && getDraftRefusal(member, classDetail, 'evidence', now) === null)
+    return 'take_photos';
+  return getNextAction(member, classDetail, now, queuedUploads);
+}
+
 function NextActionButton({
   action,
   classDetail,
   now,
 }: {
-  action: NextAction;
+  action: FooterAction;
   classDetail: ClassDetail;
   now: Date;
 }): ReactNode {
@@ -87,10 +108,7 @@ function ClassDetailView({ classDetail }: { classDetail: ClassDetail }): ReactNo
   const { section } = useLocalSearchParams<{ section?: string }>();
   const isWide = useIsWide();
   const now = useNow(classDetail.endAt);
-  const action = getNextAction(useMember(), classDetail, now, {
-    isPlanQueued: useQueuedClassIds('plan').has(classDetail.id),
-    isEvidenceQueued: useQueuedClassIds('evidence').has(classDetail.id),
-  });
+  const action = useFooterAction(classDetail, now);
   const scrollView = useRef<ScrollView>(null);
   const hasRevealedSection = useRef(false);
 
