@@ -1,5 +1,5 @@
 import { hasClassPermission } from '@lesson-tracker/domain/rules/permissions';
-import { canApplyPlanAction } from '@lesson-tracker/domain/rules/plans';
+import { canApplyPlanAction, getPlanTimeliness } from '@lesson-tracker/domain/rules/plans';
 import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
 import type { PlanRecords } from '@lesson-tracker/domain/schemas/plans';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useMember } from '../../data/session-context';
+import { useNow } from '../../data/use-now';
 import { Button, OnlineButton } from '../../ui/button';
 import { formatCount, formatDayAndTime } from '../../ui/format';
 import { ListRow, RowPanel } from '../../ui/panel';
@@ -14,6 +15,7 @@ import { StepActions, StepPanel } from '../../ui/step-panel';
 import { Heading, SecondaryText } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { ClassUploads } from '../uploads/class-uploads';
+import { useQueuedClassIds } from '../uploads/use-queued-class-ids';
 import { FeedbackThread } from './feedback-thread';
 import { formatDocumentName } from './format';
 import { PlanStatusChip } from './plan-status';
@@ -85,10 +87,14 @@ export function PlanSection({ classDetail, omittedAction }: PlanSectionProps): R
     canApplyPlanAction(classDetail, 'approve') &&
     omittedAction !== 'Review Plan';
   const latestQuery = feedbackMessages.findLast(({ kind }) => kind === 'query');
+  const isQueued = useQueuedClassIds('plan').has(classId);
+  const isLate = getPlanTimeliness(classDetail, useNow()) === 'late';
   const summary = [
-    planVersions.length === 0 && 'No plan yet.',
-    canReply && 'Upload a new version for approval.',
-    !cancelled && !canReply && !isApproved && `Due ${formatDayAndTime(planDueAt)}.`,
+    planVersions.length === 0 && !isQueued && 'No plan yet.',
+    canReply && !isQueued && 'Upload a new version for approval.',
+    !cancelled && planStatus === 'Pending' && `Due ${formatDayAndTime(planDueAt)}.`,
+    !cancelled && planStatus === 'Submitted' && 'Waiting for review.',
+    isLate && `Was due ${formatDayAndTime(planDueAt)}.`,
   ].filter(Boolean);
 
   return (
