@@ -81,9 +81,10 @@ test('the link of a regenerated code continues at Join after sign-up', async ({ 
   const joinCode = await adminPage.evaluate('navigator.clipboard.readText()');
 
   const page = await openApp(null, `/join?code=${joinCode}`);
+  await expect(page.getByRole('heading', { name: "You're invited" })).toBeVisible();
+  await getButton(page, 'I already have an account').click();
   await getButton(page, 'Forgot your password?').click();
   await getButton(page, 'Back to sign-in').click();
-  await expect(page.getByRole('heading', { name: "You're invited" })).toBeVisible();
   await submitSignUp(page);
   await expect(page.getByLabel('Join code')).toHaveValue(joinCode);
   await submitForm(page, { 'Your name': 'Priya Raman' }, 'Join school');

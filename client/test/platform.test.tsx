@@ -48,6 +48,8 @@ test("another server's join link asks first, signs out, and sends that server no
   expect(getOtherRequests()).toEqual([]);
   await pressButton('Sign out and connect');
   await screen.findByText("You're invited");
+  await pressButton('I already have an account');
+  await screen.findByText('Sign in to join your school.');
   await submitSignIn(await createUserFixture(otherServer));
 
   expect(await screen.findByLabelText('Join code')).toHaveDisplayValue(school.joinCode);

@@ -10,11 +10,11 @@ import { EntryScreen } from './entry-screen';
 import { EmailField, PasswordField, SubmitSection } from './fields';
 import { useEntryNavigation } from './navigation';
 import { throwSignInError } from './queries';
-import { OpenInAppButton, ServerRow } from './server-links';
+import { ServerRow } from './server-links';
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
-  const { isJoining, joinCode, openScreen } = useEntryNavigation();
+  const { isJoining, openScreen } = useEntryNavigation();
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInBodySchema,
@@ -27,12 +27,8 @@ export function SignInScreen(): ReactNode {
   return (
     <EntryScreen
       role="main"
-      title={isJoining ? "You're invited" : 'Welcome'}
-      description={
-        isJoining
-          ? 'Create an account to join your school, or sign in if you have one.'
-          : 'Sign in to see your classes.'
-      }
+      title="Welcome"
+      description={isJoining ? 'Sign in to join your school.' : 'Sign in to see your classes.'}
     >
       <EmailField form={form} />
       <PasswordField form={form} />
@@ -40,7 +36,6 @@ export function SignInScreen(): ReactNode {
       <View style={layout.tightStack}>
         <Button label="Create an account" onPress={() => openScreen('/sign-up')} />
         <Button mode="text" label="Forgot your password?" onPress={() => openScreen('/reset-password')} />
-        <OpenInAppButton joinCode={joinCode} />
       </View>
       <ServerRow />
     </EntryScreen>

@@ -8,9 +8,10 @@ import { EntryScreen } from './entry-screen';
 import { EmailField, PasswordField, SubmitSection } from './fields';
 import { useEntryNavigation } from './navigation';
 import { useNewPasswordMutation } from './queries';
+import { OpenInAppButton, ServerRow } from './server-links';
 
 export function SignUpScreen(): ReactNode {
-  const { isJoining, openScreen } = useEntryNavigation();
+  const { isJoining, joinCode, openScreen } = useEntryNavigation();
   const signUp = useNewPasswordMutation(useApi().signUp);
   const form = useForm({
     initialValues: { email: '', password: '' },
@@ -20,15 +21,19 @@ export function SignUpScreen(): ReactNode {
   return (
     <EntryScreen
       role="main"
-      title="Create your account"
+      title={isJoining ? "You're invited" : 'Create your account'}
       description={
-        isJoining ? 'Next you will join your school.' : 'Next you will join your school, or create one.'
+        isJoining
+          ? 'Create an account to join your school.'
+          : 'Next you will join your school, or create one.'
       }
     >
       <EmailField form={form} />
       <PasswordField form={form} isNew />
       <SubmitSection form={form} label="Sign up" />
       <Button mode="text" label="I already have an account" onPress={() => openScreen('/sign-in')} />
+      <OpenInAppButton joinCode={joinCode} />
+      <ServerRow />
     </EntryScreen>
   );
 }

@@ -15,6 +15,7 @@ import { useApi, useSession } from '../../data/session-context';
 import { useStore } from '../../data/store';
 import { LoadingState } from '../../ui/states';
 import { layout, useIsWide } from '../../ui/theme';
+import { parseJoinCode } from '../auth/navigation';
 import { useOfflineClassesQuery } from '../classes/offline-classes';
 import { PushAlerts } from '../notifications/push-alerts';
 import { UploadQueueProvider } from '../uploads/upload-queue-provider';
@@ -83,7 +84,10 @@ export function SignedInLayout(): ReactNode {
   if (account === null)
     return (
       <Redirect
-        href={{ pathname: '/sign-in', params: requestedHref === '/' ? {} : { next: requestedHref } }}
+        href={{
+          pathname: parseJoinCode(requestedHref) ? '/sign-up' : '/sign-in',
+          params: requestedHref === '/' ? {} : { next: requestedHref },
+        }}
       />
     );
   return (
