@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from './browser-navigation';
 import { Notice } from './status';
 import { Heading, SecondaryText } from './text';
 import { layout, useAppTheme } from './theme';
@@ -13,7 +14,7 @@ const ROLE_PROPS = Platform.select<object>({ web: { accessibilityRole: 'dialog' 
 export interface DialogProps {
   title: string;
   subtitle?: string;
-  /** Called for Escape, the Android back button and a press outside the dialog. */
+  /** Called for Escape, the back button of Android or the browser, and a press outside the dialog. */
   onDismiss: () => void;
   /** Buttons, with the main one last. */
   actions?: ReactNode;
@@ -36,6 +37,7 @@ export function DialogFrame({
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   useFocusRestoration();
+  useBrowserBack(true, onDismiss);
   return (
     <Modal
       transparent

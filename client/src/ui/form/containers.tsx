@@ -2,9 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
+import { useBrowserBack, useUnloadWarning } from '../browser-navigation';
 import { Button, OnlineButton } from '../button';
 import { Dialog } from '../dialog';
 import { ModalScreen, type ModalScreenProps } from '../modal-screen';
+import { navigateBack } from '../navigation';
 import { useConfirm } from '../prompt';
 import type { Form } from './use-form';
 
@@ -43,7 +45,10 @@ function SubmitButton({ form, submitLabel, isDestructive, disabledReason }: Form
 export function useDiscardGuard(form: Form): () => Promise<boolean> {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
-  usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) => {
+  const hasChanges = form.dirty && !form.isSubmitting;
+  useBrowserBack(hasChanges, navigateBack);
+  useUnloadWarning(form.dirty);
+  usePreventRemove(hasChanges, ({ data }) => {
     void confirmAction(DISCARD_PROMPT).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
   return async () => !form.dirty || confirmAction(DISCARD_PROMPT);
@@ -62,6 +67,7 @@ export function FormDialog({
   ...props
 }: FormContainerProps & { onDismiss: () => void }): ReactNode {
   const confirmAction = useConfirm();
+  useUnloadWarning(props.form.dirty);
   async function dismissDialog(): Promise<void> {
     if (!props.form.dirty || (await confirmAction(DISCARD_PROMPT))) onDismiss();
   }
