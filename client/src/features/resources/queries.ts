@@ -13,8 +13,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { type ApiMutation, useApiMutation } from '../../data/mutations';
-import { useAllItemsQuery, useApiQuery, usePagedQuery } from '../../data/queries';
-import { useMember } from '../../data/session-context';
+import { useApiQuery, usePagedQuery } from '../../data/queries';
+import { useOwnClassDetailsQuery } from '../classes/offline-classes';
 import { useQueueFilter } from '../classes/queue-filter';
 
 const REQUEST_PAGE_SIZE = 200;
@@ -26,9 +26,7 @@ function getDayRange(day: Date | string): { from: string; to: string } {
 
 /** Queries the member's own classes on `day`, with their checks and requests. */
 export function useDayResourcesQuery(day: Date): UseQueryResult<ClassDetail[]> {
-  return useAllItemsQuery('classes', 'listClassDetails', {
-    query: { ...getDayRange(day), teacherId: useMember().staffId },
-  });
+  return useOwnClassDetailsQuery(getDayRange(day));
 }
 
 /** Waiting requests are listed earliest first, and history latest first. */
