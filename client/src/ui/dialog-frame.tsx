@@ -49,7 +49,12 @@ export function DialogFrame({
     >
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.viewport, { marginTop: top, marginBottom: bottom }]}>
-          <View style={[styles.dialog, { maxWidth, backgroundColor: colors.surface }]}>
+          <View
+            style={[
+              styles.dialog,
+              { maxWidth, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+            ]}
+          >
             <View style={styles.header}>
               <Heading variant="titleLarge">{title}</Heading>
               {subtitle !== undefined && <SecondaryText>{subtitle}</SecondaryText>}
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     width: '100%',
     maxHeight: '100%',
+    borderWidth: 1,
     borderRadius: 16,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.3)',
   },
