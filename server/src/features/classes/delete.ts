@@ -4,7 +4,7 @@ import { hasUploads } from '@lesson-tracker/domain/rules/classes';
 import { type LockedClass, requireClassPermission } from '../../access';
 import type { MemberContext } from '../../context';
 import { matchAnyId } from '../../database/expressions';
-import { relinkMakeUpClasses } from '../reports/missed-lessons';
+import { relinkMakeUpClasses } from '../reports/make-up-links';
 import { recordDeletedClasses } from '../timetables/deleted-classes';
 import { announceScheduleChange } from './announce';
 import { cancelClasses } from './cancellation';

@@ -6,7 +6,7 @@ import { requireClassPermission } from '../../access';
 import type { Handlers } from '../../http/handler';
 import { countWaitingEvidence } from '../evidence/queue';
 import { countWaitingPlans } from '../plans/queue';
-import { findReplacedMakeUpClasses } from '../reports/missed-lessons';
+import { findReplacedMakeUpClasses } from '../reports/make-up-links';
 import { countActiveRequests } from '../resources/queue';
 import { announceScheduleChange } from './announce';
 import { createCalendarFeed, deleteCalendarFeed, getCalendarFeed, renderCalendar } from './calendar-feed';

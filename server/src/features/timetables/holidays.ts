@@ -9,7 +9,7 @@ import { announceScheduleChange } from '../classes/announce';
 import { cancelClasses, restoreClasses } from '../classes/cancellation';
 import { lockMatchingClasses } from '../classes/locks';
 import { acquireScheduleLock } from '../classes/overlap';
-import { findReplacedMakeUpClasses } from '../reports/missed-lessons';
+import { findReplacedMakeUpClasses } from '../reports/make-up-links';
 import { getSchoolTimeZone } from '../schools/time-zone';
 import { createClassOverlap } from './class-overlap';
 import { addDays, convertLocalTime } from './pipeline/calendar';
