@@ -54,3 +54,14 @@ export async function runStatement<Row extends pg.QueryResultRow>(
     await client.end();
   }
 }
+
+/** WITH (FORCE) is refused while an autovacuum worker is connected, unless the role may signal any process. */
+export async function dropDatabase(maintenanceUrl: string, name: string): Promise<void> {
+  await runStatement(maintenanceUrl, `alter database ${name} allow_connections false`);
+  await runStatement(
+    maintenanceUrl,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await runStatement(maintenanceUrl, `drop database ${name}`);
+}
