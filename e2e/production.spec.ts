@@ -147,7 +147,10 @@ async function runAcceptanceChecks({ openApp }) {
     await expectText('No classes scheduled yet.');
     await adminPage.goto('/admin/schedule');
     await submitClassForm(adminPage, { Date: tomorrow, Start: '09:00', End: '10:00' });
-    await expect(getControl(page, /^09:00 10:00 Mathematics · 7A/)).toContainText('Pending');
+    await expect(getControl(adminPage, 'Save')).toBeHidden();
+    await expect(getControl(page, /^09:00 10:00 Mathematics · 7A/)).toContainText('Pending', {
+      timeout: 5000,
+    });
     expect(socketUrls.at(-1)).toMatch(/^wss:/);
   });
 
