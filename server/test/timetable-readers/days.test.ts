@@ -76,6 +76,12 @@ describe('several days in a cell', () => {
     expect(await readDays([cell])).toMatchObject({ slots: [], unknownDayNames: [cell] });
   });
 
+  it('does not split a day from its AM or PM', async () => {
+    const reading = await readDays(['Mon, AM', 'Mon, PM', 'Tue, AM']);
+    expect(formatSlots(reading)).toEqual(['Li|all|1|am 0', 'Li|all|1|pm 1', 'Li|all|2|am 2']);
+    expect(reading.warnings).toEqual([]);
+  });
+
   it('reads any lists of days in any notation', async () => {
     const notations = fc.constantFrom(
       ...['', ' ', '/', ', '].flatMap((separator) =>

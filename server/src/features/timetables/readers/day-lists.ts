@@ -16,6 +16,7 @@ const CODE_DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** Has one group for each of `CODE_DAY_NAMES`, so that the position decides the T of "MTWTF". */
 const CODE_PATTERN =
   /^(sun?)?(m(?:on?)?)?(t(?:ue?)?)?(w(?:ed?)?)?(t(?:hu?)?|r)?(f(?:ri?)?)?(s(?:at?)?)?(sun?)?$/i;
+const HALF_DAY_PATTERN = /^[ap]\.?m\.?$/i;
 const MAX_CELL_LENGTH = 100;
 
 /** The weekday names that `separator` separates in `text`, or none if a part is something else. */
@@ -26,12 +27,12 @@ function splitWeekdayNames(text: string, separator: RegExp): string[] {
   return names.length > 1 && !hasQualifier && recognizeWeekdays(names).size === names.length ? names : [];
 }
 
-/** Leaves "Mon, 4 Jan", "4/1" and "Mon, Week A" whole. */
+/** Leaves "Mon, 4 Jan", "4/1", "Mon, PM" and "Mon, Week A" whole. */
 function splitItems(cell: string): string[] {
   const items = splitList(cell, LIST_SEPARATOR);
   const isList = /\d/.test(cell)
     ? !/\d\/\d/.test(cell) && new Set(items.map((item) => item.replace(/[\d\p{Pd}]/gu, ''))).size === 1
-    : !items.some(isAlternatingWeek);
+    : !items.some((item) => isAlternatingWeek(item) || HALF_DAY_PATTERN.test(item));
   return isList && items.length > 1 ? items : [cell];
 }
 
