@@ -2,6 +2,7 @@ import type { ReaderOptions } from '@lesson-tracker/domain/schemas/timetable-slo
 
 import { isDayLabel } from './axis-labels';
 import { findColumnLayout } from './columns';
+import { isRemark } from './pivot-titles';
 import { describeRow, listDistinctCells, type TableRow } from './table';
 import { UNLABELLED_HEADERS } from './unlabelled-teachers';
 
@@ -11,6 +12,16 @@ function isSingleCell(row: TableRow): boolean {
 
 function isSameRow(row: TableRow | undefined, headerRow: TableRow): boolean {
   return row !== undefined && describeRow(row) === describeRow(headerRow);
+}
+
+/** Omits each remark between a title and the header below it. */
+function omitRemarkRows(rows: TableRow[], headerRow: TableRow): TableRow[] {
+  return rows.filter((row, index) => {
+    const previousRow = rows[index - 1];
+    const isSubtitle =
+      previousRow && [previousRow, row].every(isSingleCell) && isSameRow(rows[index + 1], headerRow);
+    return !(isSubtitle && isRemark(describeRow(row)));
+  });
 }
 
 function prependColumn(
@@ -26,9 +37,10 @@ function prependColumn(
 }
 
 /** Moves into a column the titles that divide a list of lessons: days, or any texts above repeated headers. */
-export function addTitleColumn(rows: TableRow[]): TableRow[] {
-  const { headerRow, missingFields = [] } = findColumnLayout(rows) ?? {};
-  if (!headerRow) return rows;
+export function addTitleColumn(sourceRows: TableRow[]): TableRow[] {
+  const { headerRow, missingFields = [] } = findColumnLayout(sourceRows) ?? {};
+  if (!headerRow) return sourceRows;
+  const rows = omitRemarkRows(sourceRows, headerRow);
   const titlesByRow = new Map<TableRow, string>();
   let title = '';
   for (const [index, row] of rows.entries()) {
@@ -40,7 +52,7 @@ export function addTitleColumn(rows: TableRow[]): TableRow[] {
     if (isTitle) title = describeRow(row);
     else titlesByRow.set(row, title);
   }
-  if (rows.length - titlesByRow.size < 2) return rows;
+  if (rows.length - titlesByRow.size < 2) return sourceRows;
   const getTitle = (row: TableRow): string => titlesByRow.get(row) ?? '';
   return prependColumn([...titlesByRow.keys()], headerRow, UNLABELLED_HEADERS.title, getTitle);
 }

@@ -2,6 +2,7 @@ import { isDayLabel, isPeriodLabel, isTimeLabel, listDayLabels } from './axis-la
 import { findLessonField, isHeaderOf, matchHeader } from './header-names';
 import { findTimeAxis, type PivotAxis } from './pivot-axis';
 import { isTitleRow } from './pivot-titles';
+import { getSpellingKey } from './spellings';
 import {
   appendRow,
   getCell,
@@ -13,6 +14,7 @@ import {
 } from './table';
 import { foldText, matchesMajority } from './text';
 import { isWeekHeading } from './week-types';
+import { isWeekdayName } from './weekday-names';
 
 /** One grid of a table, such as a teacher's week. */
 export interface PivotBlock {
@@ -76,12 +78,16 @@ function isHeaderRow(row: TableRow, axis: PivotAxis): boolean {
   const { kind, headerRow, startIndex } = axis;
   const repeatsCells = (start: number, end?: number): boolean => {
     const [text, headerText] = [row, headerRow].map(({ cells }) =>
-      cells.slice(start, end).join('').toLowerCase(),
+      getSpellingKey(cells.slice(start, end).join('')),
     );
     return text === headerText;
   };
   if (repeatsCells(startIndex) || isFieldRow(row, axis)) return true;
-  if (kind === 'name') return repeatsCells(0, startIndex) && matchHeader(getCell(row, 0)).length > 0;
+  if (kind === 'name') {
+    const hasDayCorners = [headerRow, row].every((candidate) => isWeekdayName(getCell(candidate, 0)));
+    if (hasDayCorners) return !row.cells.slice(0, startIndex).some(isPeriodLabel) && !isTitleRow(row);
+    return repeatsCells(0, startIndex) && matchHeader(getCell(row, 0)).length > 0;
+  }
   const canBeHeader =
     repeatsCells(0, startIndex) ||
     isTimeLabel(getCell(row, startIndex)) ||

@@ -17,6 +17,9 @@ const PART_SEPARATOR =
   / [\p{Pd}|] |[()]|(?:['’]s )?(?:weekly )?(?:time ?table|schedule|stundenplan)(?: for| of| für)?:?/iu;
 /** A text above a larger share of the grids, such as the school's name, describes the whole file. */
 const MAX_NAME_SHARE = 0.7;
+/** A remark or a job title, such as "Updated in May" or "Head of Art", has a word that no name has. */
+const REMARK_PATTERN =
+  /^(?:head of|valid|effective|please|note|updated|revised|printed|draft|subject to|(?:part|full).time)\b|\b(?:department|dept)\b/i;
 const LABELLED_FIELDS: ColumnField[] = ['teacherName', 'weekday', 'subject', 'group', 'room'];
 
 /** Joins a label such as "Subject:" or "Teacher" with the cell after it. */
@@ -48,6 +51,16 @@ export function isTitleRow(row: TableRow): boolean {
   return listDistinctCells(row).length === 1 || listParts(row).some((part) => parsePart(part));
 }
 
+export function isRemark(text: string): boolean {
+  return REMARK_PATTERN.test(text);
+}
+
+/** Keeps `texts` whole if all of them resemble remarks. */
+function omitRemarks(texts: string[]): string[] {
+  const names = texts.filter((text) => !isRemark(text));
+  return names.length > 0 ? names : texts;
+}
+
 /** `needsDay` states that the grids have no days of their own; otherwise "Sunday Obi" is a name. */
 export function parseTitles(titleRowsByBlock: TableRow[][], needsDay: boolean): Title[] {
   const partsByBlock = titleRowsByBlock.map((rows) => [
@@ -74,5 +87,5 @@ export function parseTitles(titleRowsByBlock: TableRow[][], needsDay: boolean): 
   });
   const isDistinctive = (name: string): boolean =>
     (blockCounts.get(name) ?? 0) <= Math.max(1, titles.length * MAX_NAME_SHARE);
-  return titles.map(({ fields, names }) => ({ fields, names: names.filter(isDistinctive) }));
+  return titles.map(({ fields, names }) => ({ fields, names: omitRemarks(names.filter(isDistinctive)) }));
 }

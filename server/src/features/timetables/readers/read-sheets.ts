@@ -9,6 +9,7 @@ import { listNumberedDays, resolveDays } from './days';
 import { createLimitError } from './errors';
 import { inferPeriods } from './periods';
 import { readTable } from './read-table';
+import { SpellingRegistry } from './spellings';
 import { isWeekHeading, parseWeekType } from './week-types';
 import type { Sheet } from './workbook';
 
@@ -26,6 +27,15 @@ function applySheetWeeks(readings: SheetReading[]): SheetReading[] {
     const slots = reading.slots.map((slot) => (slot.weekType === 'all' ? { ...slot, weekType } : slot));
     return { ...reading, slots };
   });
+}
+
+/** Gives each teacher the spelling of the first sheet that names them. */
+function unifyTeacherNames(reading: TimetableReading, spellings: SpellingRegistry): TimetableReading {
+  const slots = reading.slots.map((slot) => ({
+    ...slot,
+    teacherName: spellings.getSpelling('teacherName', slot.teacherName),
+  }));
+  return { ...reading, slots };
 }
 
 function listTimeKeys({ teacherName, weekType, isoWeekday, periodLabel }: TimetableSlot): string[] {
@@ -71,10 +81,11 @@ export function readSheets(sheets: Sheet[], options: ReaderOptions): TimetableRe
   // A sheet named "Do" is Thursday only beside the others. One named "1" can be a class.
   const namedSheets = sheets.flatMap(({ name }) => (/\p{L}/u.test(name) ? name : []));
   const days = { ...Object.fromEntries(resolveDays(namedSheets, {})), ...options.days };
+  const spellings = new SpellingRegistry();
   const readings = applySheetWeeks(
     (selectedSheet ? [selectedSheet] : sheets).flatMap(({ name, rows }) => {
       const reading = readTable(rows, { ...options, days }, name);
-      return reading ? { ...reading, sheet: name } : [];
+      return reading ? { ...unifyTeacherNames(reading, spellings), sheet: name } : [];
     }),
   ).sort(
     (left, right) =>

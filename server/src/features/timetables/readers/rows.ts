@@ -11,7 +11,7 @@ import { type DayRange, parseDayLists } from './day-lists';
 import { isDayOfWeekHeader } from './header-names';
 import { expandPeriodLabel, isPeriodSequence } from './period-ranges';
 import { ReadingBuilder, type Lesson } from './reading-builder';
-import { SpellingRegistry } from './spellings';
+import { getSpellingKey, SpellingRegistry } from './spellings';
 import {
   describeRow,
   getCell,
@@ -32,7 +32,7 @@ interface Notation {
   hasPeriodNumbers: boolean;
   /** The start and end columns hold a lesson's first and last period, and not times. */
   hasPeriodBounds: boolean;
-  /** In lower case. */
+  /** As results of `getSpellingKey`. */
   teacherCells: Set<string>;
   dayLists: Map<string, DayRange[]>;
   spellings: SpellingRegistry;
@@ -70,7 +70,7 @@ function listTeacherNames(
   return listTeacherCells(row, layout.teacherColumns).flatMap((cell) => {
     if (layout.isFetExport) return splitList(cell);
     const parts = splitList(cell, AMBIGUOUS_TEACHER_SEPARATOR);
-    const names = parts.every((part) => teacherCells.has(part.toLowerCase())) ? parts : [cell];
+    const names = parts.every((part) => teacherCells.has(getSpellingKey(part))) ? parts : [cell];
     return names.flatMap((name) => spellings.splitNames('teacherName', name, TEACHER_SEPARATOR));
   });
 }
@@ -107,7 +107,7 @@ function inferNotation(rows: TableRow[], layout: ColumnLayout): Notation {
       matchesMajority(times, isNumber) &&
       isPeriodSequence(rows.map((row) => formatPeriodBounds(row, layout))),
     teacherCells: new Set(
-      rows.flatMap((row) => listTeacherCells(row, layout.teacherColumns)).map((cell) => cell.toLowerCase()),
+      rows.flatMap((row) => listTeacherCells(row, layout.teacherColumns)).map(getSpellingKey),
     ),
     dayLists: parseDayLists(layout.isFetExport ? [] : listValues('weekday')),
     spellings: new SpellingRegistry(),
