@@ -2,7 +2,8 @@ import type { Notification, NotificationPreferences } from '@lesson-tracker/doma
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type ApiMutation, useApiMutation } from '../../data/mutations';
-import { useApiQuery, usePagedQuery } from '../../data/queries';
+import { type ResponseOf, useApiQuery, usePagedQuery } from '../../data/queries';
+import type { Api } from '../../data/server-connection';
 import { useAccount, useApi } from '../../data/session-context';
 import { type PushState, useDependencies } from '../../dependencies';
 
@@ -36,6 +37,16 @@ export function useUpdatePreferencesMutation(): ApiMutation<'updateNotificationP
   return useApiMutation('updateNotificationPreferences', { topics: ['notifications'] });
 }
 
+const pushServicesByApi = new WeakMap<Api, Promise<ResponseOf<'getPushServices'>>>();
+
+/** Fetches the server's push settings once for each start of the app. A failed request is repeated. */
+function loadPushServices(api: Api): Promise<ResponseOf<'getPushServices'>> {
+  const request = pushServicesByApi.get(api) ?? api.getPushServices();
+  pushServicesByApi.set(api, request);
+  request.catch(() => pushServicesByApi.delete(api));
+  return request;
+}
+
 /**
  * Queries the device's permission and makes the server's subscription match it. It runs again on each return
  * to the foreground, since the user can change the permission and the service can replace the address.
@@ -46,7 +57,7 @@ export function usePushPermissionQuery(): UseQueryResult<PushState['permission']
   return useQuery({
     queryKey: ['pushPermission'],
     async queryFn() {
-      const { permission, target } = await pushReceiver.getState(await api.getPushServices());
+      const { permission, target } = await pushReceiver.getState(await loadPushServices(api));
       if (target) await api.savePushSubscription({ body: target });
       else if (permission !== 'unsupported') await api.deletePushSubscription();
       return permission;
