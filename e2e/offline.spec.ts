@@ -6,7 +6,7 @@ import {
   createSchoolFixture,
 } from '../server/test/support/school-fixture';
 import { getClassDetail } from '../server/test/support/submission-fixture';
-import { TEST_START_TIME } from '../server/test/support/test-time';
+import { HOUR_MS, TEST_START_TIME } from '../server/test/support/test-time';
 import { getVisibleText, test } from './support/fixtures';
 import { PHONE_WITH_SERVICE_WORKER, submitPlan, waitUntilInstalled } from './support/offline';
 import { getControl } from './support/schedule';
@@ -18,11 +18,11 @@ test.beforeEach(async ({ server }) => {
   classSession = await createClassFixture(admin, teacher);
 });
 
-async function reopenOffline(page, path, time = TEST_START_TIME) {
+async function reopenOffline(page, path, elapsedMs = 0) {
   const context = page.context();
   await context.setOffline(true);
   await page.close();
-  await context.clock.setSystemTime(time);
+  await context.clock.setSystemTime(Date.now() + elapsedMs);
   const reopenedPage = await context.newPage();
   await reopenedPage.goto(path);
   await expect(getVisibleText(reopenedPage, 'Offline')).toBeVisible();
@@ -59,7 +59,7 @@ test('unopened classes are available on a later day, and dates outside their ran
   let page = await openApp(teacher, '/profile', PHONE_WITH_SERVICE_WORKER);
   await waitUntilInstalled(page);
 
-  page = await reopenOffline(page, '/', '2027-01-25T08:00:00Z');
+  page = await reopenOffline(page, '/', 14 * 24 * HOUR_MS);
 
   for (const view of ['week', 'day', 'month']) {
     await page.goto(`/schedule?view=${view}`);
@@ -71,6 +71,19 @@ test('unopened classes are available on a later day, and dates outside their ran
   await expect(getVisibleText(page, 'Not saved on this device')).toBeVisible();
   await page.goto(`/classes/${pastClass.id}/evidence`);
   await expect(getControl(page, /^Gallery/)).toBeEnabled();
+});
+
+test("a device with a wrong date shows the server's week after an offline restart", async ({ openApp }) => {
+  const clockErrorMs = Date.parse('2020-06-01T00:00:00Z') - Date.now();
+  let page = await openApp(teacher, '/profile', PHONE_WITH_SERVICE_WORKER);
+  await waitUntilInstalled(page);
+  await page.clock.setSystemTime(Date.now() + clockErrorMs);
+  await page.goto('/schedule?view=week', { waitUntil: 'networkidle' });
+  await expect(getVisibleText(page, 'Mathematics · 7A')).toBeVisible();
+
+  page = await reopenOffline(page, '/schedule?view=week', clockErrorMs);
+
+  await expect(getVisibleText(page, 'Mathematics · 7A')).toBeVisible();
 });
 
 test('a change to a class that is not on screen replaces its older cached detail', async ({ openApp }) => {

@@ -13,12 +13,13 @@ const storedAccountSchema = accountSchema
   .extend({ entityTag: z.string().optional() })
   .transform(({ entityTag, ...account }) => attachEntityTag(account, entityTag));
 
-/** The signed-in account. It is stored, so that the app opens without a connection. */
+/** The signed-in account. It is stored with the clock offset, so that the app opens without a connection. */
 export class Session {
   readonly connection: ServerConnection;
   /** Undefined until restored, and null while signed out. */
   readonly account = new Store<Account | null | undefined>(undefined);
   private readonly accountKey: string;
+  private readonly clockOffsetKey: string;
   private refreshCount = 0;
   /** The response to a refresh up to this number is older than the current account or token, and is ignored. */
   private lastOutdatedRefresh = 0;
@@ -28,9 +29,11 @@ export class Session {
     serverUrl: string,
   ) {
     this.accountKey = `${serverUrl}|account`;
+    this.clockOffsetKey = `${serverUrl}|clock-offset`;
     this.connection = new ServerConnection(dependencies, serverUrl, ({ url }) => {
       if (this.account.getValue() && url !== authRoutes.getAccount.path) void this.refreshAccount();
     });
+    this.connection.clockOffsetMs.subscribe(() => this.account.getValue() && void this.saveClockOffset());
   }
 
   /** Returns the prefix of every key that the device stores for `userId` on this server. */
@@ -43,7 +46,12 @@ export class Session {
   }
 
   async restoreAccount(): Promise<void> {
-    const json = await this.dependencies.keyValueStore.getItem(this.accountKey);
+    const { keyValueStore } = this.dependencies;
+    const [json, clockOffsetText] = await Promise.all([
+      keyValueStore.getItem(this.accountKey),
+      keyValueStore.getItem(this.clockOffsetKey),
+    ]);
+    if (clockOffsetText !== null) this.connection.clockOffsetMs.setValue(Number(clockOffsetText));
     this.account.setValue(storedAccountSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null);
     if (json !== null) await this.refreshAccount();
   }
@@ -88,6 +96,15 @@ export class Session {
     );
   }
 
+  /** Stores the offset while an account is signed in. A failure is ignored, since each response has the time. */
+  private async saveClockOffset(): Promise<void> {
+    const { keyValueStore } = this.dependencies;
+    const write = this.account.getValue()
+      ? keyValueStore.setItem(this.clockOffsetKey, String(this.connection.clockOffsetMs.getValue()))
+      : keyValueStore.removeItem(this.clockOffsetKey);
+    await write.catch(() => undefined);
+  }
+
   private async setAccount(account: Account | null): Promise<void> {
     const { keyValueStore } = this.dependencies;
     await (account
@@ -100,5 +117,6 @@ export class Session {
     this.account.setValue(attachEntityTag(replaceEqualDeep(previousAccount, account), getEntityTag(account)));
     if (previousAccount && previousAccount.userId !== account?.userId)
       await keyValueStore.removeItem(this.getCacheKey(previousAccount.userId));
+    await this.saveClockOffset();
   }
 }
