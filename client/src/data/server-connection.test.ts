@@ -1,3 +1,5 @@
+import { getEventListeners } from 'node:events';
+
 import { SERVER_TIME_HEADER } from '@lesson-tracker/domain/routes/headers';
 import { expect, test } from 'vitest';
 
@@ -35,6 +37,14 @@ test.each(['', '{"unreadCount":'])('treats the truncated body %j as a network fa
 
   await expect(api.getUnreadCount()).rejects.toThrow(NetworkError);
   expect(isOnline.getValue()).toBe(false);
+});
+
+test("leaves no listener on the caller's signal", async () => {
+  const { signal } = new AbortController();
+
+  await createConnection(200, '{"unreadCount":0}').api.getUnreadCount({}, { signal });
+
+  expect(getEventListeners(signal, 'abort')).toEqual([]);
 });
 
 test('accepts the empty body of a 304 response', async () => {

@@ -82,12 +82,13 @@ export class ServerConnection {
     if (idempotencyKey !== undefined) headers['idempotency-key'] = idempotencyKey;
     if (cachedEntityTag !== undefined) headers['if-none-match'] = cachedEntityTag;
     const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
     const timer = setTimeout(
-      () => controller.abort(),
+      abortRequest,
       timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS),
     );
-    if (signal?.aborted) controller.abort();
-    signal?.addEventListener('abort', () => controller.abort());
+    if (signal?.aborted) abortRequest();
+    signal?.addEventListener('abort', abortRequest);
     try {
       const init = { method, headers, body: JSON.stringify(body), signal: controller.signal };
       const response = await this.dependencies.network.fetch(this.serverUrl + url, init);
@@ -100,6 +101,7 @@ export class ServerConnection {
       throw new NetworkError(controller.signal.aborted, { cause });
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 

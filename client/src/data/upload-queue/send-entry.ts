@@ -61,12 +61,13 @@ async function putContent(
     throw new DomainError('unreadable_file', { message: 'This file is no longer complete on this device.' });
 
   const controller = new AbortController();
-  if (attempt.signal.aborted) controller.abort();
-  attempt.signal.addEventListener('abort', () => controller.abort());
+  const abortTransfer = (): void => controller.abort();
+  if (attempt.signal.aborted) abortTransfer();
+  attempt.signal.addEventListener('abort', abortTransfer);
   // Checks are counted instead of elapsed time: a suspended iOS app gets no progress from a healthy transfer.
   let inactiveCheckCount = 0;
   let cancelCheck = attempt.clock.startTimer(function checkActivity() {
-    if (++inactiveCheckCount === MAX_INACTIVE_CHECK_COUNT) controller.abort();
+    if (++inactiveCheckCount === MAX_INACTIVE_CHECK_COUNT) abortTransfer();
     else cancelCheck = attempt.clock.startTimer(checkActivity, INACTIVITY_CHECK_INTERVAL_MS);
   }, INACTIVITY_CHECK_INTERVAL_MS);
 
@@ -80,7 +81,10 @@ async function putContent(
     .catch((cause: unknown) => {
       throw new NetworkError(controller.signal.aborted, { cause });
     })
-    .finally(() => cancelCheck());
+    .finally(() => {
+      cancelCheck();
+      attempt.signal.removeEventListener('abort', abortTransfer);
+    });
   // S3 and proxies answer in XML or HTML.
   if (status === 403) throw new DomainError('upload_expired');
   if (status >= 400)
