@@ -144,6 +144,29 @@ test("an administrator gives a teacher's day to someone who is free, and ends th
   await expect(coveredClasses).toHaveCount(1);
 });
 
+test('cover leaves out a class that is recorded as not taught', async ({ server, openApp }) => {
+  const { admin, teacher } = await createSchoolFixture(server);
+  const [missedClass, nextClass] = await Promise.all(
+    ['10', '11', '12'].map((hour) =>
+      createClassFixture(admin, teacher, { startAt: `2027-01-12T${hour}:00:00Z` }),
+    ),
+  );
+  await teacher.api.recordNotTaught({ params: { id: missedClass.id }, body: { reason: 'Sports day' } });
+  const page = await openApp(admin, `/classes/${missedClass.id}`);
+  await expect(getControl(page, 'Edit')).toBeVisible();
+  await expect(getControl(page, 'Cover')).toHaveCount(0);
+
+  await page.goto(`/classes/${nextClass.id}`);
+  await getControl(page, 'Cover').click();
+  await getControl(page, 'Whole day', 'radio').click();
+  await getControl(page, /^Grace Wanjiru/, 'radio').click();
+  await getControl(page, 'Save').click();
+
+  await expect(getControl(page, 'Change cover')).toBeVisible();
+  const substituteIds = (await listClasses(admin)).map(({ substituteTeacherId }) => substituteTeacherId);
+  expect(substituteIds).toEqual([null, admin.staffId, admin.staffId]);
+});
+
 test("a removed teacher's classes are reassigned together, and the one that overlaps is cancelled", async ({
   server,
   openApp,

@@ -1,5 +1,4 @@
 import { hasUploads } from '@lesson-tracker/domain/rules/classes';
-import { hasEvidence } from '@lesson-tracker/domain/rules/evidence';
 import { ACTIVE_REQUEST_STATES } from '@lesson-tracker/domain/rules/resources';
 import type { ClassDetail } from '@lesson-tracker/domain/schemas/class-detail';
 import { router } from 'expo-router';
@@ -11,6 +10,7 @@ import { formatCount } from '../../../ui/format';
 import { useConfirm } from '../../../ui/prompt';
 import { formatClassName, formatClassTime } from '../format';
 import { useScheduleMutation } from '../queries';
+import { canAssignSubstitute } from '../staffing/substitute-options';
 import { DeleteClassDialog } from './delete-class-dialog';
 
 function formatCancellationEffect(classDetail: ClassDetail): string {
@@ -56,7 +56,7 @@ export function AdminActions({ classDetail }: { classDetail: ClassDetail }): Rea
             onPress={() => router.push(`/classes/${id}/edit`)}
             style={styles.action}
           />
-          {!hasEvidence(classDetail) && (
+          {canAssignSubstitute(classDetail) && (
             <OnlineButton
               label={substituteTeacherId ? 'Change cover' : 'Cover'}
               onPress={() => router.push(`/classes/${id}/cover`)}

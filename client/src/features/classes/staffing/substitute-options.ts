@@ -1,4 +1,5 @@
 import { getTeachingStaffId } from '@lesson-tracker/domain/rules/classes';
+import { hasEvidence } from '@lesson-tracker/domain/rules/evidence';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import type { StaffProfile } from '@lesson-tracker/domain/schemas/schools';
 
@@ -38,4 +39,8 @@ export function createSubstituteOptions(
         `${classCount === 0 ? 'No classes' : formatClassCount(classCount)} that day`,
       ),
     }));
+}
+
+export function canAssignSubstitute(classSession: ClassSession): boolean {
+  return !classSession.cancelled && classSession.notTaughtReason === null && !hasEvidence(classSession);
 }

@@ -1,5 +1,4 @@
 import { getTeachingStaffId } from '@lesson-tracker/domain/rules/classes';
-import { hasEvidence } from '@lesson-tracker/domain/rules/evidence';
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 import { substitutionBodySchema } from '@lesson-tracker/domain/schemas/staffing';
 import { type ReactNode, useState } from 'react';
@@ -19,7 +18,7 @@ import { ClassLoader } from '../class-loader';
 import { formatClassName, joinDetails } from '../format';
 import { useClassesQuery, useScheduleMutation } from '../queries';
 import { useFreeStaffQuery } from './queries';
-import { createSubstituteOptions } from './substitute-options';
+import { canAssignSubstitute, createSubstituteOptions } from './substitute-options';
 
 const TITLE = 'Cover';
 const NO_SUBSTITUTE = 'none';
@@ -36,8 +35,7 @@ function selectCoverableClasses(classSession: ClassSession, dayClasses: ClassSes
     (other) =>
       other.teacherId === classSession.teacherId &&
       getTeachingStaffId(other) === getTeachingStaffId(classSession) &&
-      !other.cancelled &&
-      !hasEvidence(other),
+      canAssignSubstitute(other),
   );
 }
 
