@@ -46,8 +46,9 @@ export function Button({
   const colorOverrides = isDestructive
     ? { primary: colors.error, onPrimary: colors.onError }
     : isGuarded && !isDisabled && { surfaceDisabled: colors.primary, onSurfaceDisabled: colors.onPrimary };
+  const hasTextReason = mode === 'text' && Boolean(disabledReason);
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, hasTextReason && styles.textContainer, style]}>
       <PaperButton
         mode={mode}
         icon={isPending ? renderSpinner : icon}
@@ -62,7 +63,7 @@ export function Button({
         {label}
       </PaperButton>
       {disabledReason ? (
-        <SecondaryText variant="bodySmall" style={styles.reason}>
+        <SecondaryText variant="bodySmall" style={hasTextReason ? styles.textReason : styles.reason}>
           {disabledReason}
         </SecondaryText>
       ) : null}
@@ -107,6 +108,9 @@ const styles = StyleSheet.create({
   label: { marginHorizontal: 16 },
   labelAfterIcon: { marginRight: 16 },
   reason: { textAlign: 'center' },
+  textContainer: { alignSelf: 'center', alignItems: 'flex-start' },
+  // A text button has no edge, so its reason aligns with the label and has the label's padding.
+  textReason: { margin: 12, marginTop: -16 },
   iconButton: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
