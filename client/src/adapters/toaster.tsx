@@ -5,6 +5,9 @@ import { Platform, ToastAndroid } from 'react-native';
 
 import type { Toaster } from '../dependencies';
 
+/** Below a phone's top bar, also when its title has two lines. */
+const MOBILE_OFFSET = { top: 104 };
+
 // Android shows only `title`. `duration` is in seconds.
 export const toaster: Toaster = {
   showSuccess: (title) => void toast({ title, preset: 'done', duration: 2 }),
@@ -19,6 +22,12 @@ export const toaster: Toaster = {
 /** Renders toasts on the web, where they must not block the controls under them, and nothing on phones. */
 export function ToastHost(): ReactNode {
   return (
-    <BurntToaster position="top-center" theme="system" visibleToasts={1} style={{ pointerEvents: 'none' }} />
+    <BurntToaster
+      position="top-center"
+      mobileOffset={MOBILE_OFFSET}
+      theme="system"
+      visibleToasts={1}
+      style={{ pointerEvents: 'none' }}
+    />
   );
 }
