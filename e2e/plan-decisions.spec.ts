@@ -62,6 +62,30 @@ test('opens the next plan before the response, and reports a refused approval ov
   expect(await listPlanStatuses(admin)).toEqual(['Submitted', 'Submitted']);
 });
 
+test('says "Already reviewed" when another approval came first, clear of the next title', async ({
+  server,
+  openApp,
+}) => {
+  const { school, admin, plans } = await createQueueFixture(server, 2);
+  const otherAdmin = await createAdminFixture(server, school, admin);
+  const page = await openApp(admin, '/', PHONE);
+  await page.route('**/api/plan-reviews', async (route) => {
+    await reviewPlanFixture(otherAdmin, plans[0].versions);
+    await route.continue();
+  });
+  await getControl(page, /^Mathematics · G1 /).tap();
+
+  const [toastTop] = await Promise.all([
+    page.waitForFunction(() => document.querySelector('[data-sonner-toaster]')?.getBoundingClientRect().top),
+    getControl(page, 'Approve').tap(),
+  ]);
+
+  await expect(getVisibleText(page, /^Already reviewed: Mathematics · G1, by/)).toBeVisible();
+  await expect(page.getByText('Not approved')).toHaveCount(0);
+  const titleBox = await page.getByRole('heading', { name: 'Mathematics · G2' }).boundingBox();
+  expect(await toastTop.jsonValue()).toBeGreaterThan(titleBox.y + titleBox.height);
+});
+
 test('keeps failed approvals in view on a phone, and Retry repeats them with their keys', async ({
   server,
   openApp,

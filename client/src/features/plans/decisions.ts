@@ -1,3 +1,4 @@
+import { DomainError } from '@lesson-tracker/domain/errors';
 import type { WaitingPlan } from '@lesson-tracker/domain/schemas/plans';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -38,6 +39,14 @@ export function useUnsavedApprovals(): UnsavedApproval[] {
   return useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getValue);
 }
 
+function describeFailure(error: unknown): { outcome: string; reason: string } {
+  // The earlier review may have approved the plan, so "Not approved" could be false.
+  if (error instanceof DomainError && error.code === 'already_reviewed')
+    return { outcome: error.message, reason: 'The earlier decision stands.' };
+  const outcome = isTransientError(error) ? 'Approval not confirmed' : 'Not approved';
+  return { outcome, reason: getUserMessage(error) };
+}
+
 interface PlanDecisions {
   isPending: boolean;
   /** Rejects on failure. */
@@ -68,8 +77,9 @@ export function usePlanDecisions(plan: WaitingPlan): PlanDecisions {
       store.setValue(listOtherApprovals());
     } catch (error) {
       const retryApproval = isTransientError(error) ? approveInBackground : undefined;
-      const title = `${retryApproval ? 'Approval not confirmed' : 'Not approved'}: ${formatPlanTitle(plan)}`;
-      const errorMessage = `${title}, by ${plan.teacherName}. ${getUserMessage(error)}`;
+      const { outcome, reason } = describeFailure(error);
+      const title = `${outcome}: ${formatPlanTitle(plan)}`;
+      const errorMessage = `${title}, by ${plan.teacherName}. ${reason}`;
       store.setValue([...listOtherApprovals(), { plan, errorMessage, retryApproval }]);
       // The reviewer may have left Plans to Review.
       toaster.showError(title);
