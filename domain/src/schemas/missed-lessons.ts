@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { createTextSchema, idSchema, timestampSchema } from './common';
 
-export const MAX_NOT_TAUGHT_REASON_LENGTH = 300;
+const MAX_NOT_TAUGHT_REASON_LENGTH = 300;
 
 export const notTaughtBodySchema = z.object({
   reason: createTextSchema('Reason', 1, MAX_NOT_TAUGHT_REASON_LENGTH),

@@ -13,7 +13,7 @@ import { storedFileSchema } from './files';
 import { queueFilterSchema } from './queues';
 
 export const MAX_PLAN_PAGE_COUNT = 10;
-export const MAX_FEEDBACK_LENGTH = 1000;
+const MAX_FEEDBACK_LENGTH = 1000;
 const MAX_DEADLINE_HOUR_COUNT = 336;
 
 export const planStatusSchema = z.enum(['Pending', 'Submitted', 'Query', 'Approved']);

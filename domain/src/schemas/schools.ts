@@ -21,7 +21,7 @@ function isTimeZoneName(name: string): boolean {
   }
 }
 
-export const schoolNameSchema = createTextSchema('School name', 2, 80);
+const schoolNameSchema = createTextSchema('School name', 2, 80);
 export const displayNameSchema = createTextSchema('Name', 1, 80);
 export const timeZoneSchema = createTextSchema('Time zone', 1, 64).refine(
   isTimeZoneName,

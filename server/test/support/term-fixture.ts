@@ -5,7 +5,7 @@ import { HOUR_MS, TEST_START_TIME } from './test-time';
 
 /** UTC+13 in the term, so a3 and a4 are in different weeks but on one day in UTC. TEST_START_TIME is 11 January, 20:00. */
 export const TERM_TIME_ZONE = 'Pacific/Auckland';
-export const TERM = { name: 'Summer term', startDate: '2026-12-28', endDate: '2027-01-15' };
+const TERM = { name: 'Summer term', startDate: '2026-12-28', endDate: '2027-01-15' };
 export const TERM_RANGE = { from: '2026-12-27T11:00:00.000Z', to: '2027-01-15T11:00:00.000Z' };
 
 /**

@@ -1,7 +1,7 @@
 import type { ClassSession } from '@lesson-tracker/domain/schemas/classes';
 
 /** The height that shows all of a class block. */
-export const BLOCK_HEIGHT = 96;
+const BLOCK_HEIGHT = 96;
 /** A shorter class does not enlarge the grid further; its block is clipped. */
 const MIN_SCALED_MINUTES = 30;
 const DEFAULT_FIRST_HOUR = 8;
