@@ -74,6 +74,7 @@ export function createPersistOptions(
         removeItem: (key) => keyValueStore.removeItem(key),
         async setItem(key, value) {
           // Writes are throttled, and one that runs after a sign-out must not restore the erased cache.
+          if (!(await session.hasStoredAccount())) return;
           const currentAccount = session.account.getValue();
           if (currentAccount && getAccessKey(currentAccount) === accessKey)
             await keyValueStore.setItem(key, value);

@@ -45,6 +45,11 @@ export class Session {
     return `${this.getStoragePrefix(userId)}query-cache`;
   }
 
+  /** Becomes false as soon as any browser tab signs out, before this session learns of it. */
+  async hasStoredAccount(): Promise<boolean> {
+    return (await this.dependencies.keyValueStore.getItem(this.accountKey)) !== null;
+  }
+
   async restoreAccount(): Promise<void> {
     const { keyValueStore } = this.dependencies;
     const [json, clockOffsetText] = await Promise.all([
